@@ -1,0 +1,7 @@
+import { Stack } from '../stack';
+
+export type FlightEditorParamList = {
+  FlightEditor: { tripId: string; segmentId?: string; rejectedEditId?: string };
+};
+
+export const flightEditorScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,5 @@
+import { createStackNavigator } from '@react-navigation/stack';
+
+import type { RootParamList } from './params';
+
+export const Stack = createStackNavigator<RootParamList>();
