@@ -1,0 +1,13 @@
+const apiPort = Number(process.env.E2E_PORT ?? 8010);
+
+export const API_URL = `http://127.0.0.1:${apiPort}`;
+export const PREVIEW_PORT = apiPort + 1;
+export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+export const OUTPUT_DIRECTORY = `output/e2e-${apiPort}`;
+
+export const SERVER_ENVIRONMENT = {
+  API_HOST: '127.0.0.1',
+  API_PORT: String(apiPort),
+  DATABASE_URL: process.env.E2E_DATABASE_URL ?? 'postgresql://localhost/gatefold_e2e',
+  REDIS_URL: process.env.E2E_REDIS_URL ?? 'redis://localhost:6379/2',
+};

@@ -1,0 +1,51 @@
+/** `npm run dev`: prepares the database, then runs the API, the worker, Metro and the preview. */
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+
+import { concurrently } from 'concurrently';
+
+const PREVIEW_PORT = 8081;
+const METRO_PORT = 8082;
+const SERVER_COMMAND = 'poetry -C server run python -m dev';
+
+if (existsSync('.env')) process.loadEnvFile('.env');
+
+if (!existsSync('server/.venv')) {
+  console.error("The server's packages are missing. Run: poetry -C server install");
+  process.exit(1);
+}
+
+const preparation = spawnSync(`${SERVER_COMMAND} prepare`, { shell: true, stdio: 'inherit' });
+if (preparation.status !== 0) process.exit(1);
+
+const localApiUrl = `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
+const phoneApiUrl = process.env.EXPO_PUBLIC_API_URL ?? localApiUrl;
+
+console.log(`
+  Preview     http://localhost:${PREVIEW_PORT}
+  Test login  demo@example.com, code 123456
+  API         ${localApiUrl}
+  Metro       port ${METRO_PORT}, for a development build that calls ${phoneApiUrl}
+`);
+
+const { result } = concurrently(
+  [
+    { name: 'api', command: `${SERVER_COMMAND} api` },
+    { name: 'worker', command: `${SERVER_COMMAND} worker` },
+    {
+      name: 'metro',
+      command: `expo start --dev-client --port ${METRO_PORT}`,
+      env: { EXPO_PUBLIC_API_URL: phoneApiUrl },
+    },
+    {
+      name: 'preview',
+      command: `expo start dev --web --localhost --port ${PREVIEW_PORT}`,
+      env: { EXPO_PUBLIC_API_URL: localApiUrl, BROWSER: 'none' },
+    },
+  ],
+  { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },
+);
+
+result.catch(() => {
+  process.exitCode = 1;
+});
