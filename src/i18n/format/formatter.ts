@@ -1,0 +1,31 @@
+import { i18n } from '../i18n';
+import { getLocale, type Locale } from '../locale';
+import { getCountryName } from './countryNames';
+import { createDateFormats, type DateFormats } from './dateFormats';
+import { createDurationFormats, type DurationFormats } from './durationFormats';
+import { createMeasurementFormats, type MeasurementFormats } from './measurementFormats';
+
+export interface Formatter extends DateFormats, DurationFormats, MeasurementFormats {
+  formatCountry: (countryCode: string) => string;
+}
+
+// Intl formatters are slow to construct on Hermes, so every caller shares one set per locale.
+const formattersByLocale = new Map<string, Formatter>();
+
+function createFormatter(locale: Locale): Formatter {
+  const t = i18n.getFixedT(locale.language);
+  return {
+    ...createDateFormats(locale),
+    ...createDurationFormats(t),
+    ...createMeasurementFormats(locale, t),
+    formatCountry: (countryCode) => getCountryName(countryCode, locale.language),
+  };
+}
+
+/** Returns the formatter for `locale`. Components use `useFormat`. */
+export function getFormatter(locale: Locale = getLocale(i18n.language)): Formatter {
+  const cacheKey = JSON.stringify(locale);
+  const formatter = formattersByLocale.get(cacheKey) ?? createFormatter(locale);
+  formattersByLocale.set(cacheKey, formatter);
+  return formatter;
+}
