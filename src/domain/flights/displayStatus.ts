@@ -1,0 +1,28 @@
+import type { FlightInfo } from '../models';
+import { getFlightPhase, getStatusFreshness, type FlightSegment } from './flightPhase';
+
+export type DisplayStatus =
+  'scheduled' | 'onTime' | 'delayed' | 'boarding' | 'inAir' | 'landed' | 'cancelled';
+
+const DISPLAY_STATUSES: Record<FlightInfo['status'], DisplayStatus> = {
+  scheduled: 'onTime',
+  delayed: 'delayed',
+  boarding: 'boarding',
+  departed: 'inAir',
+  landed: 'landed',
+  cancelled: 'cancelled',
+};
+
+/**
+ * Returns the status to show. A flight that was never observed is `scheduled`, not `onTime`.
+ * Returns null once the expected times have overtaken what is known.
+ */
+export function getDisplayStatus(segment: FlightSegment, now: number): DisplayStatus | null {
+  const status =
+    getStatusFreshness(segment, now) === 'neverObserved'
+      ? 'scheduled'
+      : DISPLAY_STATUSES[segment.flight.status];
+  const phase = getFlightPhase(segment, now);
+  const hasLeft = phase === 'inAir' || phase === 'landed';
+  return hasLeft && status !== phase ? null : status;
+}

@@ -1,0 +1,58 @@
+import { isOperatingFlight } from '../flights/flightPhase';
+import type { Segment } from '../models';
+import { addDays, getLocalDate, type LocalDate } from '../time';
+import { findConnection, type Connection } from './connections';
+import { listTimelineEvents } from './eventOrder';
+import type { TimelineEvent } from './events';
+
+export type TimelineRow = { key: string } & (
+  | { type: 'day'; firstDate: LocalDate; lastDate: LocalDate }
+  | { type: 'event'; event: TimelineEvent }
+  | { type: 'stay'; segment: Segment }
+  | { type: 'connection'; connection: Connection }
+);
+
+/** Covers the days between two listed dates with one heading and the hotels stayed at. */
+function createStayRows(
+  hotels: readonly Segment[],
+  previousDate: LocalDate,
+  nextDate: LocalDate,
+  key: string,
+): TimelineRow[] {
+  const firstDate = addDays(previousDate, 1);
+  const lastDate = addDays(nextDate, -1);
+  if (lastDate < firstDate) return [];
+  const stayRows = hotels
+    .filter(
+      ({ startAt, endAt }) =>
+        getLocalDate(startAt) < firstDate && endAt && getLocalDate(endAt) > lastDate,
+    )
+    .map((segment): TimelineRow => ({ type: 'stay', key: `stay:${segment.id}:${key}`, segment }));
+  if (stayRows.length === 0) return [];
+  return [{ type: 'day', key: `stayDays:${key}`, firstDate, lastDate }, ...stayRows];
+}
+
+/**
+ * Returns the rows of a trip's timeline. Events are ordered by instant and headed by their local
+ * date, so a flight eastwards over the date line is followed by an earlier date.
+ */
+export function buildTimeline(segments: readonly Segment[]): TimelineRow[] {
+  const events = listTimelineEvents(segments);
+  const hotels = segments.filter(({ type }) => type === 'hotel');
+
+  return events.flatMap((event, index) => {
+    const { date, kind, segment } = event;
+    const key = `${kind}:${segment.id}`;
+    const previousDate = events[index - 1]?.date;
+    const rows = previousDate ? createStayRows(hotels, previousDate, date, key) : [];
+    if (date !== previousDate) {
+      rows.push({ type: 'day', key: `day:${key}`, firstDate: date, lastDate: date });
+    }
+    rows.push({ type: 'event', key, event });
+
+    const connection =
+      isOperatingFlight(segment) && findConnection(segment, events.slice(index + 1));
+    if (connection) rows.push({ type: 'connection', key: `connection:${key}`, connection });
+    return rows;
+  });
+}
