@@ -1,0 +1,77 @@
+import type { Booking, Notification, Segment, Trip } from '../models';
+
+export interface RecordTypes {
+  trips: Trip;
+  segments: Segment;
+  notifications: Notification;
+  bookings: Booking;
+}
+
+export type CollectionName = keyof RecordTypes;
+
+export const COLLECTION_NAMES = ['trips', 'segments', 'notifications', 'bookings'] as const;
+
+/** Each collection's records by id. */
+export type Records = { [Name in CollectionName]: Record<string, RecordTypes[Name]> };
+
+export type RecordChanges = { [Name in CollectionName]?: RecordTypes[Name][] } & {
+  deletedTripIds?: string[];
+  deletedSegmentIds?: string[];
+};
+
+export const EMPTY_RECORDS: Records = { trips: {}, segments: {}, notifications: {}, bookings: {} };
+
+type RecordsById<Value> = Record<string, Value>;
+
+function upsertRecords<Value extends { id: string }>(
+  records: RecordsById<Value>,
+  changedRecords: Value[] = [],
+): RecordsById<Value> {
+  if (changedRecords.length === 0) return records;
+  return { ...records, ...Object.fromEntries(changedRecords.map((value) => [value.id, value])) };
+}
+
+function omitRecords<Value>(
+  records: RecordsById<Value>,
+  isOmitted: (record: Value) => boolean,
+): RecordsById<Value> {
+  return Object.fromEntries(Object.entries(records).filter(([, record]) => !isOmitted(record)));
+}
+
+/** A trip takes its segments with it, and a segment its notifications. Bookings remain. */
+function deleteRecords(records: Records, tripIds: Set<string>, segmentIds: Set<string>): Records {
+  const trips = omitRecords(records.trips, ({ id }) => tripIds.has(id));
+  const segments = omitRecords(
+    records.segments,
+    ({ id, tripId }) => segmentIds.has(id) || tripIds.has(tripId),
+  );
+  const notifications = omitRecords(records.notifications, ({ segmentId }) => !segments[segmentId]);
+  const detachedBookings = Object.values(records.bookings)
+    .filter(({ segmentId }) => segmentId && !segments[segmentId])
+    .map((booking) => ({ ...booking, segmentId: null }));
+  const bookings = upsertRecords(records.bookings, detachedBookings);
+  return { trips, segments, notifications, bookings };
+}
+
+/** Records that `changes` does not touch keep their identity. */
+export function applyChanges(records: Records, changes: RecordChanges): Records {
+  const { deletedTripIds = [], deletedSegmentIds = [] } = changes;
+  const upserted = {
+    trips: upsertRecords(records.trips, changes.trips),
+    segments: upsertRecords(records.segments, changes.segments),
+    notifications: upsertRecords(records.notifications, changes.notifications),
+    bookings: upsertRecords(records.bookings, changes.bookings),
+  };
+  if (deletedTripIds.length === 0 && deletedSegmentIds.length === 0) return upserted;
+  return deleteRecords(upserted, new Set(deletedTripIds), new Set(deletedSegmentIds));
+}
+
+/** Groups `segments` by trip id, each group in order of start instant. */
+export function groupSegmentsByTrip(segments: Segment[]): Record<string, Segment[]> {
+  const groups: Record<string, Segment[]> = {};
+  for (const segment of segments) (groups[segment.tripId] ??= []).push(segment);
+  for (const group of Object.values(groups)) {
+    group.sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt) || a.id.localeCompare(b.id));
+  }
+  return groups;
+}

@@ -1,0 +1,44 @@
+import { isEditInTrip, isRejectedEdit, type Edit, type Rejection } from './edits';
+
+/** Whether `edit` cannot succeed once the server has refused `refusedEdit`. */
+function isDependentEdit(edit: Edit, refusedEdit: Edit, rejection: Rejection): boolean {
+  // A conflict on a create means that an earlier attempt succeeded, so the record exists.
+  if (refusedEdit.operation !== 'create' || rejection.reason === 'conflict') return false;
+  return edit.record.id === refusedEdit.record.id || isEditInTrip(edit, refusedEdit.record.id);
+}
+
+/** Marks `refusedEdit` and its dependent edits as rejected, keeping each record's last version. */
+export function rejectEdit(edits: Edit[], refusedEdit: Edit, rejection: Rejection): Edit[] {
+  const droppedEdits = edits.filter(
+    (edit) =>
+      edit.id === refusedEdit.id ||
+      (!isRejectedEdit(edit) && isDependentEdit(edit, refusedEdit, rejection)),
+  );
+  const lastEditsByRecordId = new Map(droppedEdits.map((edit) => [edit.record.id, edit]));
+
+  return edits.flatMap((edit): Edit[] => {
+    const lastEdit = lastEditsByRecordId.get(edit.record.id);
+    if (!lastEdit || edit.sequence > lastEdit.sequence) return [edit];
+    if (edit !== lastEdit) return [];
+    const isDependent = edit.id !== refusedEdit.id;
+    // The user deleted a record that the server never stored: nothing is left to report.
+    if (isDependent && edit.operation === 'delete') return [];
+    const reason = edit.record.id === refusedEdit.record.id ? rejection.reason : 'tripRejected';
+    return [{ ...edit, rejection: { ...rejection, reason } }];
+  });
+}
+
+/** The segment edits that were dropped with the refused creation of the trip `tripId`. */
+export function findDroppedSegmentEdits(edits: Edit[], tripId: string): Edit[] {
+  return edits.filter(
+    (edit) => edit.rejection?.reason === 'tripRejected' && isEditInTrip(edit, tripId),
+  );
+}
+
+/** Removes the rejected edits of the record `recordId`, with the edits that they dropped. */
+export function removeRejectedEdits(edits: Edit[], recordId: string): Edit[] {
+  const droppedEdits = findDroppedSegmentEdits(edits, recordId);
+  return edits.filter(
+    (edit) => !droppedEdits.includes(edit) && !(edit.rejection && edit.record.id === recordId),
+  );
+}

@@ -1,0 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { Capabilities } from '../domain/models';
+import { unwrapResponse } from '../services/api/apiClient';
+import { useApi } from './useApi';
+
+const STALE_TIME_MS = 60 * 60 * 1000;
+
+/** What this server offers; undefined until it has answered. */
+export function useCapabilities(): Capabilities | undefined {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['capabilities'],
+    queryFn: () => unwrapResponse(api.GET('/capabilities')),
+    staleTime: STALE_TIME_MS,
+    gcTime: Infinity,
+  }).data;
+}

@@ -1,0 +1,14 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { TokenStorage } from './TokenStorage';
+
+const TOKEN_KEY = 'gatefold.sessionToken';
+
+// The background task reads the token while the phone is locked, which the default forbids.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureTokenStorage: TokenStorage = {
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};
