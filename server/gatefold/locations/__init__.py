@@ -1,0 +1,1 @@
+"""Airports, cities, addresses and routes."""

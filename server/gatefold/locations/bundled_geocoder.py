@@ -1,0 +1,50 @@
+"""The Geocoder of a deployment without PHOTON_URL: airports and city centres."""
+
+import re
+
+from gatefold.locations.airport_search import search_airports
+from gatefold.locations.cities import find_city
+from gatefold.locations.countries import get_country_name
+from gatefold.locations.schemas import Address, Airport, City, Position
+
+AIRPORT_LIMIT = 4
+WORD_WITH_DIGIT_PATTERN = re.compile(r"[^\s\d,]*\d[^\s,]*")
+
+
+class BundledGeocoder:
+    def search_addresses(self, query: str, near: Position | None) -> list[Address]:
+        city = find_city_in_address(query)
+        city_addresses = [convert_city(city)] if city else []
+        return [*map(convert_airport, search_airports(query)[:AIRPORT_LIMIT]), *city_addresses]
+
+
+def find_city_in_address(address: str) -> City | None:
+    """Find Lisbon in "Rua Augusta 5, 1100-053 Lisboa, Portugal" by dropping leading parts."""
+    parts = WORD_WITH_DIGIT_PATTERN.sub("", address).split(",")
+    cities = (find_city(" ".join(parts[part_index:])) for part_index in range(len(parts)))
+    return next(filter(None, cities), None)
+
+
+def convert_airport(airport: Airport) -> Address:
+    return Address(
+        name=airport.name,
+        address=f"{airport.name}, {airport.city}, {get_country_name(airport.country_code)}",
+        lat=airport.lat,
+        lng=airport.lng,
+        time_zone=airport.time_zone,
+        country_code=airport.country_code,
+        is_approximate=False,
+    )
+
+
+def convert_city(city: City) -> Address:
+    parts = [city.name, city.region, get_country_name(city.country_code)]
+    return Address(
+        name=None,
+        address=", ".join(filter(None, parts)),
+        lat=city.lat,
+        lng=city.lng,
+        time_zone=city.time_zone,
+        country_code=city.country_code,
+        is_approximate=True,
+    )

@@ -1,0 +1,43 @@
+"""Address search and routing through the configured providers or the bundled defaults."""
+
+from gatefold.locations.airport_search import load_airport_index
+from gatefold.locations.bundled_geocoder import BundledGeocoder
+from gatefold.locations.cities import load_city_index
+from gatefold.locations.estimate_router import EstimateRouter
+from gatefold.locations.geocoder import Geocoder
+from gatefold.locations.geometry import is_in_local_area
+from gatefold.locations.router import ModeUnavailableError, Router
+from gatefold.locations.schemas import Address, Position, Route, RouteMode
+from gatefold.locations.search_index import split_words
+from gatefold.providers import get_providers
+
+
+def get_geocoder() -> Geocoder:
+    return get_providers().geocoder or BundledGeocoder()
+
+
+def get_router() -> Router:
+    return get_providers().router or EstimateRouter()
+
+
+def load_search_indexes() -> None:
+    """Build the indexes at start-up, so that the first search does not wait for them."""
+    load_airport_index()
+    load_city_index()
+
+
+def search_addresses(query: str, near: Position | None) -> list[Address]:
+    """Return the geocoder's matches in its order, those in the area of `near` first."""
+    if not split_words(query):
+        return []
+    addresses = get_geocoder().search_addresses(" ".join(query.split()), near)
+    if near is None:
+        return addresses
+    return sorted(addresses, key=lambda address: not is_in_local_area(address, near))
+
+
+def find_route(start: Position, end: Position, mode: RouteMode, language: str = "en") -> Route:
+    router = get_router()
+    if mode not in router.modes:
+        raise ModeUnavailableError(mode)
+    return router.find_route(start, end, mode, language)
