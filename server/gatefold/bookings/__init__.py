@@ -1,0 +1,1 @@
+"""Offers for flights, hotels and taxis, and their payment."""

@@ -5,8 +5,8 @@ from uuid import UUID
 class PaymentGateway(Protocol):
     """Holds one payment per booking.
 
-    Every call is idempotent for its `booking_id`, and raises OutcomeUnknownError when the gateway
-    gives no usable answer.
+    Every call is idempotent for its `booking_id`, and raises ProviderUnavailableError when the
+    gateway gives no usable answer.
     """
 
     @property

@@ -1,0 +1,1 @@
+"""The bundled sample offers, generated from the search so that any search has results."""
