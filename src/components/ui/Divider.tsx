@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStyles } from '../../theme';
+
+export function Divider({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.divider, style]} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));

@@ -1,0 +1,120 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, durations, spacing } from '../../theme';
+import { Text } from './Text';
+
+export interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  /** Called by the backdrop, a downward swipe and Android's back button. */
+  onClose: () => void;
+  /** False while the user must not leave, such as during a payment. */
+  isDismissible?: boolean;
+  children: ReactNode;
+}
+
+export function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+// The library's own background announces itself as a slider, in English.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+/**
+ * A bottom sheet as tall as its content. It renders inside a native Modal, which keeps the React
+ * context of its parent, confines the screen reader and receives Android's back button.
+ */
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  isDismissible = true,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const requestClose = () => {
+    if (isDismissible) onClose();
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      visible={isVisible}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={requestClose}
+    >
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+          <View onAccessibilityEscape={requestClose} style={styles.fill}>
+            <Pressable
+              role="button"
+              aria-label={t('common.dismiss')}
+              onPress={requestClose}
+              style={styles.dismissArea}
+            />
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              topInset={top + spacing.xl}
+              animationConfigs={{ duration: durations.medium }}
+              enablePanDownToClose={isDismissible}
+              handleComponent={SheetHandle}
+              backgroundComponent={SheetBackground}
+              onClose={onClose}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View style={[styles.content, { paddingBottom: bottom + spacing.lg }]}>
+                  <Text role="heading" variant="heading">
+                    {title}
+                  </Text>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  fill: { flex: 1 },
+  dismissArea: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  background: {
+    pointerEvents: 'none',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: spacing.sm + spacing.xxs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+}));

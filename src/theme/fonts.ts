@@ -1,0 +1,14 @@
+import { Sora_400Regular } from '@expo-google-fonts/sora/400Regular';
+import { Sora_500Medium } from '@expo-google-fonts/sora/500Medium';
+import { Sora_600SemiBold } from '@expo-google-fonts/sora/600SemiBold';
+import { Sora_700Bold } from '@expo-google-fonts/sora/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+/** Every font that must be loaded before the first screen renders. */
+export const fonts = {
+  Sora_400Regular,
+  Sora_500Medium,
+  Sora_600SemiBold,
+  Sora_700Bold,
+  ...Ionicons.font,
+};
