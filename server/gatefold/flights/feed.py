@@ -3,42 +3,39 @@
 from datetime import date
 from typing import Annotated, Protocol
 
-from pydantic import AwareDatetime, Field, StringConstraints
+from pydantic import Field, StringConstraints
 
 from gatefold.flights.flight_key import FlightKey
-from gatefold.flights.schemas import IataCode
 from gatefold.flights.status import FlightStatus
-from gatefold.schemas import Schema
+from gatefold.schemas import IataCode, InputSchema, Instant
 
 MAX_DELAY_MINUTES = 7 * 24 * 60
 
 DelayMinutes = Annotated[int, Field(ge=-MAX_DELAY_MINUTES, le=MAX_DELAY_MINUTES)]
-GateOrTerminal = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=20, pattern=r"^[^\x00-\x1f]*$")
-]
+GateOrTerminal = Annotated[str, StringConstraints(max_length=20, pattern=r"^[^\x00-\x1f]*$")]
 
 
 class FlightFeedError(Exception):
     """The feed timed out, was unreachable, refused the request or sent an invalid body."""
 
 
-class FlightObservation(Schema):
+class FlightObservation(InputSchema):
     """The state of one leg at `observed_at`. A null field means that nothing changed."""
 
-    observed_at: AwareDatetime
+    observed_at: Instant
     status: FlightStatus
     gate: GateOrTerminal | None = None
     terminal: GateOrTerminal | None = None
     delay_minutes: DelayMinutes | None = None
-    estimated_departure_at: AwareDatetime | None = None
-    estimated_arrival_at: AwareDatetime | None = None
+    estimated_departure_at: Instant | None = None
+    estimated_arrival_at: Instant | None = None
 
 
-class ScheduledLeg(Schema):
+class ScheduledLeg(InputSchema):
     dep_iata: IataCode
     arr_iata: IataCode
-    departure_at: AwareDatetime
-    arrival_at: AwareDatetime
+    departure_at: Instant
+    arrival_at: Instant
 
 
 class FlightStatusFeed(Protocol):

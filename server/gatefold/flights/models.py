@@ -1,7 +1,7 @@
-import uuid
 from datetime import date, datetime
 from enum import StrEnum
 from typing import TYPE_CHECKING
+from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -39,7 +39,7 @@ class FlightInfo(Base):
         ),
     )
 
-    segment_id: Mapped[uuid.UUID] = mapped_column(
+    segment_id: Mapped[UUID] = mapped_column(
         ForeignKey("segments.id", ondelete="CASCADE"), primary_key=True
     )
     segment: Mapped["Segment"] = relationship(back_populates="flight")

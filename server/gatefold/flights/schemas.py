@@ -1,5 +1,4 @@
 import re
-from datetime import date
 from typing import Annotated
 from urllib.parse import urlsplit
 
@@ -8,7 +7,7 @@ from pydantic import AfterValidator, AwareDatetime, Field, HttpUrl, StringConstr
 from gatefold.flights.models import SeatPreference
 from gatefold.flights.status import FlightStatus
 from gatefold.locations.schemas import Airport
-from gatefold.schemas import Schema
+from gatefold.schemas import CalendarDate, IataCode, InputSchema, ItemList, Schema
 
 MAX_CHECKIN_URL_LENGTH = 2000
 
@@ -31,25 +30,20 @@ def normalize_checkin_url(checkin_url: str) -> str | None:
     return absolute_url
 
 
-CarrierCode = Annotated[
-    str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z0-9]{2,3}$")
-]
+CarrierCode = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z0-9]{2,3}$")]
 FlightNumber = Annotated[
     str,
-    StringConstraints(strip_whitespace=True, pattern=r"^[0-9]{1,4}$"),
+    StringConstraints(pattern=r"^[0-9]{1,4}$"),
     AfterValidator(normalize_flight_number),
-]
-IataCode = Annotated[
-    str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z]{3}$")
 ]
 CheckinUrl = Annotated[
     str,
-    StringConstraints(strip_whitespace=True, max_length=MAX_CHECKIN_URL_LENGTH),
+    StringConstraints(max_length=MAX_CHECKIN_URL_LENGTH),
     AfterValidator(normalize_checkin_url),
 ]
 
 
-class FlightInput(Schema):
+class FlightInput(InputSchema):
     carrier_code: CarrierCode
     flight_number: FlightNumber
     dep_iata: IataCode
@@ -60,7 +54,7 @@ class FlightInput(Schema):
     checkin_url: CheckinUrl | None = None
 
 
-class FlightInfo(Schema):
+class FlightInfoSchema(Schema):
     carrier_code: str
     flight_number: str
     dep_iata: str
@@ -86,10 +80,10 @@ class FlightInfo(Schema):
     )
 
 
-class FlightScheduleQuery(Schema):
+class FlightScheduleQuery(InputSchema):
     carrier_code: CarrierCode
     flight_number: FlightNumber
-    departure_date: date
+    departure_date: CalendarDate
 
 
 class FlightSchedule(Schema):
@@ -99,3 +93,7 @@ class FlightSchedule(Schema):
     arrival_airport: Airport
     departure_at: AwareDatetime
     arrival_at: AwareDatetime
+
+
+class FlightScheduleList(ItemList[FlightSchedule]):
+    pass

@@ -1,7 +1,7 @@
-import uuid
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
+from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
@@ -40,10 +40,10 @@ class Notification(Base):
         ),
     )
 
-    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
-    user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     revision: Mapped[int] = mapped_column(BigInteger)
-    segment_id: Mapped[uuid.UUID] = mapped_column(
+    segment_id: Mapped[UUID] = mapped_column(
         ForeignKey("segments.id", ondelete="CASCADE"), index=True
     )
     kind: Mapped[NotificationKind]
@@ -66,7 +66,7 @@ class NotificationSettings(Base):
 
     __tablename__ = "notification_settings"
 
-    user_id: Mapped[uuid.UUID] = mapped_column(
+    user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
     is_status_change_enabled: Mapped[bool]
@@ -82,10 +82,8 @@ class DeviceToken(Base):
     __tablename__ = "device_tokens"
 
     token: Mapped[str] = mapped_column(primary_key=True)
-    user_id: Mapped[uuid.UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), index=True
-    )
-    session_id: Mapped[uuid.UUID] = mapped_column(
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    session_id: Mapped[UUID] = mapped_column(
         ForeignKey("sessions.id", ondelete="CASCADE"), unique=True
     )
     platform: Mapped[DevicePlatform]

@@ -1,12 +1,12 @@
-import uuid
 from datetime import date
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
 from gatefold.flights.status import FlightStatus
 from gatefold.notifications.models import DevicePlatform, NotificationKind
-from gatefold.schemas import Schema
+from gatefold.schemas import InputSchema, Schema
 
 MAX_IDS_PER_REQUEST = 1000
 
@@ -53,9 +53,9 @@ class NotifiedFlight(Schema):
     arr_city: str
 
 
-class Notification(Schema):
-    id: uuid.UUID
-    segment_id: uuid.UUID
+class NotificationSchema(Schema):
+    id: UUID
+    segment_id: UUID
     kind: NotificationKind
     key: str = Field(description="Unique per alert. A device displays each key once.")
     flight: NotifiedFlight
@@ -68,11 +68,11 @@ class Notification(Schema):
     read_at: AwareDatetime | None
 
 
-class NotificationIds(Schema):
-    ids: Annotated[list[uuid.UUID], Field(max_length=MAX_IDS_PER_REQUEST)]
+class NotificationIds(InputSchema):
+    ids: Annotated[list[UUID], Field(max_length=MAX_IDS_PER_REQUEST)]
 
 
-class NotificationSettings(Schema):
+class NotificationSettingsSchema(Schema):
     is_status_change_enabled: bool
     is_gate_change_enabled: bool
     is_checkin_open_enabled: bool
@@ -80,6 +80,6 @@ class NotificationSettings(Schema):
     is_email_enabled: bool
 
 
-class DeviceTokenInput(Schema):
+class DeviceTokenInput(InputSchema):
     token: Annotated[str, Field(min_length=1, max_length=1024, pattern=r"^[!-~]+$")]
     platform: DevicePlatform
