@@ -1,7 +1,9 @@
-"""An in-memory prefix index that ignores case, accents, script and punctuation."""
+"""An in-memory prefix index that ignores case, accents and punctuation."""
 
 import heapq
 import re
+import sys
+import unicodedata
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
@@ -12,20 +14,24 @@ from anyascii import anyascii
 Record = TypeVar("Record")
 
 RESULT_LIMIT = 12
-WORD_PATTERN = re.compile(r"[a-z0-9]+")
-KEY_UPPER_BOUND = "~"
+WORD_PATTERN = re.compile(r"[^\W_]+")
+# Latin letters and combining accents. Transliterating other scripts would make 巴黎 (Paris) "bali".
+LATIN_TO_ASCII = {code_point: anyascii(chr(code_point)) for code_point in range(0x370)}
+KEY_UPPER_BOUND = chr(sys.maxunicode)
 # A prefix this short matches thousands of keys, so its ranking is computed once.
 MAX_MEMOIZED_PREFIX_LENGTH = 2
 
 # Added to a record's weight, in which 1.0 stands for a tenfold population.
 EXACT_MATCH_BONUS = 1.2
-INNER_WORD_PENALTY = 0.8
-ALIAS_PENALTY = 1.0
+PHRASE_PENALTY = 1.0
+ALIAS_PENALTY = 1.5
 
 
 def split_words(text: str) -> list[str]:
-    """Return the words of `text` in lower-case ASCII: "São Tomé" gives ["sao", "tome"]."""
-    return WORD_PATTERN.findall(anyascii(text).lower())
+    """Return the words of `text` without case or accents: "São Tomé" gives ["sao", "tome"]."""
+    return WORD_PATTERN.findall(
+        unicodedata.normalize("NFKD", text).translate(LATIN_TO_ASCII).casefold()
+    )
 
 
 def create_search_key(text: str) -> str:
@@ -42,7 +48,7 @@ def has_word_prefixes(text: str, prefixes: Iterable[str]) -> bool:
 class SearchDocument(Generic[Record]):
     """A record and the text that finds it.
 
-    `names` match from the start of any word and `aliases` from their first character.
+    `names` and `aliases` match from their first character, `phrases` from the start of any word.
     `qualifiers` only narrow a match, as "Maine" does in "Portland, Maine".
     """
 
@@ -51,6 +57,7 @@ class SearchDocument(Generic[Record]):
     names: Sequence[str]
     aliases: Sequence[str]
     qualifiers: str
+    phrases: Sequence[str] = ()
 
 
 class SearchIndex(Generic[Record]):
@@ -124,20 +131,18 @@ class SearchIndex(Generic[Record]):
 
 def score_keys(document: SearchDocument[Record]) -> dict[str, float]:
     """Map each key of `document` to its score. A later, higher score replaces an earlier one."""
-    alias_keys = map(create_search_key, document.aliases)
-    inner_word_keys = (key for name in document.names for key in iterate_inner_word_keys(name))
-    name_keys = map(create_search_key, document.names)
+    phrase_keys = (key for phrase in document.phrases for key in iterate_suffix_keys(phrase))
     scores = (
-        dict.fromkeys(alias_keys, document.weight - ALIAS_PENALTY)
-        | dict.fromkeys(inner_word_keys, document.weight - INNER_WORD_PENALTY)
-        | dict.fromkeys(name_keys, document.weight)
+        dict.fromkeys(map(create_search_key, document.aliases), document.weight - ALIAS_PENALTY)
+        | dict.fromkeys(phrase_keys, document.weight - PHRASE_PENALTY)
+        | dict.fromkeys(map(create_search_key, document.names), document.weight)
     )
     scores.pop("", None)
     return scores
 
 
-def iterate_inner_word_keys(name: str) -> Iterator[str]:
-    """Yield "degaulle" and "gaulle" for "Charles de Gaulle"."""
-    words = split_words(name)
-    for word_index in range(1, len(words)):
+def iterate_suffix_keys(phrase: str) -> Iterator[str]:
+    """Yield "charlesdegaulle", "degaulle" and "gaulle" for "Charles de Gaulle"."""
+    words = split_words(phrase)
+    for word_index in range(len(words)):
         yield "".join(words[word_index:])
