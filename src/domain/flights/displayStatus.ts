@@ -1,10 +1,10 @@
-import type { FlightInfo } from '../models';
-import { getFlightPhase, getStatusFreshness, type FlightSegment } from './flightPhase';
+import type { FlightSegment, FlightStatus } from '../models';
+import { getFlightPhase, getStatusFreshness } from './flightPhase';
 
 export type DisplayStatus =
   'scheduled' | 'onTime' | 'delayed' | 'boarding' | 'inAir' | 'landed' | 'cancelled';
 
-const DISPLAY_STATUSES: Record<FlightInfo['status'], DisplayStatus> = {
+const DISPLAY_STATUSES: Record<FlightStatus, DisplayStatus> = {
   scheduled: 'onTime',
   delayed: 'delayed',
   boarding: 'boarding',

@@ -1,7 +1,5 @@
-import type { FlightInfo, Segment } from '../models';
+import { isFlightSegment, type FlightSegment, type Segment } from '../models';
 import { HOUR_MS, MINUTE_MS, toEpochMs, type Timestamp } from '../time';
-
-export type FlightSegment = Segment & { flight: FlightInfo };
 
 export type FlightPhase =
   'scheduled' | 'checkInOpen' | 'boarding' | 'inAir' | 'landed' | 'cancelled';
@@ -17,10 +15,6 @@ const FAST_POLL_WINDOW_MS = 3 * HOUR_MS;
 const POLL_INTERVAL_MS = 15 * MINUTE_MS;
 const FAST_POLL_INTERVAL_MS = 5 * MINUTE_MS;
 const STALE_POLL_COUNT = 3;
-
-export function isFlightSegment(segment: Segment): segment is FlightSegment {
-  return segment.flight !== null;
-}
 
 /** Returns true for a flight segment that has not been cancelled. */
 export function isOperatingFlight(segment: Segment): segment is FlightSegment {

@@ -1,9 +1,5 @@
-import {
-  getArrivalAt,
-  getDepartureAt,
-  isOperatingFlight,
-  type FlightSegment,
-} from '../flights/flightPhase';
+import { getArrivalAt, getDepartureAt, isOperatingFlight } from '../flights/flightPhase';
+import type { FlightSegment } from '../models';
 import { countMinutesBetween, MINUTE_MS, MINUTES_PER_DAY, type Timestamp } from '../time';
 import { ARRIVAL_TRANSFER_WINDOW_MS } from './eventOrder';
 import type { TimelineEvent } from './events';

@@ -1,4 +1,4 @@
-import type { Segment } from '../models';
+import type { Segment, SegmentType } from '../models';
 import { getLocalDate, toEpochMs, type LocalDate, type Timestamp } from '../time';
 
 export type TimelineEventKind = 'flight' | 'taxi' | 'checkIn' | 'checkOut' | 'pickUp' | 'dropOff';
@@ -17,13 +17,12 @@ export interface TimelineEvent {
   timeQualifier: 'from' | 'by' | null;
 }
 
-const EVENT_KINDS: Record<Segment['type'], { start: TimelineEventKind; end?: TimelineEventKind }> =
-  {
-    flight: { start: 'flight' },
-    taxi: { start: 'taxi' },
-    hotel: { start: 'checkIn', end: 'checkOut' },
-    car: { start: 'pickUp', end: 'dropOff' },
-  };
+const EVENT_KINDS: Record<SegmentType, { start: TimelineEventKind; end?: TimelineEventKind }> = {
+  flight: { start: 'flight' },
+  taxi: { start: 'taxi' },
+  hotel: { start: 'checkIn', end: 'checkOut' },
+  car: { start: 'pickUp', end: 'dropOff' },
+};
 
 function createEvent(kind: TimelineEventKind, segment: Segment, at: Timestamp): TimelineEvent {
   return {

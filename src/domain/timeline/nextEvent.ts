@@ -1,9 +1,5 @@
-import {
-  getFlightPhase,
-  isFlightSegment,
-  isOperatingFlight,
-  type FlightSegment,
-} from '../flights/flightPhase';
+import { getFlightPhase, isOperatingFlight } from '../flights/flightPhase';
+import { isFlightSegment, type FlightSegment } from '../models';
 import { countMinutesBetween, MINUTE_MS, MINUTES_PER_DAY } from '../time';
 import type { TimelineEvent } from './events';
 

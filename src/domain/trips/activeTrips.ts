@@ -1,5 +1,5 @@
-import { getArrivalAt, isOperatingFlight, type FlightSegment } from '../flights/flightPhase';
-import type { Segment, Trip } from '../models';
+import { getArrivalAt, isOperatingFlight } from '../flights/flightPhase';
+import type { FlightSegment, Segment, Trip } from '../models';
 import { DAY_MS, toEpochMs, type LocalDate } from '../time';
 import { getTripBucket } from './tripDates';
 

@@ -81,6 +81,7 @@ export function createDateFormats({ formatLocale, uses24HourClock }: Locale): Da
 
     const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
     const startDay = formatDate(startDate, 'day');
+    if (isSameMonth && start.startsWith(`${startDay}.`)) return `${startDay}.–${end}`;
     if (isSameMonth && start.startsWith(startDay)) return `${startDay}–${end}`;
     if (isSameMonth && start.endsWith(startDay)) return `${start}–${formatDate(endDate, 'day')}`;
     return `${start} – ${end}`;

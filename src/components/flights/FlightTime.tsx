@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  getArrivalAt,
+  getDepartureAt,
+  MIN_REPORTED_DELAY_MINUTES,
+} from '../../domain/flights/flightPhase';
+import type { FlightSegment } from '../../domain/models';
+import { countLocalDaysBetween, countMinutesBetween, type Timestamp } from '../../domain/time';
+import { useFormat } from '../../hooks/useFormat';
+import { createStyles, type ColorToken, type TextVariant } from '../../theme';
+import { Text } from '../ui';
+
+interface FlightTimeProps {
+  segment: FlightSegment;
+  endpoint: 'departure' | 'arrival';
+  variant?: TextVariant;
+  /** The colour while the flight is on time. */
+  color?: ColorToken;
+}
+
+/** The expected local time, beside the struck-through scheduled time if the two differ. */
+export function FlightTime({
+  segment,
+  endpoint,
+  variant = 'subheading',
+  color = 'textPrimary',
+}: FlightTimeProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatTime, formatDayOffset } = useFormat();
+  const formatFlightTime = (at: Timestamp) =>
+    `${formatTime(at)} ${formatDayOffset(countLocalDaysBetween(segment.startAt, at))}`.trim();
+
+  const isArrival = endpoint === 'arrival';
+  const scheduledAt = isArrival ? (segment.endAt ?? segment.startAt) : segment.startAt;
+  const expectedAt = isArrival ? getArrivalAt(segment) : getDepartureAt(segment);
+  const delayMinutes = countMinutesBetween(scheduledAt, expectedAt);
+  const isCancelled = segment.flight.status === 'cancelled';
+  const scheduledTime = formatFlightTime(scheduledAt);
+
+  return (
+    <View style={[styles.times, isArrival && styles.reversed]}>
+      {isCancelled ? (
+        <Text variant={variant} weight={400} color="textSecondary" isTabular isStruck>
+          {scheduledTime}
+        </Text>
+      ) : (
+        <Text
+          variant={variant}
+          color={delayMinutes >= MIN_REPORTED_DELAY_MINUTES ? 'warning' : color}
+          weight={delayMinutes === 0 ? undefined : 600}
+          isTabular
+        >
+          {formatFlightTime(expectedAt)}
+        </Text>
+      )}
+      {!isCancelled && delayMinutes !== 0 && (
+        <Text
+          aria-label={t('flights.previousTime', { time: scheduledTime })}
+          variant="footnote"
+          color="textSecondary"
+          isTabular
+          isStruck
+        >
+          {scheduledTime}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  reversed: { flexDirection: 'row-reverse' },
+}));

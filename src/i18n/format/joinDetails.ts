@@ -1,0 +1,4 @@
+/** Joins the independent details of one line, skipping absent ones: "TP 573 · Gate C4". */
+export function joinDetails(...details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
