@@ -55,6 +55,8 @@ export const lightColors = {
   mapRoad: '#FFFFFF',
   mapPark: '#D5E3C4',
   mapVisited: '#DDB6A3',
+  mapBlock: '#E6DDCB',
+  mapBorder: '#DDD0BA',
 };
 
 export type ColorToken = keyof typeof lightColors;
@@ -95,6 +97,8 @@ export const darkColors: Colors = {
   mapRoad: '#3D3731',
   mapPark: '#252F20',
   mapVisited: '#7A4B33',
+  mapBlock: '#322D28',
+  mapBorder: '#443D36',
 };
 
 /** The pairs of tokens that badges, banners and icon tiles are drawn in. */

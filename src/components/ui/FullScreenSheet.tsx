@@ -16,7 +16,7 @@ export function FullScreenSheet({
   title,
   onClose,
   children,
-}: Omit<SheetProps, 'isDismissible'>): ReactNode {
+}: Pick<SheetProps, 'isVisible' | 'title' | 'onClose' | 'children'>): ReactNode {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const closeButton = <IconButton icon="close" label={t('common.close')} onPress={onClose} />;

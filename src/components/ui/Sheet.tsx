@@ -20,6 +20,8 @@ export interface SheetProps {
   onClose: () => void;
   /** False while the user must not leave, such as during a payment. */
   isDismissible?: boolean;
+  /** Leaves vertical drags to the content, such as a picker's wheels. */
+  hasDraggableContent?: boolean;
   children: ReactNode;
 }
 
@@ -43,6 +45,7 @@ export function Sheet({
   title,
   onClose,
   isDismissible = true,
+  hasDraggableContent = false,
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
@@ -78,6 +81,7 @@ export function Sheet({
               topInset={top + spacing.xl}
               animationConfigs={{ duration: durations.medium }}
               enablePanDownToClose={isDismissible}
+              enableContentPanningGesture={!hasDraggableContent}
               handleComponent={SheetHandle}
               backgroundComponent={SheetBackground}
               onClose={onClose}

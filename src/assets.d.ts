@@ -1,0 +1,10 @@
+// Metro resolves an image import to the numeric id of a bundled asset.
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
