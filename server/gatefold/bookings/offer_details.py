@@ -91,6 +91,12 @@ class HotelDetails(InputSchema):
     amenities: list[HotelAmenity]
     guest_count: TravellerCount
 
+    @model_validator(mode="after")
+    def check_time_order(self) -> Self:
+        if self.check_out_at <= self.check_in_at:
+            raise ValueError("checkOutAt must be after checkInAt")
+        return self
+
 
 class TaxiStop(InputSchema):
     name: Name

@@ -84,7 +84,9 @@ def estimate_ground_speed(origin: Airport, destination: Airport) -> float:
 
 
 def estimate_fare_euros(search: FlightSearch, hour: int) -> int:
-    random = Random(f"{search.origin.iata}:{search.destination.iata}:{search.departure_date}:{hour}")
+    random = Random(
+        f"{search.origin.iata}:{search.destination.iata}:{search.departure_date}:{hour}"
+    )
     kilometers = calculate_distance_meters(search.origin, search.destination) / 1000
     euros = BASE_FARE_EUROS + FARE_DISTANCE_FACTOR * math.pow(kilometers, FARE_DISTANCE_EXPONENT)
     multiplier = RETURN_FARE_MULTIPLIER if search.return_date else 1
