@@ -31,7 +31,14 @@ export interface Viewport {
   maxZoom?: number;
 }
 
-export const ZOOM = { world: 0, city: 12, airport: 13, street: 15.5, building: 17 } as const;
+export const ZOOM = {
+  world: 0,
+  city: 12,
+  airport: 13,
+  district: 14.5,
+  street: 15.5,
+  building: 17,
+} as const;
 
 export const NO_PADDING: Padding = { top: 0, right: 0, bottom: 0, left: 0 };
 

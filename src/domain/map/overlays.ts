@@ -1,14 +1,15 @@
 import type { Coordinates } from './geometry';
 
+/** Pins point at their position from above. */
 export const PIN_ICONS = ['flight', 'hotel', 'car', 'taxi', 'suggestion'] as const;
-export const COUNT_ICONS = ['2', '3', '4', '5', '6', '7', '8', '9', 'many'] as const;
+/** Dots are centred on their position. */
 export const DOT_ICONS = ['user', 'origin'] as const;
+export const COUNT_BADGES = ['2', '3', '4', '5', '6', '7', '8', '9', 'many'] as const;
 
-/** Pins and counts point at their position from above; dots are centred on it. */
 export type PinIcon = (typeof PIN_ICONS)[number];
-export type CountIcon = (typeof COUNT_ICONS)[number];
 export type DotIcon = (typeof DOT_ICONS)[number];
-export type MarkerIcon = PinIcon | CountIcon | DotIcon;
+export type CountBadge = (typeof COUNT_BADGES)[number];
+export type MarkerIcon = PinIcon | DotIcon;
 
 export interface MapMarker {
   id: string;
@@ -16,12 +17,13 @@ export interface MapMarker {
   icon: MarkerIcon;
   /** Read by screen readers. */
   label: string;
+  /** The number of items at this position. A pin shows it from 2 up. */
+  count?: number;
 }
 
 export interface MapLine {
   id: string;
   points: readonly Coordinates[];
-  /** "estimate" and "cancelled" are dashed. */
   kind: 'route' | 'estimate' | 'flight' | 'cancelled';
 }
 
@@ -29,7 +31,6 @@ export function isDotIcon(icon: MarkerIcon): icon is DotIcon {
   return icon === 'user' || icon === 'origin';
 }
 
-/** `count` must be at least 2. */
-export function getCountIcon(count: number): CountIcon {
-  return COUNT_ICONS[count - 2] ?? 'many';
+export function getCountBadge({ count = 1 }: MapMarker): CountBadge | null {
+  return count < 2 ? null : (COUNT_BADGES[count - 2] ?? 'many');
 }

@@ -4,6 +4,7 @@ export type MapParamList = {
   TripMap: {
     tripId: string;
     segmentId?: string;
+    endpoint?: 'start' | 'end';
     suggestion?: { title: string; lat: number; lng: number };
   };
   Route: {

@@ -3,26 +3,31 @@ import * as Location from 'expo-location';
 import { POSITION_TIMEOUT_MS, type LocationService } from './locationService';
 
 const RECENT_POSITION = { maxAge: 60_000, requiredAccuracy: 200 };
+// Closing Android's settings dialog resumes the app, which would read the position and reopen it.
+const CURRENT_POSITION = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: false };
 
 /** Resolves to null after `POSITION_TIMEOUT_MS`: expo-location itself waits indefinitely. */
 function getCurrentPositionWithTimeout(): Promise<Location.LocationObject | null> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+    Location.getCurrentPositionAsync(CURRENT_POSITION)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
 }
 
+async function hasPermission(): Promise<boolean> {
+  return (await Location.getForegroundPermissionsAsync()).granted;
+}
+
 export const expoLocationService: LocationService = {
-  async hasPermission() {
-    return (await Location.getForegroundPermissionsAsync()).granted;
-  },
+  hasPermission,
 
   async requestPosition() {
     try {
-      const permission = await Location.requestForegroundPermissionsAsync();
-      if (!permission.granted) return { status: 'denied' };
+      const isPermitted =
+        (await hasPermission()) || (await Location.requestForegroundPermissionsAsync()).granted;
+      if (!isPermitted) return { status: 'denied' };
 
       const position =
         (await Location.getLastKnownPositionAsync(RECENT_POSITION)) ??

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { MapFailure } from '../../hooks/useMapStatus';
+import { createStyles } from '../../theme';
+import { Icon, Text, type IconName } from '../ui';
+
+export const MAP_FAILURE_ICONS: Record<MapFailure, IconName> = {
+  unavailable: 'map-outline',
+  offline: 'cloud-offline-outline',
+  timeout: 'map-outline',
+  noPosition: 'location-outline',
+};
+
+interface MapFailureNoticeProps {
+  failure: MapFailure;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Says why there is no map, where the screen already shows the address. */
+export function MapFailureNotice({ failure, style }: MapFailureNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.notice, style]}>
+      <Icon name={MAP_FAILURE_ICONS[failure]} size={28} color="textSecondary" />
+      <Text variant="label" color="textSecondary" align="center">
+        {t(`map.failure.${failure}`)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  notice: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+}));
