@@ -3,13 +3,15 @@
 from __future__ import annotations
 
 from collections.abc import Callable
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, field
 from datetime import UTC, datetime
 from typing import TYPE_CHECKING
 
 from flask import current_app
 
 from gatefold.auth.code_generator import generate_random_code
+from gatefold.destinations.sights import BundledSightProvider, SightProvider
+from gatefold.destinations.weather import SampleWeatherProvider, WeatherProvider
 from gatefold.bookings.samples.provider import SampleOfferProvider
 
 if TYPE_CHECKING:
@@ -32,6 +34,8 @@ class Providers:
     mailer: Mailer
     clock: Callable[[], datetime] = read_system_clock
     generate_sign_in_code: Callable[[], str] = generate_random_code
+    weather_provider: WeatherProvider = field(default_factory=SampleWeatherProvider)
+    sight_provider: SightProvider = field(default_factory=BundledSightProvider)
     flight_feed: FlightStatusFeed | None = None
     geocoder: Geocoder | None = None
     router: Router | None = None

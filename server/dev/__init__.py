@@ -1,0 +1,1 @@
+"""Development entry point, provider stand-ins and demo data. Never deployed."""

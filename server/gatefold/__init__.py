@@ -1,0 +1,1 @@
+"""Gatefold's API and background worker."""

@@ -1,0 +1,26 @@
+from datetime import timedelta
+
+from celery import shared_task
+from sqlalchemy import delete
+
+from gatefold.auth.codes import RATE_LIMIT_WINDOW
+from gatefold.auth.models import SignInCode, UserSession
+from gatefold.clock import get_current_time
+from gatefold.database import db
+
+
+@shared_task
+def purge_expired_credentials() -> None:
+    """Delete expired sessions, and the codes that the rate limits no longer count."""
+    now = get_current_time()
+    db.session.execute(delete(SignInCode).where(SignInCode.created_at <= now - RATE_LIMIT_WINDOW))
+    db.session.execute(delete(UserSession).where(UserSession.expires_at <= now))
+    db.session.commit()
+
+
+BEAT_SCHEDULE = {
+    "purge-expired-credentials": {
+        "task": "gatefold.auth.tasks.purge_expired_credentials",
+        "schedule": timedelta(minutes=30),
+    }
+}

@@ -1,0 +1,1 @@
+"""Per-user revisions, the change feed and its Socket.IO signal."""

@@ -1,0 +1,50 @@
+"""The Socket.IO signal that tells a user's devices to call GET /sync."""
+
+from uuid import UUID
+
+from flask import Flask, current_app
+from flask_socketio import ConnectionRefusedError as SocketRefusedError
+from flask_socketio import SocketIO, join_room
+from socketio import RedisManager
+
+from gatefold.auth.sessions import UnauthorizedError, authenticate_token
+from gatefold.database import parse_database_url
+from gatefold.settings import Settings
+
+CHANGED_EVENT = "changed"
+REDIS_CONNECT_TIMEOUT_SECONDS = 0.5
+MAX_PACKET_BYTES = 4096
+
+
+def create_socket_server(app: Flask, settings: Settings) -> SocketIO:
+    # Redis channels are shared by all of a server's numbered databases, so the name is scoped.
+    channel = f"gatefold:{parse_database_url(settings.database_url).database}"
+    socket_server = SocketIO(
+        app,
+        async_mode="gevent",
+        client_manager=RedisManager(
+            settings.redis_url,
+            channel=channel,
+            redis_options={"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS},
+        ),
+        transports=["websocket"],
+        max_http_buffer_size=MAX_PACKET_BYTES,
+        cors_allowed_origins=settings.socket_allowed_origin,
+    )
+    socket_server.on_event("connect", join_user_room)
+    return socket_server
+
+
+def join_user_room(auth: object = None) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        session = authenticate_token(str(token))
+    except UnauthorizedError as error:
+        raise SocketRefusedError(error.code) from None
+    join_room(str(session.user_id))
+
+
+def signal_change(user_id: UUID) -> None:
+    """Best effort: with Redis down, the Redis manager logs the failure and returns."""
+    socket_server: SocketIO = current_app.extensions["socketio"]
+    socket_server.emit(CHANGED_EVENT, to=str(user_id))

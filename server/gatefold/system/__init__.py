@@ -1,0 +1,1 @@
+"""Health checks and the capabilities of this deployment."""

@@ -1,0 +1,6 @@
+"""Size limits of an itinerary."""
+
+MAX_TRIPS_PER_USER = 2_000
+MAX_SEGMENTS_PER_TRIP = 500
+MAX_TRIP_DAYS = 366
+MAX_NOTES_LENGTH = 10_000

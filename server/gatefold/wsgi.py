@@ -1,0 +1,5 @@
+"""The production entry point of the API and of the `flask` command."""
+
+from gatefold.production import create_production_app
+
+app = create_production_app()
