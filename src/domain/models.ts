@@ -8,6 +8,7 @@ export type Trip = Schemas['Trip'];
 export type Segment = Schemas['Segment'];
 export type FlightInfo = Schemas['FlightInfo'];
 export type Notification = Schemas['Notification'];
+export type NotificationSettings = Schemas['NotificationSettings'];
 export type Booking = Schemas['Booking'];
 export type Airport = Schemas['Airport'];
 export type City = Schemas['City'];

@@ -3,7 +3,7 @@ import type { ZodType } from 'zod';
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
-  'getAllKeys' | 'getItem' | 'setItem' | 'multiGet' | 'multiSet' | 'multiRemove'
+  'getAllKeys' | 'getItem' | 'multiGet' | 'multiSet' | 'multiRemove'
 >;
 
 /** Part of every key. Raise it, with a migration, when a stored format changes. */

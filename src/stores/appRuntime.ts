@@ -5,11 +5,13 @@ import type { StoreApi } from 'zustand';
 
 import { applyLanguage } from '../i18n/i18n';
 import type { NetworkMonitor } from '../platform/network/NetworkMonitor';
+import type { PushGateway } from '../platform/push/PushGateway';
 import type { TokenStorage } from '../platform/tokenStorage/TokenStorage';
 import { createApiClient, type ApiClient, type Fetch } from '../services/api/apiClient';
 import { removeUserData, type KeyValueStorage } from '../services/storage';
 import { openChangeSocket } from '../services/sync/changeSocket';
 import { selectIsOnline } from '../services/sync/itineraryState';
+import { createAlerts, type Alerts } from './alertStore';
 import { createItinerary, type Itinerary } from './itineraryStore';
 import { createSession, type Session } from './sessionStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
@@ -19,6 +21,7 @@ export interface RuntimeServices {
   apiUrl: string;
   tokenStorage: TokenStorage;
   network: NetworkMonitor;
+  pushGateway: PushGateway;
 }
 
 /** I/O that is the same on the phone and in the preview. */
@@ -34,11 +37,14 @@ export interface AppRuntime {
   queryClient: QueryClient;
   session: Session;
   itinerary: Itinerary;
+  alerts: Alerts;
   settingsStore: StoreApi<SettingsState>;
   /** Loads the settings, the session and the cache from storage, once, with no request. */
   restore(): Promise<void>;
   /** Keeps the data in sync while the app is mounted. Returns the function that stops this. */
   start(): () => void;
+  /** Syncs once and displays new alerts. Resolves to whether the server was reached. */
+  synchronizeInBackground(): Promise<boolean>;
 }
 
 const DEFAULT_IO: RuntimeIo = {
@@ -50,8 +56,8 @@ const DEFAULT_IO: RuntimeIo = {
 
 /** Create one runtime per process: the app and the background task share one edit queue. */
 export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): AppRuntime {
-  const { apiUrl, tokenStorage, network } = services;
-  const { storage } = io;
+  const { apiUrl, tokenStorage, network, pushGateway } = services;
+  const { storage, getDeviceTime } = io;
 
   const api = createApiClient({
     apiUrl,
@@ -70,8 +76,15 @@ export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): Ap
   const itinerary = createItinerary({
     api,
     storage,
-    getDeviceTime: io.getDeviceTime,
+    getDeviceTime,
     openSocket: (token, onSignal) => io.openSocket({ apiUrl, token, onSignal }),
+  });
+  const alerts = createAlerts({
+    api,
+    storage,
+    getDeviceTime,
+    gateway: pushGateway,
+    itineraryStore: itinerary.store,
   });
   const session: Session = createSession({
     api,
@@ -80,13 +93,16 @@ export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): Ap
     lifecycle: {
       async openUserData(user, token) {
         await itinerary.open(user.id, token);
+        await alerts.open(user.id);
       },
       async closeUserData() {
+        await alerts.close();
         await itinerary.close();
         queryClient.clear();
       },
       async eraseUserData(keptUserId) {
         settingsStore.getState().clearPersonalSettings();
+        await pushGateway.cancelAll();
         await removeUserData(storage, keptUserId);
       },
     },
@@ -119,6 +135,7 @@ export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): Ap
     if (appState !== 'active') return;
     applyLanguage(settingsStore.getState().language);
     void itinerary.actions.synchronize();
+    void alerts.process();
   }
 
   function start(): () => void {
@@ -127,6 +144,7 @@ export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): Ap
       () => appStateSubscription.remove(),
       itinerary.store.subscribe((state) => onlineManager.setOnline(selectIsOnline(state))),
       network.subscribe(handleNetworkChange),
+      alerts.start(),
     ];
     itinerary.setAutomaticSync(true);
     void restore();
@@ -136,5 +154,22 @@ export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): Ap
     };
   }
 
-  return { api, queryClient, session, itinerary, settingsStore, restore, start };
+  async function synchronizeInBackground(): Promise<boolean> {
+    await restore();
+    await itinerary.actions.synchronize();
+    await alerts.process();
+    return itinerary.store.getState().syncError === null;
+  }
+
+  return {
+    api,
+    queryClient,
+    session,
+    itinerary,
+    alerts,
+    settingsStore,
+    restore,
+    start,
+    synchronizeInBackground,
+  };
 }

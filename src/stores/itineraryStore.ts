@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { SegmentDraft, TripDraft } from '../domain/models';
@@ -13,6 +12,7 @@ import {
   queueSegmentSave,
   queueTripDeletion,
   queueTripSave,
+  resolveRecordId,
 } from '../services/sync/localEdits';
 import { Replica, type EditContext } from '../services/sync/Replica';
 import { SyncEngine } from '../services/sync/SyncEngine';
@@ -70,12 +70,12 @@ export function createItinerary(options: ItineraryOptions): Itinerary {
 
   const actions: ItineraryActions = {
     async saveTrip(draft) {
-      const id = draft.id ?? randomUUID();
+      const id = resolveRecordId(store.getState().rejectedEdits, draft.id);
       await updateEdits((context) => queueTripSave(context, id, draft));
       return id;
     },
     async saveSegment(draft) {
-      const id = draft.id ?? randomUUID();
+      const id = resolveRecordId(store.getState().rejectedEdits, draft.id);
       await updateEdits((context) => queueSegmentSave(context, id, draft));
       return id;
     },

@@ -1,3 +1,4 @@
+import type { Segment } from '../models';
 import { isEditInTrip, isRejectedEdit, type Edit, type Rejection } from './edits';
 
 /** Whether `edit` cannot succeed once the server has refused `refusedEdit`. */
@@ -28,17 +29,21 @@ export function rejectEdit(edits: Edit[], refusedEdit: Edit, rejection: Rejectio
   });
 }
 
-/** The segment edits that were dropped with the refused creation of the trip `tripId`. */
-export function findDroppedSegmentEdits(edits: Edit[], tripId: string): Edit[] {
-  return edits.filter(
-    (edit) => edit.rejection?.reason === 'tripRejected' && isEditInTrip(edit, tripId),
+function isDroppedWithTrip(edit: Edit, tripId: string): boolean {
+  return edit.rejection?.reason === 'tripRejected' && isEditInTrip(edit, tripId);
+}
+
+/** The segments that were dropped with the refused creation of the trip `tripId`. */
+export function findDroppedSegments(edits: Edit[], tripId: string): Segment[] {
+  return edits.flatMap((edit) =>
+    edit.recordType === 'segment' && isDroppedWithTrip(edit, tripId) ? [edit.record] : [],
   );
 }
 
 /** Removes the rejected edits of the record `recordId`, with the edits that they dropped. */
 export function removeRejectedEdits(edits: Edit[], recordId: string): Edit[] {
-  const droppedEdits = findDroppedSegmentEdits(edits, recordId);
   return edits.filter(
-    (edit) => !droppedEdits.includes(edit) && !(edit.rejection && edit.record.id === recordId),
+    (edit) =>
+      !(edit.rejection && edit.record.id === recordId) && !isDroppedWithTrip(edit, recordId),
   );
 }

@@ -50,3 +50,14 @@ export class ApiError extends Error {
 export function isApiError(error: unknown, code?: string): error is ApiError {
   return error instanceof ApiError && (code === undefined || error.code === code);
 }
+
+/** Resolves to the ApiError that `operation` rejects with, or to null if it succeeds. */
+export async function captureApiError(operation: Promise<unknown>): Promise<ApiError | null> {
+  try {
+    await operation;
+    return null;
+  } catch (error) {
+    if (isApiError(error)) return error;
+    throw error;
+  }
+}

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { ApiClient } from '../api/apiClient';
-import { isApiError, type ApiError } from '../api/ApiError';
+import { captureApiError, type ApiError } from '../api/ApiError';
 import { pullChanges } from './pullChanges';
 import { pushEdits } from './pushEdits';
 import type { Replica } from './Replica';
@@ -10,16 +10,6 @@ import type { Replica } from './Replica';
 export interface SyncResult {
   pushError: ApiError | null;
   pullError: ApiError | null;
-}
-
-async function captureApiError(operation: Promise<void>): Promise<ApiError | null> {
-  try {
-    await operation;
-    return null;
-  } catch (error) {
-    if (isApiError(error)) return error;
-    throw error;
-  }
 }
 
 /** Exchanges changes between a Replica and the server, one cycle at a time. */

@@ -3,16 +3,20 @@ import { randomUUID } from 'expo-crypto';
 import type { SegmentDraft, TripDraft } from '../../domain/models';
 import { getEditTimestamp, type Edit, type EditTarget } from '../../domain/sync/edits';
 import { mergeFlightObservation } from '../../domain/sync/flightObservation';
-import { findDroppedSegmentEdits, removeRejectedEdits } from '../../domain/sync/rejections';
+import { findDroppedSegments, removeRejectedEdits } from '../../domain/sync/rejections';
 import type { EditContext } from './Replica';
 
-/** A new edit supersedes the record's rejected ones. */
 function appendEdit(edits: Edit[], operation: Edit['operation'], target: EditTarget): Edit[] {
   const sequence = (edits.at(-1)?.sequence ?? 0) + 1;
-  return [
-    ...removeRejectedEdits(edits, target.record.id),
-    { ...target, id: randomUUID(), sequence, operation, rejection: null },
-  ];
+  return [...edits, { ...target, id: randomUUID(), sequence, operation, rejection: null }];
+}
+
+/** The server never accepts a deleted record's id again, so its reopened draft gets a new one. */
+export function resolveRecordId(rejectedEdits: Edit[], draftId: string | undefined): string {
+  const isDeleted = rejectedEdits.some(
+    ({ record, rejection }) => record.id === draftId && rejection?.reason === 'deleted',
+  );
+  return draftId && !isDeleted ? draftId : randomUUID();
 }
 
 /** Saving a trip that the server refused also queues the segments that were dropped with it. */
@@ -20,9 +24,12 @@ export function queueTripSave(context: EditContext, id: string, draft: TripDraft
   const stored = context.records.trips[id];
   const updatedAt = getEditTimestamp(context.now, stored ? [stored] : []);
   const record = { ...draft, id, createdAt: stored?.createdAt ?? updatedAt, updatedAt };
-  return findDroppedSegmentEdits(context.edits, id).reduce(
-    (edits, droppedEdit) => appendEdit(edits, 'create', droppedEdit),
-    appendEdit(context.edits, stored ? 'update' : 'create', { recordType: 'trip', record }),
+  const draftId = draft.id ?? id;
+  const otherEdits = removeRejectedEdits(context.edits, draftId);
+  return findDroppedSegments(context.edits, draftId).reduce(
+    (edits, segment) =>
+      appendEdit(edits, 'create', { recordType: 'segment', record: { ...segment, tripId: id } }),
+    appendEdit(otherEdits, stored ? 'update' : 'create', { recordType: 'trip', record }),
   );
 }
 
@@ -30,7 +37,8 @@ export function queueSegmentSave(context: EditContext, id: string, draft: Segmen
   const stored = context.records.segments[id];
   const updatedAt = getEditTimestamp(context.now, stored ? [stored] : []);
   const record = { ...draft, id, updatedAt, flight: mergeFlightObservation(draft, stored) };
-  return appendEdit(context.edits, stored ? 'update' : 'create', { recordType: 'segment', record });
+  const otherEdits = removeRejectedEdits(context.edits, draft.id ?? id);
+  return appendEdit(otherEdits, stored ? 'update' : 'create', { recordType: 'segment', record });
 }
 
 export function queueTripDeletion({ edits, records, now }: EditContext, id: string): Edit[] {

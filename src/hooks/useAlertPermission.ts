@@ -1,0 +1,40 @@
+import { useCallback } from 'react';
+
+import { usePlatform } from '../platform/PlatformContext';
+import { useAppRuntime } from '../stores/AppRuntimeProvider';
+import { useAlertState } from './useAlerts';
+import { useSettings } from './useSettings';
+
+/** Returns the function to call after a flight is saved. It asks once, and says why first. */
+export function useAlertPermissionPrompt(): () => void {
+  const { alerts, settingsStore } = useAppRuntime();
+  return useCallback(() => {
+    const { hasPromptedForAlerts } = settingsStore.getState();
+    if (hasPromptedForAlerts || alerts.store.getState().permission !== 'undetermined') return;
+    alerts.store.setState({ isPermissionPromptVisible: true });
+  }, [alerts, settingsStore]);
+}
+
+export interface AlertPermission {
+  /** The user has declined, in the app's prompt or in the system's. */
+  isDeclined: boolean;
+  isGranted: boolean;
+  /** Whether `enableAlerts` has to leave the app. */
+  requiresSettings: boolean;
+  enableAlerts: () => Promise<void>;
+}
+
+export function useAlertPermission(): AlertPermission {
+  const { alerts } = useAppRuntime();
+  const { pushGateway } = usePlatform();
+  const permission = useAlertState((state) => state.permission);
+  const hasPrompted = useSettings((settings) => settings.hasPromptedForAlerts);
+  const requiresSettings = permission === 'denied';
+  return {
+    isDeclined: requiresSettings || (permission === 'undetermined' && hasPrompted),
+    isGranted: permission === 'granted',
+    requiresSettings,
+    enableAlerts: () =>
+      requiresSettings ? pushGateway.openSettings() : alerts.requestPermission(),
+  };
+}

@@ -1,0 +1,165 @@
+import { Mutex } from 'async-mutex';
+import { AppState } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { NotificationSettings } from '../domain/models';
+import { i18n } from '../i18n/i18n';
+import type {
+  NotificationPermission,
+  PushGateway,
+  PushPayload,
+} from '../platform/push/PushGateway';
+import { AlertLedger } from '../services/alerts/AlertLedger';
+import { dispatchAlerts } from '../services/alerts/dispatchAlerts';
+import { scheduleReminders } from '../services/alerts/scheduleReminders';
+import { sendReceipts } from '../services/alerts/sendReceipts';
+import type { ApiClient } from '../services/api/apiClient';
+import { captureApiError } from '../services/api/ApiError';
+import type { KeyValueStorage } from '../services/storage';
+import type { ItineraryState } from '../services/sync/itineraryState';
+
+export interface AlertState {
+  /** Null until the system has answered. */
+  permission: NotificationPermission | null;
+  isPermissionPromptVisible: boolean;
+  /** The alert in the in-app banner. */
+  banner: PushPayload | null;
+  /** The alert that the user tapped, until the app has opened its flight. */
+  pressedAlert: PushPayload | null;
+  /** Notifications read on this device whose records do not say so yet. */
+  locallyReadIds: string[];
+}
+
+export interface Alerts {
+  store: StoreApi<AlertState>;
+  requestPermission(): Promise<void>;
+  markAsRead(notificationIds: string[]): Promise<void>;
+  /** Applies the server's settings to the local reminders. */
+  applySettings(settings: NotificationSettings): Promise<void>;
+  /** Displays new alerts, schedules reminders and sends receipts. */
+  process(): Promise<void>;
+  open(userId: string): Promise<void>;
+  close(): Promise<void>;
+  /** Processes on every relevant change. Returns the function that stops this. */
+  start(): () => void;
+}
+
+interface AlertOptions {
+  api: ApiClient;
+  storage: KeyValueStorage;
+  gateway: PushGateway;
+  itineraryStore: StoreApi<ItineraryState>;
+  getDeviceTime: () => number;
+}
+
+const EMPTY_USER_STATE = {
+  isPermissionPromptVisible: false,
+  banner: null,
+  pressedAlert: null,
+  locallyReadIds: [],
+};
+
+export function createAlerts(options: AlertOptions): Alerts {
+  const { api, storage, gateway, itineraryStore, getDeviceTime } = options;
+  const store = createStore<AlertState>(() => ({ ...EMPTY_USER_STATE, permission: null }));
+  // Separate, so that a slow request never delays an alert.
+  const displayMutex = new Mutex();
+  const requestMutex = new Mutex();
+  let ledger: AlertLedger | null = null;
+  let isStarted = false;
+
+  function showBanner(payload: PushPayload): boolean {
+    const isOnScreen = isStarted && AppState.currentState !== 'background';
+    if (isOnScreen) store.setState({ banner: payload });
+    return isOnScreen;
+  }
+
+  async function updateDevice(): Promise<void> {
+    const permission = await gateway.getPermission();
+    store.setState({ permission });
+    if (!ledger) return;
+    const { records, lastSyncedAt } = itineraryStore.getState();
+    const isPermissionGranted = permission === 'granted';
+    const context = { gateway, ledger, records, isPermissionGranted };
+    if (lastSyncedAt !== null)
+      await dispatchAlerts({ ...context, now: getDeviceTime() }, showBanner);
+    await scheduleReminders({ ...context, now: getDeviceTime() });
+  }
+
+  async function updateServer(): Promise<void> {
+    const { records, syncError } = itineraryStore.getState();
+    // A failure needs no handling: the receipts stay in the ledger and follow the next sync.
+    if (ledger && !syncError) await captureApiError(sendReceipts(api, ledger, records));
+  }
+
+  async function process(): Promise<void> {
+    await displayMutex.runExclusive(updateDevice);
+    await requestMutex.runExclusive(updateServer);
+  }
+
+  function handleItineraryChange(state: ItineraryState, previous: ItineraryState): void {
+    if (state.records !== previous.records || state.lastSyncedAt !== previous.lastSyncedAt) {
+      void process();
+    }
+  }
+
+  function handleReceive(_userId: string, payload: PushPayload): void {
+    // dispatchAlerts shows the banner for the alerts that it sends.
+    if (ledger?.data.remindersByKey[payload.key]) showBanner(payload);
+  }
+
+  return {
+    store,
+    process,
+
+    async requestPermission() {
+      store.setState({ permission: await gateway.requestPermission() });
+      void process();
+    },
+
+    async markAsRead(notificationIds) {
+      if (!ledger || notificationIds.length === 0) return;
+      const unsentReadIds = [...new Set([...ledger.data.unsentReadIds, ...notificationIds])];
+      store.setState({ locallyReadIds: unsentReadIds });
+      await ledger.update({ unsentReadIds });
+      void process();
+    },
+
+    async applySettings({ isCheckinOpenEnabled }) {
+      if (ledger?.data.isReminderEnabled === isCheckinOpenEnabled) return;
+      await ledger?.update({ isReminderEnabled: isCheckinOpenEnabled });
+      void process();
+    },
+
+    async open(userId) {
+      const openedLedger = new AlertLedger(storage, userId);
+      await openedLedger.load();
+      ledger = openedLedger;
+      store.setState({ locallyReadIds: ledger.data.unsentReadIds });
+      if (isStarted) void process();
+    },
+
+    async close() {
+      if (ledger) ledger.isClosed = true;
+      ledger = null;
+      await displayMutex.waitForUnlock();
+      store.setState(EMPTY_USER_STATE);
+    },
+
+    start() {
+      isStarted = true;
+      i18n.on('languageChanged', process);
+      const unsubscribeFunctions = [
+        () => i18n.off('languageChanged', process),
+        itineraryStore.subscribe(handleItineraryChange),
+        gateway.onReceive(handleReceive),
+        gateway.onPress((_userId, pressedAlert) => store.setState({ pressedAlert })),
+      ];
+      void process();
+      return () => {
+        isStarted = false;
+        unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      };
+    },
+  };
+}
