@@ -5,7 +5,7 @@ import logging
 from flask import Flask
 from flask_cors import CORS
 
-from dev import flights, outbox
+from dev import bookings, demo, flights, outbox
 from dev.flight_feed import ScriptedFlightFeed
 from dev.locations import SampleGeocoder, SampleRouter
 from dev.settings import SIGN_IN_CODE, load_development_settings
@@ -16,6 +16,8 @@ from gatefold.providers import Providers
 PREVIEW_ORIGIN_PATTERN = r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"
 
 DEVELOPMENT_BLUEPRINTS = [
+    bookings.blueprint,
+    demo.blueprint,
     flights.blueprint,
     outbox.blueprint,
 ]
@@ -30,6 +32,8 @@ def create_development_app() -> Flask:
         flight_feed=ScriptedFlightFeed(settings.redis_url),
         geocoder=SampleGeocoder(),
         router=SampleRouter(),
+        offer_provider=bookings.FakeOfferProvider(settings.redis_url),
+        payment_gateway=bookings.FakePaymentGateway(settings.redis_url),
     )
     app = create_app(settings, providers)
     for blueprint in DEVELOPMENT_BLUEPRINTS:

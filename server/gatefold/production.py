@@ -8,6 +8,7 @@ from pydantic import ValidationError
 from pydantic_settings import BaseSettings
 
 from gatefold.app import create_app
+from gatefold.bookings.factories import create_offer_provider, create_payment_gateway
 from gatefold.flights.http_feed import HttpFlightStatusFeed
 from gatefold.locations.factories import create_geocoder, create_router
 from gatefold.logging_config import configure_logging
@@ -25,6 +26,8 @@ def create_providers(settings: Settings, smtp_settings: SmtpSettings) -> Provide
         flight_feed=HttpFlightStatusFeed(feed_url) if feed_url else None,
         geocoder=create_geocoder(settings),
         router=create_router(settings),
+        offer_provider=create_offer_provider(settings),
+        payment_gateway=create_payment_gateway(settings),
     )
 
 

@@ -48,7 +48,7 @@ def search_flight_offers(user_id: UUID, query: FlightOfferQuery) -> OfferList:
         raise FieldError("destination", "same_as_origin", "must differ from origin")
     reject_past_date("departureDate", query.departure_date, origin.time_zone)
     if query.return_date and query.return_date < query.departure_date:
-        raise FieldError("returnDate", "before_start", "must not be before departureDate")
+        raise FieldError("returnDate", "end_before_start", "must not be before departureDate")
 
     search = FlightSearch(
         origin=origin,
