@@ -11,6 +11,8 @@ from sqlalchemy.exc import OperationalError
 
 from dev.app import create_development_app
 from dev.database import create_database, drop_database
+from dev.demo import create_demo_account
+from dev.flights import get_scripted_feed
 from dev.openapi import OPENAPI_PATH, render_openapi
 from dev.outbox import create_outbox_table
 from dev.settings import get_api_address, load_development_settings
@@ -45,6 +47,9 @@ def prepare_database(reset: bool) -> None:
     with create_development_app().app_context():
         upgrade()
         create_outbox_table()
+        if reset:
+            get_scripted_feed().clear_reports()
+        create_demo_account()
 
 
 @cli.command("api")

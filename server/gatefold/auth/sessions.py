@@ -57,13 +57,13 @@ def create_session(user_id: UUID) -> str:
     )
     db.session.add(session)
     claims = {"sub": str(user_id), "sid": str(session.id)}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, _get_signing_key(), JWT_ALGORITHM)
 
 
 def authenticate_token(token: str) -> AuthenticatedSession:
     """Return the session of `token`, extending its expiry, or raise UnauthorizedError."""
     try:
-        claims = jwt.decode(token, get_settings().secret_key.get_secret_value(), [JWT_ALGORITHM])
+        claims = jwt.decode(token, _get_signing_key(), [JWT_ALGORITHM])
     except jwt.InvalidTokenError:
         raise UnauthorizedError from None
 
@@ -115,3 +115,7 @@ def get_current_user() -> User:
     if user is None:
         raise UnauthorizedError
     return user
+
+
+def _get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
