@@ -1,0 +1,96 @@
+import { getSegmentRoute } from '../flightEditor/flightRoute';
+import { isPinned, listSegmentLocations } from '../map/segmentLocations';
+import {
+  isFlightSegment,
+  type Airport,
+  type FlightSegment,
+  type Segment,
+  type Trip,
+} from '../models';
+import type { AddressSelection, CitySelection } from './selections';
+
+const MAX_MATCH_COUNT = 8;
+
+function splitWords(text: string): string[] {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .split(/[\s,.'’()/-]+/)
+    .filter(Boolean);
+}
+
+/** Returns the first few `items` in whose text each word of `query` starts a word. */
+export function filterByQuery<Item>(
+  items: readonly Item[],
+  query: string,
+  getText: (item: Item) => string,
+): Item[] {
+  const prefixes = splitWords(query);
+  return items
+    .filter((item) => {
+      const words = splitWords(getText(item));
+      return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
+    })
+    .slice(0, MAX_MATCH_COUNT);
+}
+
+function removeDuplicates<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+  const seenKeys = new Set<string>();
+  return items.filter((item) => !seenKeys.has(getKey(item)) && seenKeys.add(getKey(item)));
+}
+
+function listFlightAirports(segment: FlightSegment): Airport[] {
+  const { departureAirport, arrivalAirport } = getSegmentRoute(segment);
+  return [departureAirport, arrivalAirport].filter((airport) => airport !== null);
+}
+
+/** Returns `recentAirports`, then the airports of the saved flights, latest flight first. */
+export function listSavedAirports(
+  recentAirports: readonly Airport[],
+  segments: readonly Segment[],
+): Airport[] {
+  const flights = segments
+    .filter(isFlightSegment)
+    .sort((first, second) => Date.parse(second.startAt) - Date.parse(first.startAt));
+  const airports = [...recentAirports, ...flights.flatMap(listFlightAirports)];
+  return removeDuplicates(airports, ({ iata }) => iata);
+}
+
+/** Returns the located destinations of `trips`, latest trip first. */
+export function listSavedCities(trips: readonly Trip[]): CitySelection[] {
+  const cities = trips
+    .filter((trip) => trip.destinationLat !== null)
+    .sort((first, second) => second.startDate.localeCompare(first.startDate))
+    .map((trip) => ({
+      name: trip.destinationCity,
+      lat: trip.destinationLat,
+      lng: trip.destinationLng,
+      countryCode: trip.destinationCountryCode,
+      timeZone: trip.destinationTimeZone,
+    }));
+  return removeDuplicates(cities, ({ name, countryCode }) => `${name}:${countryCode}`);
+}
+
+export interface SavedAddress extends AddressSelection {
+  segmentType: Segment['type'];
+}
+
+/** Returns the pinned addresses of `segments`: the hotel and the airport that a taxi goes to. */
+export function listSavedAddresses(segments: readonly Segment[]): SavedAddress[] {
+  // A taxi's ends usually repeat the address of another segment, which has the better name.
+  const taxisLast = [...segments].sort(
+    (first, second) => Number(first.type === 'taxi') - Number(second.type === 'taxi'),
+  );
+  const addresses = taxisLast
+    .flatMap(listSegmentLocations)
+    .filter(isPinned)
+    .map(({ segment, endpoint, name, address, coordinates }) => ({
+      segmentType: segment.type,
+      name: segment.type === 'taxi' ? null : name,
+      address: address ?? name,
+      coordinates,
+      timeZone: endpoint === 'start' ? segment.startTimeZone : segment.endTimeZone,
+    }));
+  return removeDuplicates(addresses, ({ coordinates }) => `${coordinates.lat},${coordinates.lng}`);
+}

@@ -1,0 +1,70 @@
+import { toCoordinates, type Coordinates } from '../map/geometry';
+import type { Address, Trip } from '../models';
+
+/** A city that was typed rather than chosen has only its name. */
+export interface CitySelection {
+  name: string;
+  lat: number | null;
+  lng: number | null;
+  countryCode: string | null;
+  timeZone: string | null;
+}
+
+/** An address that was typed rather than chosen has no coordinates. */
+export interface AddressSelection {
+  name: string | null;
+  address: string;
+  coordinates: Coordinates | null;
+  timeZone: string | null;
+  isPinManual?: boolean;
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+export function createTypedCity(name: string): CitySelection {
+  return { name, lat: null, lng: null, countryCode: null, timeZone: null };
+}
+
+export function createTypedAddress(address: string): AddressSelection {
+  return { name: null, address, coordinates: null, timeZone: null };
+}
+
+export function getTripCoordinates(trip: Trip | undefined): Coordinates | null {
+  return toCoordinates(trip?.destinationLat, trip?.destinationLng);
+}
+
+/**
+ * Converts a search result. An area gives no coordinates, and `query` stays the address if it
+ * has a house number or several parts, since it then says more than the area's name.
+ */
+export function selectAddress(result: Address, query: string): AddressSelection {
+  const { name, address, lat, lng, timeZone } = result;
+  if (!result.isApproximate) return { name, address, coordinates: { lat, lng }, timeZone };
+  return { ...createTypedAddress(/[\d,]/.test(query) ? query : address), timeZone };
+}
+
+/** Returns `next`, with the manual pin of `previous` if only the text was retyped. */
+export function keepManualPin(
+  previous: AddressSelection | null,
+  next: AddressSelection,
+): AddressSelection {
+  return previous?.isPinManual && !next.coordinates
+    ? { ...previous, name: null, address: next.address }
+    : next;
+}
+
+/** Returns the address without a leading repetition of the name; null if nothing is left. */
+export function getAddressAfterName({
+  name,
+  address,
+}: Pick<AddressSelection, 'name' | 'address'>): string | null {
+  if (!name || !address.startsWith(name)) return address;
+  return address.slice(name.length).replace(/^[,\s]+/, '') || null;
+}
+
+/** Returns one line with the name first: "Hotel Azulejo, Rua Garrett 64, Lisboa". */
+export function formatNamedAddress(selection: AddressSelection): string {
+  return [selection.name, getAddressAfterName(selection)].filter(Boolean).join(', ');
+}
