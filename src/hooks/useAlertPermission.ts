@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { usePlatform } from '../platform/PlatformContext';
+import type { NotificationPermission } from '../platform/push/PushGateway';
 import { useAppRuntime } from '../stores/AppRuntimeProvider';
 import { useAlertState } from './useAlerts';
 import { useSettings } from './useSettings';
@@ -16,11 +17,10 @@ export function useAlertPermissionPrompt(): () => void {
 }
 
 export interface AlertPermission {
+  permission: NotificationPermission | null;
   /** The user has declined, in the app's prompt or in the system's. */
   isDeclined: boolean;
-  isGranted: boolean;
-  /** Whether `enableAlerts` has to leave the app. */
-  requiresSettings: boolean;
+  /** Shows the system's dialog, or its settings if it no longer shows the dialog. */
   enableAlerts: () => Promise<void>;
 }
 
@@ -29,12 +29,10 @@ export function useAlertPermission(): AlertPermission {
   const { pushGateway } = usePlatform();
   const permission = useAlertState((state) => state.permission);
   const hasPrompted = useSettings((settings) => settings.hasPromptedForAlerts);
-  const requiresSettings = permission === 'denied';
+  const isDenied = permission === 'denied';
   return {
-    isDeclined: requiresSettings || (permission === 'undetermined' && hasPrompted),
-    isGranted: permission === 'granted',
-    requiresSettings,
-    enableAlerts: () =>
-      requiresSettings ? pushGateway.openSettings() : alerts.requestPermission(),
+    permission,
+    isDeclined: isDenied || (permission === 'undetermined' && hasPrompted),
+    enableAlerts: () => (isDenied ? pushGateway.openSettings() : alerts.requestPermission()),
   };
 }

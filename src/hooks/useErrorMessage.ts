@@ -6,12 +6,18 @@ import errorMessages from '../i18n/locales/en/errors.json';
 import { isApiError } from '../services/api/ApiError';
 import { StorageFullError } from '../services/storage';
 
-function isKnownCode(code: string): code is keyof typeof errorMessages {
+type KnownCode = keyof typeof errorMessages;
+
+function isKnownCode(code: string): code is KnownCode {
   return Object.hasOwn(errorMessages, code);
 }
 
-export function translateErrorCode(t: TFunction, code: string): string {
-  return t(`errors.${isKnownCode(code) ? code : 'unknown'}`);
+export function translateErrorCode(
+  t: TFunction,
+  code: string,
+  fallbackCode: KnownCode = 'unknown',
+): string {
+  return t(`errors.${isKnownCode(code) ? code : fallbackCode}`);
 }
 
 function getErrorCode(error: unknown): string {

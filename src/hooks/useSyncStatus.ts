@@ -24,9 +24,13 @@ export function usePendingEditCount(): number {
   return useItinerary(({ pendingEdits }) => pendingEdits.length);
 }
 
-/** For a trip's id, the edits of its segments count too. */
-export function useHasPendingEdit(recordId: string): boolean {
-  return useItinerary(({ pendingEdits }) =>
-    pendingEdits.some((edit) => edit.record.id === recordId || isEditInTrip(edit, recordId)),
+/** For a trip's id, the edits of its segments count too. An edit in flight is not stalled. */
+export function useHasStalledEdit(recordId: string): boolean {
+  return useItinerary(
+    (state) =>
+      (state.isQueueStalled || !selectIsOnline(state)) &&
+      state.pendingEdits.some(
+        (edit) => edit.record.id === recordId || isEditInTrip(edit, recordId),
+      ),
   );
 }

@@ -13,7 +13,7 @@ import { AlertLedger } from '../services/alerts/AlertLedger';
 import { dispatchAlerts } from '../services/alerts/dispatchAlerts';
 import { scheduleReminders } from '../services/alerts/scheduleReminders';
 import { sendReceipts } from '../services/alerts/sendReceipts';
-import type { ApiClient } from '../services/api/apiClient';
+import { unwrapResponse, type ApiClient } from '../services/api/apiClient';
 import { captureApiError } from '../services/api/ApiError';
 import type { KeyValueStorage } from '../services/storage';
 import type { ItineraryState } from '../services/sync/itineraryState';
@@ -22,8 +22,8 @@ export interface AlertState {
   /** Null until the system has answered. */
   permission: NotificationPermission | null;
   isPermissionPromptVisible: boolean;
-  /** The alert in the in-app banner. */
-  banner: PushPayload | null;
+  /** The alerts that wait for the in-app banner, one per flight. The first is on screen. */
+  banners: PushPayload[];
   /** The alert that the user tapped, until the app has opened its flight. */
   pressedAlert: PushPayload | null;
   /** Notifications read on this device whose records do not say so yet. */
@@ -34,10 +34,14 @@ export interface Alerts {
   store: StoreApi<AlertState>;
   requestPermission(): Promise<void>;
   markAsRead(notificationIds: string[]): Promise<void>;
-  /** Applies the server's settings to the local reminders. */
-  applySettings(settings: NotificationSettings): Promise<void>;
+  dismissBanner(): void;
+  pressAlert(alert: PushPayload): void;
+  /** This and the next two reject with an ApiError. */
+  registerDevice(): Promise<void>;
+  fetchSettings(): Promise<NotificationSettings>;
+  saveSettings(settings: NotificationSettings): Promise<NotificationSettings>;
   /** Displays new alerts, schedules reminders and sends receipts. */
-  process(): Promise<void>;
+  processAlerts(): Promise<void>;
   open(userId: string): Promise<void>;
   close(): Promise<void>;
   /** Processes on every relevant change. Returns the function that stops this. */
@@ -54,7 +58,7 @@ interface AlertOptions {
 
 const EMPTY_USER_STATE = {
   isPermissionPromptVisible: false,
-  banner: null,
+  banners: [],
   pressedAlert: null,
   locallyReadIds: [],
 };
@@ -70,8 +74,24 @@ export function createAlerts(options: AlertOptions): Alerts {
 
   function showBanner(payload: PushPayload): boolean {
     const isOnScreen = isStarted && AppState.currentState !== 'background';
-    if (isOnScreen) store.setState({ banner: payload });
+    if (isOnScreen) store.setState({ banners: [...listOtherBanners(payload), payload] });
     return isOnScreen;
+  }
+
+  function listOtherBanners({ segmentId }: PushPayload): PushPayload[] {
+    return store.getState().banners.filter((banner) => banner.segmentId !== segmentId);
+  }
+
+  function pressAlert(pressedAlert: PushPayload): void {
+    store.setState({ pressedAlert, banners: listOtherBanners(pressedAlert) });
+  }
+
+  async function applySettings(settings: NotificationSettings): Promise<NotificationSettings> {
+    if (ledger && ledger.data.isReminderEnabled !== settings.isCheckinOpenEnabled) {
+      await ledger.update({ isReminderEnabled: settings.isCheckinOpenEnabled });
+      void processAlerts();
+    }
+    return settings;
   }
 
   async function updateDevice(): Promise<void> {
@@ -92,14 +112,14 @@ export function createAlerts(options: AlertOptions): Alerts {
     if (ledger && !syncError) await captureApiError(sendReceipts(api, ledger, records));
   }
 
-  async function process(): Promise<void> {
+  async function processAlerts(): Promise<void> {
     await displayMutex.runExclusive(updateDevice);
     await requestMutex.runExclusive(updateServer);
   }
 
   function handleItineraryChange(state: ItineraryState, previous: ItineraryState): void {
     if (state.records !== previous.records || state.lastSyncedAt !== previous.lastSyncedAt) {
-      void process();
+      void processAlerts();
     }
   }
 
@@ -110,11 +130,16 @@ export function createAlerts(options: AlertOptions): Alerts {
 
   return {
     store,
-    process,
+    processAlerts,
+    pressAlert,
+    dismissBanner: () => store.setState(({ banners }) => ({ banners: banners.slice(1) })),
+    fetchSettings: () => unwrapResponse(api.GET('/notification-settings')).then(applySettings),
+    saveSettings: (body) =>
+      unwrapResponse(api.PUT('/notification-settings', { body })).then(applySettings),
 
     async requestPermission() {
       store.setState({ permission: await gateway.requestPermission() });
-      void process();
+      void processAlerts();
     },
 
     async markAsRead(notificationIds) {
@@ -122,13 +147,13 @@ export function createAlerts(options: AlertOptions): Alerts {
       const unsentReadIds = [...new Set([...ledger.data.unsentReadIds, ...notificationIds])];
       store.setState({ locallyReadIds: unsentReadIds });
       await ledger.update({ unsentReadIds });
-      void process();
+      void processAlerts();
     },
 
-    async applySettings({ isCheckinOpenEnabled }) {
-      if (ledger?.data.isReminderEnabled === isCheckinOpenEnabled) return;
-      await ledger?.update({ isReminderEnabled: isCheckinOpenEnabled });
-      void process();
+    async registerDevice() {
+      const deviceToken = await gateway.getDeviceToken();
+      await gateway.register(deviceToken);
+      if (deviceToken) await unwrapResponse(api.PUT('/device-token', { body: deviceToken }));
     },
 
     async open(userId) {
@@ -136,7 +161,7 @@ export function createAlerts(options: AlertOptions): Alerts {
       await openedLedger.load();
       ledger = openedLedger;
       store.setState({ locallyReadIds: ledger.data.unsentReadIds });
-      if (isStarted) void process();
+      if (isStarted) void processAlerts();
     },
 
     async close() {
@@ -148,14 +173,14 @@ export function createAlerts(options: AlertOptions): Alerts {
 
     start() {
       isStarted = true;
-      i18n.on('languageChanged', process);
+      i18n.on('languageChanged', processAlerts);
       const unsubscribeFunctions = [
-        () => i18n.off('languageChanged', process),
+        () => i18n.off('languageChanged', processAlerts),
         itineraryStore.subscribe(handleItineraryChange),
         gateway.onReceive(handleReceive),
-        gateway.onPress((_userId, pressedAlert) => store.setState({ pressedAlert })),
+        gateway.onPress((_userId, payload) => pressAlert(payload)),
       ];
-      void process();
+      void processAlerts();
       return () => {
         isStarted = false;
         unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());

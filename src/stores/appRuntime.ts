@@ -54,7 +54,7 @@ const DEFAULT_IO: RuntimeIo = {
   getDeviceTime: () => Date.now(),
 };
 
-/** Create one runtime per process: the app and the background task share one edit queue. */
+/** Create one runtime per processAlerts: the app and the background task share one edit queue. */
 export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): AppRuntime {
   const { apiUrl, tokenStorage, network, pushGateway } = services;
   const { storage, getDeviceTime } = io;
@@ -135,7 +135,7 @@ export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): Ap
     if (appState !== 'active') return;
     applyLanguage(settingsStore.getState().language);
     void itinerary.actions.synchronize();
-    void alerts.process();
+    void alerts.processAlerts();
   }
 
   function start(): () => void {
@@ -157,7 +157,7 @@ export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): Ap
   async function synchronizeInBackground(): Promise<boolean> {
     await restore();
     await itinerary.actions.synchronize();
-    await alerts.process();
+    await alerts.processAlerts();
     return itinerary.store.getState().syncError === null;
   }
 

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { User } from '../domain/models';
+import { i18n } from '../i18n/i18n';
 import type { TokenStorage } from '../platform/tokenStorage/TokenStorage';
 import { unwrapResponse, type ApiClient } from '../services/api/apiClient';
 import { attemptWrite, type KeyValueStorage } from '../services/storage';
@@ -16,7 +17,7 @@ export interface SessionState {
 
 /** The actions that call the API reject with an ApiError. */
 export interface SessionActions {
-  requestCode(email: string, locale?: string): Promise<void>;
+  requestCode(email: string): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
   /** Works offline, and discards unsent edits. */
   signOut(): Promise<void>;
@@ -83,12 +84,12 @@ export function createSession({ api, storage, tokenStorage, lifecycle }: Session
   }
 
   const actions: SessionActions = {
-    async requestCode(email, locale) {
-      await unwrapResponse(api.POST('/auth/code', { body: { email, locale } }));
+    async requestCode(email) {
+      await unwrapResponse(api.POST('/auth/code', { body: { email, locale: i18n.language } }));
     },
 
     async signIn(email, code) {
-      const request = api.POST('/auth/verify', { body: { email, code } });
+      const request = api.POST('/auth/verify', { body: { email, code, locale: i18n.language } });
       const { token, user } = await unwrapResponse(request);
       await transitionMutex.runExclusive(async () => {
         const previousUser = await readStoredUser(storage);

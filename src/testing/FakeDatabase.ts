@@ -35,11 +35,16 @@ export class FakeDatabase {
 
   saveRecord(name: EditableName, input: Trip | Segment, mayCreate: boolean): Row['record'] {
     const row = this.rows.get(input.id);
-    const isTripMissing = 'tripId' in input && this.rows.get(input.tripId)?.isDeleted !== false;
-    if (row?.isDeleted || (!row && !mayCreate) || isTripMissing) {
-      throw new ApiError(404, 'not_found', `${input.id} was not found`);
+    const parentRow = 'tripId' in input ? this.rows.get(input.tripId) : null;
+    if (row?.isDeleted || parentRow?.isDeleted) {
+      throw new ApiError(410, 'record_deleted', `${input.id} or its trip has been deleted`);
+    }
+    if ((!row && !mayCreate) || parentRow === undefined) {
+      throw new ApiError(404, 'not_found', `${input.id} or its trip was not found`);
     }
     const updatedAt = this.clampTime(input.updatedAt);
+    const isReplay = row && mayCreate && Date.parse(updatedAt) <= Date.parse(row.record.updatedAt!);
+    if (isReplay) return row.record;
     if (row) this.assertNotEditedAfter([row], updatedAt);
     const record = { ...input, updatedAt };
     if ('flight' in record) record.flight = mergeFlightObservation(record, row?.record as Segment);
@@ -56,6 +61,7 @@ export class FakeDatabase {
   }
 
   readChanges(cursor: number) {
+    if (cursor > this.revision) throw new ApiError(410, 'cursor_expired', `${cursor} is ahead`);
     const changedRows = [...this.rows.values()]
       .filter(({ revision }) => revision > cursor)
       .sort((a, b) => a.revision - b.revision);
@@ -65,7 +71,7 @@ export class FakeDatabase {
         .filter((row) => row.name === name && row.isDeleted === isDeleted)
         .map((row) => row.record);
     return {
-      cursor: page.at(-1)?.revision ?? cursor,
+      cursor: String(page.at(-1)?.revision ?? cursor),
       hasMore: changedRows.length > page.length,
       serverTime: new Date(this.getTime()).toISOString(),
       ...Object.fromEntries(COLLECTION_NAMES.map((name) => [name, select(name)])),

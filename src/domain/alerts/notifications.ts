@@ -1,5 +1,10 @@
 import type { Notification, Segment } from '../models';
+import type { Records } from '../sync/records';
 import { DAY_MS, toEpochMs } from '../time';
+
+export function findNotification(records: Records, key: string): Notification | undefined {
+  return Object.values(records.notifications).find((notification) => notification.key === key);
+}
 
 export function isUnread(notification: Notification): boolean {
   return notification.shouldDisplay && notification.readAt === null;

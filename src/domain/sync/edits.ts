@@ -8,7 +8,7 @@ export type EditTarget =
 export interface Rejection {
   /** "conflict": a later edit won. "deleted": the record or its trip is gone. */
   reason: 'conflict' | 'deleted' | 'invalid' | 'tripRejected';
-  /** The API's error code. */
+  /** The API's code for the first refused field, or for the whole error. */
   code: string;
 }
 

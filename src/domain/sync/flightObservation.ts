@@ -1,4 +1,5 @@
 import type { FlightObservation, Segment, SegmentDraft } from '../models';
+import { getLocalDate } from '../time';
 
 const NO_OBSERVATION: FlightObservation = {
   status: 'scheduled',
@@ -15,8 +16,9 @@ const NO_OBSERVATION: FlightObservation = {
 type EditedSegment = Pick<SegmentDraft, 'startAt' | 'flight'>;
 
 function getFlightKey({ flight, startAt }: EditedSegment): string {
-  const localDepartureDate = startAt.slice(0, 'YYYY-MM-DD'.length);
-  return [flight?.carrierCode, flight?.flightNumber, flight?.depIata, localDepartureDate].join(':');
+  return [flight?.carrierCode, flight?.flightNumber, flight?.depIata, getLocalDate(startAt)].join(
+    ':',
+  );
 }
 
 /**

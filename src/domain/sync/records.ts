@@ -39,18 +39,22 @@ function omitRecords<Value>(
 }
 
 /** A trip takes its segments with it, and a segment its notifications. Bookings remain. */
-function deleteRecords(records: Records, tripIds: Set<string>, segmentIds: Set<string>): Records {
-  const trips = omitRecords(records.trips, ({ id }) => tripIds.has(id));
-  const segments = omitRecords(
-    records.segments,
-    ({ id, tripId }) => segmentIds.has(id) || tripIds.has(tripId),
-  );
-  const notifications = omitRecords(records.notifications, ({ segmentId }) => !segments[segmentId]);
-  const detachedBookings = Object.values(records.bookings)
-    .filter(({ segmentId }) => segmentId && !segments[segmentId])
-    .map((booking) => ({ ...booking, segmentId: null }));
-  const bookings = upsertRecords(records.bookings, detachedBookings);
-  return { trips, segments, notifications, bookings };
+function deleteRecords(
+  records: Records,
+  deletedTripIds: string[],
+  deletedSegmentIds: string[],
+): Records {
+  const tripIds = new Set(deletedTripIds);
+  const segmentIds = new Set(deletedSegmentIds);
+  for (const { id, tripId } of Object.values(records.segments)) {
+    if (tripIds.has(tripId)) segmentIds.add(id);
+  }
+  return {
+    trips: omitRecords(records.trips, ({ id }) => tripIds.has(id)),
+    segments: omitRecords(records.segments, ({ id }) => segmentIds.has(id)),
+    notifications: omitRecords(records.notifications, ({ segmentId }) => segmentIds.has(segmentId)),
+    bookings: records.bookings,
+  };
 }
 
 /** Records that `changes` does not touch keep their identity. */
@@ -63,7 +67,7 @@ export function applyChanges(records: Records, changes: RecordChanges): Records 
     bookings: upsertRecords(records.bookings, changes.bookings),
   };
   if (deletedTripIds.length === 0 && deletedSegmentIds.length === 0) return upserted;
-  return deleteRecords(upserted, new Set(deletedTripIds), new Set(deletedSegmentIds));
+  return deleteRecords(upserted, deletedTripIds, deletedSegmentIds);
 }
 
 /** Groups `segments` by trip id, each group in order of start instant. */

@@ -1,3 +1,5 @@
+import { AlertsScreen } from '../../screens/AlertsScreen';
+import { NotificationSettingsScreen } from '../../screens/NotificationSettingsScreen';
 import { Stack } from '../stack';
 
 export type AlertParamList = {
@@ -5,4 +7,9 @@ export type AlertParamList = {
   NotificationSettings: undefined;
 };
 
-export const alertScreens = <Stack.Group>{null}</Stack.Group>;
+export const alertScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Alerts" component={AlertsScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+  </Stack.Group>
+);

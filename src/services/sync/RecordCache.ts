@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import {
   applyChanges,
   COLLECTION_NAMES,
@@ -7,6 +5,7 @@ import {
   type CollectionName,
   type Records,
 } from '../../domain/sync/records';
+import { getDeviceDate } from '../../domain/time';
 import {
   getUserKey,
   readCollection,
@@ -102,7 +101,7 @@ export class RecordCache {
   }
 
   private findEvictableTripId(records: Records): string | undefined {
-    const today = dayjs().format('YYYY-MM-DD');
+    const today = getDeviceDate(Date.now());
     return Object.values(records.trips)
       .filter(({ id, endDate }) => endDate < today && !this.evictedTripIds.includes(id))
       .sort((a, b) => a.endDate.localeCompare(b.endDate))[0]?.id;

@@ -35,6 +35,7 @@ export class SyncEngine {
     const { api, replica } = this;
     const pushError = await captureApiError(pushEdits(api, replica));
     if (replica.isClosed) return { pushError, pullError: null };
+    replica.store.setState({ isQueueStalled: pushError !== null });
     // An edit that keeps failing must not hold back a gate change, so the pull runs regardless.
     const pullError = await captureApiError(pullChanges(api, replica));
     if (pullError && !replica.isClosed) replica.store.setState({ syncError: pullError });

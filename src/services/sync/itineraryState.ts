@@ -18,6 +18,8 @@ export interface ItineraryState {
   lastSyncedAt: number | null;
   /** Why the last pull failed; null after a successful one. */
   syncError: ApiError | null;
+  /** The last attempt to send the pending edits failed, and will be retried. */
+  isQueueStalled: boolean;
   storageFault: StorageFault | null;
   isNetworkConnected: boolean;
 }
@@ -30,6 +32,7 @@ export const EMPTY_USER_STATE: Omit<ItineraryState, 'isNetworkConnected'> = {
   rejectedEdits: [],
   lastSyncedAt: null,
   syncError: null,
+  isQueueStalled: false,
   storageFault: null,
 };
 

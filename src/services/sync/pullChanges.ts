@@ -1,4 +1,5 @@
 import { unwrapResponse, type ApiClient } from '../api/apiClient';
+import { isApiError } from '../api/ApiError';
 import type { Replica } from './Replica';
 import type { Checkpoint } from './storedFormats';
 
@@ -7,9 +8,8 @@ function fetchPage(api: ApiClient, cursor: Checkpoint['cursor']) {
 }
 
 /** Applies all pages at once, so that no screen sees a segment before its trip. */
-export async function pullChanges(api: ApiClient, replica: Replica): Promise<void> {
-  const isComplete = replica.cursor === null;
-  let page = await fetchPage(api, replica.cursor);
+async function pullFromCursor(api: ApiClient, replica: Replica, cursor: Checkpoint['cursor']) {
+  let page = await fetchPage(api, cursor);
   const pages = [page];
   while (page.hasMore && !replica.isClosed) {
     page = await fetchPage(api, page.cursor);
@@ -18,11 +18,21 @@ export async function pullChanges(api: ApiClient, replica: Replica): Promise<voi
   const receivedAt = replica.getDeviceTime();
   await replica.applyPull({
     pages,
-    isComplete,
+    isComplete: cursor === null,
     checkpoint: {
       cursor: page.cursor,
       lastSyncedAt: receivedAt,
       clockOffsetMs: Date.parse(page.serverTime) - receivedAt,
     },
   });
+}
+
+export async function pullChanges(api: ApiClient, replica: Replica): Promise<void> {
+  try {
+    await pullFromCursor(api, replica, replica.cursor);
+  } catch (error) {
+    // The server was restored from a backup that predates the cursor.
+    if (!isApiError(error, 'cursor_expired')) throw error;
+    await pullFromCursor(api, replica, null);
+  }
 }

@@ -32,7 +32,8 @@ async function sendEdit(api: ApiClient, edit: Edit): Promise<RecordChanges> {
   return { segments: [await unwrapResponse(request)] };
 }
 
-function getRejection({ status, code }: ApiError): Rejection {
+function getRejection({ status, code: errorCode, fields }: ApiError): Rejection {
+  const code = Object.values(fields)[0] ?? errorCode;
   if (status === 404 || status === 410) return { reason: 'deleted', code };
   return { reason: status === 409 ? 'conflict' : 'invalid', code };
 }

@@ -53,7 +53,7 @@ export const EDIT_FORMAT = defineFormat<Edit>(
 
 export const CHECKPOINT_FORMAT = z.object({
   /** Null if the cache is incomplete, so that the next pull asks for everything. */
-  cursor: z.number().nullable(),
+  cursor: z.string().nullable(),
   lastSyncedAt: z.number().nullable(),
   /** The server's clock minus the device's. */
   clockOffsetMs: z.number(),
