@@ -14,12 +14,20 @@ interface FormScreenProps {
   header?: ReactNode;
   /** The submit button. It stays in view, above the keyboard. */
   footer?: ReactNode;
+  /** The space to keep visible below the focused field. */
+  keyboardClearance?: number;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
 /** A screen that scrolls the focused field clear of the keyboard and the footer. */
-export function FormScreen({ header, footer, scrollRef, children }: FormScreenProps): ReactNode {
+export function FormScreen({
+  header,
+  footer,
+  keyboardClearance = spacing.xxl,
+  scrollRef,
+  children,
+}: FormScreenProps): ReactNode {
   const styles = useStyles();
   const contentStyle = useContentStyle();
   const bottomInset = useBottomInset();
@@ -28,7 +36,7 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
     <Screen header={header}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + spacing.xxl}
+        bottomOffset={(footer ? footerHeight : 0) + keyboardClearance}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentStyle, !!footer && styles.contentAboveFooter]}
       >

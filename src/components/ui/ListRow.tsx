@@ -4,6 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { RadioIndicator } from './RadioIndicator';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,8 +30,7 @@ function RowIndicator({ isSelected }: { isSelected: boolean | undefined }): Reac
   if (isSelected === undefined) {
     return <Icon name="chevron-forward" size={18} color="textSecondary" />;
   }
-  if (isSelected) return <Icon name="checkmark-circle" size={24} color="accent" />;
-  return <Icon name="ellipse-outline" size={24} color="borderStrong" />;
+  return <RadioIndicator isSelected={isSelected} />;
 }
 
 /** A row with no horizontal padding of its own: RowGroup, Card or Sheet supplies it. */

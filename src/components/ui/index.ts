@@ -26,6 +26,7 @@ export { IconTile } from './IconTile';
 export { Input } from './Input';
 export { ListRow } from './ListRow';
 export { PickerField, type PickerFieldProps } from './PickerField';
+export { RadioIndicator } from './RadioIndicator';
 export { RowGroup } from './RowGroup';
 export { Screen, ScrollScreen, useContentStyle } from './Screen';
 export { ScreenHeader, TabHeader } from './ScreenHeader';
