@@ -24,8 +24,8 @@ export function usePendingEditCount(): number {
   return useItinerary(({ pendingEdits }) => pendingEdits.length);
 }
 
-/** For a trip's id, the edits of its segments count too. An edit in flight is not stalled. */
-export function useHasStalledEdit(recordId: string): boolean {
+/** For a trip's id, the edits of its segments count too. An edit on its first attempt does not. */
+export function useHasPendingEdit(recordId: string): boolean {
   return useItinerary(
     (state) =>
       (state.isQueueStalled || !selectIsOnline(state)) &&

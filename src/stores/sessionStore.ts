@@ -17,7 +17,7 @@ export interface SessionState {
 
 /** The actions that call the API reject with an ApiError. */
 export interface SessionActions {
-  requestCode(email: string): Promise<void>;
+  requestCode(email: string, locale?: string): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
   /** Works offline, and discards unsent edits. */
   signOut(): Promise<void>;
@@ -84,8 +84,8 @@ export function createSession({ api, storage, tokenStorage, lifecycle }: Session
   }
 
   const actions: SessionActions = {
-    async requestCode(email) {
-      await unwrapResponse(api.POST('/auth/code', { body: { email, locale: i18n.language } }));
+    async requestCode(email, locale) {
+      await unwrapResponse(api.POST('/auth/code', { body: { email, locale } }));
     },
 
     async signIn(email, code) {

@@ -9,8 +9,8 @@ import { useItinerary } from '../../hooks/useItinerary';
 import type { PushPayload } from '../../platform/push/PushGateway';
 import { useAppRuntime } from '../../stores/AppRuntimeProvider';
 import { createStyles, durations } from '../../theme';
-import { IconButton, Text, Touchable, useAnnouncement } from '../ui';
-import { AlertIcon } from './AlertIcon';
+import { IconButton, IconTile, Text, Touchable, useAnnouncement } from '../ui';
+import { getAlertAppearance } from './alertAppearance';
 
 /** The alert stays in the inbox after the banner has gone. */
 const BANNER_DURATION_MS = 10_000;
@@ -40,7 +40,7 @@ export function AlertBanner({ alert }: { alert: PushPayload }): ReactNode {
           onPress={() => pressAlert(alert)}
           style={styles.content}
         >
-          <AlertIcon notification={notification} />
+          <IconTile {...getAlertAppearance(notification)} />
           <View style={styles.text}>
             <Text variant="caption" color="textSecondary">
               {alert.title}

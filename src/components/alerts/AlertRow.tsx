@@ -7,8 +7,8 @@ import { useAlertText } from '../../hooks/useAlerts';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockSelector } from '../../hooks/useNow';
 import { createStyles } from '../../theme';
-import { Card, Text } from '../ui';
-import { AlertIcon } from './AlertIcon';
+import { Card, IconTile, Text } from '../ui';
+import { getAlertAppearance } from './alertAppearance';
 
 interface AlertRowProps {
   notification: Notification;
@@ -27,7 +27,7 @@ export const AlertRow = memo(function AlertRow({ notification, isNew }: AlertRow
       onPress={() => navigation.navigate('SegmentDetail', { segmentId: notification.segmentId })}
       style={styles.row}
     >
-      <AlertIcon notification={notification} />
+      <IconTile {...getAlertAppearance(notification)} />
       <View style={styles.text}>
         <View style={styles.header}>
           <Text variant="caption" color="textSecondary" style={styles.title}>

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
-
 import { MIN_REPORTED_DELAY_MINUTES } from '../../domain/flights/flightPhase';
 import type { Notification } from '../../domain/models';
 import type { Tone } from '../../theme';
-import { IconTile, type IconName } from '../ui';
+import type { IconName } from '../ui';
 
-function getAppearance(notification: Notification | undefined): { icon: IconName; tone: Tone } {
+/** `notification` is undefined for a local check-in reminder, which has no record. */
+export function getAlertAppearance(notification: Notification | undefined): {
+  icon: IconName;
+  tone: Tone;
+} {
   if (!notification || notification.kind === 'checkin_open') {
     return { icon: 'ticket', tone: 'success' };
   }
@@ -15,9 +17,4 @@ function getAppearance(notification: Notification | undefined): { icon: IconName
   if (!changes.delay) return { icon: 'airplane', tone: 'hotel' };
   const isDelayed = changes.delay.currentMinutes >= MIN_REPORTED_DELAY_MINUTES;
   return { icon: 'time', tone: isDelayed ? 'warning' : 'success' };
-}
-
-/** `notification` is undefined for a local check-in reminder, which has no record. */
-export function AlertIcon({ notification }: { notification: Notification | undefined }): ReactNode {
-  return <IconTile {...getAppearance(notification)} />;
 }
