@@ -23,7 +23,7 @@ def find_flight_schedules(query: FlightScheduleQuery) -> list[FlightSchedule]:
         )
     except FlightFeedError as error:
         logger.warning("Schedule lookup failed: %s", error)
-        raise ApiError(503, "provider_unavailable", "The flight feed did not answer") from None
+        raise ApiError(503, "service_unavailable", "The flight feed did not answer") from None
     schedules = map(_create_schedule, sorted(legs, key=lambda leg: leg.departure_at))
     return [schedule for schedule in schedules if schedule]
 

@@ -3,6 +3,8 @@
 from datetime import UTC
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import inspect
+
 from gatefold.clock import get_current_time
 from gatefold.errors import FieldError
 from gatefold.flights.alert_rules import derive_estimates_from_delay
@@ -24,6 +26,8 @@ def apply_flight_input(segment: Segment, flight_input: FlightInput) -> None:
 
     The caller holds the user's row lock and has already set `start_at` and `end_at`.
     """
+    # Read first: a later query would flush the segment and clear its attribute history.
+    has_new_times = _has_new_times(segment)
     flight = segment.flight or FlightInfo()
     previous_key = segment.flight.key if segment.flight else None
     departure_airport = _resolve_airport("flight.depIata", flight_input.dep_iata, flight.dep_iata)
@@ -43,10 +47,15 @@ def apply_flight_input(segment: Segment, flight_input: FlightInput) -> None:
     _reset_status_if_key_changed(flight, previous_key)
     segment.flight = flight
 
-    if flight.estimated_departure_at is not None:
+    if has_new_times and flight.estimated_departure_at is not None:
         derive_estimates_from_delay(flight)
     _schedule_checkin_reminder(flight)
     _schedule_poll(flight)
+
+
+def _has_new_times(segment: Segment) -> bool:
+    attributes = inspect(segment).attrs
+    return attributes.start_at.history.has_changes() or attributes.end_at.history.has_changes()
 
 
 def _resolve_airport(field: str, iata: str, saved_iata: str | None) -> Airport | None:

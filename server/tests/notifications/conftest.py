@@ -1,0 +1,3 @@
+from tests.flights.conftest import feed, observed_segment
+
+__all__ = ["feed", "observed_segment"]
