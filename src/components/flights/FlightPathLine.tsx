@@ -1,64 +1,18 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 
 import { getFlightProgress } from '../../domain/flights/flightPhase';
 import type { FlightSegment } from '../../domain/models';
 import { useClockSelector } from '../../hooks/useNow';
-import { createStyles, useTheme } from '../../theme';
-import { Icon, Text } from '../ui';
-
-const STROKE_WIDTH = 2;
-
-function PathSection({ weight, isFlown }: { weight: number; isFlown?: boolean }): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <View style={{ flexGrow: weight, flexBasis: 0 }}>
-      <Svg width="100%" height={STROKE_WIDTH}>
-        <Line
-          x1={STROKE_WIDTH / 2}
-          x2="100%"
-          y1={STROKE_WIDTH / 2}
-          y2={STROKE_WIDTH / 2}
-          stroke={isFlown ? colors.flight : colors.borderStrong}
-          strokeOpacity={isFlown ? 1 : 0.5}
-          strokeWidth={STROKE_WIDTH}
-          strokeLinecap="round"
-          strokeDasharray={isFlown ? undefined : '0.1 5'}
-        />
-      </Svg>
-    </View>
-  );
-}
+import { FlightPath } from './FlightPath';
 
 interface FlightPathLineProps {
   segment: FlightSegment;
   caption?: string;
 }
 
-/** The line between two airport codes. In the air, the aeroplane marks the flight's progress. */
+/** The path of a saved flight. In the air, the aeroplane marks its progress. */
 export function FlightPathLine({ segment, caption }: FlightPathLineProps): ReactNode {
-  const styles = useStyles();
   const progress = useClockSelector((now) => getFlightProgress(segment, now));
-  const position = progress ?? 0.5;
   const isCancelled = segment.flight.status === 'cancelled';
-  return (
-    <View style={styles.path}>
-      <View aria-hidden style={styles.line}>
-        <PathSection weight={position} isFlown={progress !== null} />
-        <Icon name="airplane" size={18} color={isCancelled ? 'textSecondary' : 'flight'} />
-        <PathSection weight={1 - position} />
-      </View>
-      {!!caption && (
-        <Text variant="footnote" color="textSecondary" align="center">
-          {caption}
-        </Text>
-      )}
-    </View>
-  );
+  return <FlightPath progress={progress} isCancelled={isCancelled} caption={caption} />;
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  path: { flex: 1, gap: spacing.xxs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-}));

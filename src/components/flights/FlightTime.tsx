@@ -8,7 +8,7 @@ import {
   MIN_REPORTED_DELAY_MINUTES,
 } from '../../domain/flights/flightPhase';
 import type { FlightSegment } from '../../domain/models';
-import { countLocalDaysBetween, countMinutesBetween, type Timestamp } from '../../domain/time';
+import { countMinutesBetween } from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles, type ColorToken, type TextVariant } from '../../theme';
 import { Text } from '../ui';
@@ -30,16 +30,14 @@ export function FlightTime({
 }: FlightTimeProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatTime, formatDayOffset } = useFormat();
-  const formatFlightTime = (at: Timestamp) =>
-    `${formatTime(at)} ${formatDayOffset(countLocalDaysBetween(segment.startAt, at))}`.trim();
+  const { formatFlightTime } = useFormat();
 
   const isArrival = endpoint === 'arrival';
   const scheduledAt = isArrival ? (segment.endAt ?? segment.startAt) : segment.startAt;
   const expectedAt = isArrival ? getArrivalAt(segment) : getDepartureAt(segment);
   const delayMinutes = countMinutesBetween(scheduledAt, expectedAt);
   const isCancelled = segment.flight.status === 'cancelled';
-  const scheduledTime = formatFlightTime(scheduledAt);
+  const scheduledTime = formatFlightTime(scheduledAt, segment.startAt);
 
   return (
     <View style={[styles.times, isArrival && styles.reversed]}>
@@ -54,7 +52,7 @@ export function FlightTime({
           weight={delayMinutes === 0 ? undefined : 600}
           isTabular
         >
-          {formatFlightTime(expectedAt)}
+          {formatFlightTime(expectedAt, segment.startAt)}
         </Text>
       )}
       {!isCancelled && delayMinutes !== 0 && (

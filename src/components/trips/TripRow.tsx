@@ -8,7 +8,7 @@ import { createStyles } from '../../theme';
 import { Card, Icon, Text } from '../ui';
 import { TripCover } from './TripCover';
 
-const THUMBNAIL_SIZE = 76;
+export const THUMBNAIL_SIZE = 76;
 
 interface TripRowProps {
   trip: Trip;

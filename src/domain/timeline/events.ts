@@ -1,4 +1,4 @@
-import type { Segment, SegmentType } from '../models';
+import type { FlightSegment, Segment, SegmentType } from '../models';
 import { getLocalDate, toEpochMs, type LocalDate, type Timestamp } from '../time';
 
 export type TimelineEventKind = 'flight' | 'taxi' | 'checkIn' | 'checkOut' | 'pickUp' | 'dropOff';
@@ -41,4 +41,8 @@ export function createSegmentEvents(segment: Segment): TimelineEvent[] {
   return end && segment.endAt
     ? [startEvent, createEvent(end, segment, segment.endAt)]
     : [startEvent];
+}
+
+export function createFlightEvent(segment: FlightSegment): TimelineEvent {
+  return createEvent('flight', segment, segment.startAt);
 }

@@ -1,3 +1,4 @@
+import { countLocalDaysBetween, type Timestamp } from '../../domain/time';
 import { i18n } from '../i18n';
 import { getLocale, type Locale } from '../locale';
 import { getCountryName } from './countryNames';
@@ -6,6 +7,8 @@ import { createDurationFormats, type DurationFormats } from './durationFormats';
 import { createMeasurementFormats, type MeasurementFormats } from './measurementFormats';
 
 export interface Formatter extends DateFormats, DurationFormats, MeasurementFormats {
+  /** "06:30 +2": the local time of `at`, with its day offset from the date of `departureAt`. */
+  formatFlightTime: (at: Timestamp, departureAt: Timestamp) => string;
   formatCountry: (countryCode: string) => string;
 }
 
@@ -14,10 +17,16 @@ const formattersByLocale = new Map<string, Formatter>();
 
 function createFormatter(locale: Locale): Formatter {
   const t = i18n.getFixedT(locale.language);
+  const dateFormats = createDateFormats(locale);
+  const durationFormats = createDurationFormats(t);
   return {
-    ...createDateFormats(locale),
-    ...createDurationFormats(t),
+    ...dateFormats,
+    ...durationFormats,
     ...createMeasurementFormats(locale, t),
+    formatFlightTime: (at, departureAt) => {
+      const dayOffset = durationFormats.formatDayOffset(countLocalDaysBetween(departureAt, at));
+      return `${dateFormats.formatTime(at)} ${dayOffset}`.trim();
+    },
     formatCountry: (countryCode) => getCountryName(countryCode, locale.language),
   };
 }

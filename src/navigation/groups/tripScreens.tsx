@@ -1,8 +1,16 @@
+import { TripDetailScreen } from '../../screens/TripDetailScreen';
+import { TripEditorScreen } from '../../screens/TripEditorScreen';
 import { Stack } from '../stack';
 
 export type TripParamList = {
-  TripDetail: { tripId: string };
+  /** `isAddingItem` opens the screen with the "Add item" picker shown. */
+  TripDetail: { tripId: string; isAddingItem?: boolean };
   TripEditor: { tripId?: string; rejectedEditId?: string } | undefined;
 };
 
-export const tripScreens = <Stack.Group>{null}</Stack.Group>;
+export const tripScreens = (
+  <Stack.Group>
+    <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+    <Stack.Screen name="TripEditor" component={TripEditorScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getFlightPhase } from '../../domain/flights/flightPhase';
+import type { FlightSegment } from '../../domain/models';
+import { countMinutesBetween } from '../../domain/time';
+import { createFlightEvent } from '../../domain/timeline/events';
+import { useEventCountdown } from '../../hooks/useEventText';
+import { useFormat } from '../../hooks/useFormat';
+import { useClockSelector } from '../../hooks/useNow';
+import { joinDetails } from '../../i18n/format/joinDetails';
+import { createStyles } from '../../theme';
+import { Text } from '../ui';
+import { FlightPathLine } from './FlightPathLine';
+import { FlightStatusBadge } from './FlightStatusBadge';
+import { FlightTime } from './FlightTime';
+
+/** Returns the most useful detail for the flight's phase: its gate, check-in, date or duration. */
+function useFlightCaption(segment: FlightSegment): string {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration } = useFormat();
+  const phase = useClockSelector((now) => getFlightPhase(segment, now));
+  const { startAt, endAt, flight } = segment;
+  if (phase === 'cancelled') return formatDate(startAt);
+  if (phase === 'inAir' || phase === 'landed') {
+    return formatDuration(countMinutesBetween(startAt, endAt ?? startAt));
+  }
+  const location = joinDetails(
+    flight.terminal && t('flights.terminal', { terminal: flight.terminal }),
+    flight.gate && t('flights.gate', { gate: flight.gate }),
+  );
+  return location || (phase === 'checkInOpen' ? t('flights.checkInOpen') : formatDate(startAt));
+}
+
+/** A flight in the layout of a departure board, for the cards on Trips. */
+export function FlightSummary({ segment }: { segment: FlightSegment }): ReactNode {
+  const styles = useStyles();
+  const countdown = useEventCountdown(createFlightEvent(segment));
+  const caption = useFlightCaption(segment);
+  return (
+    <View style={styles.summary}>
+      <View style={styles.header}>
+        <Text variant="label" style={styles.countdown}>
+          {countdown}
+        </Text>
+        <FlightStatusBadge segment={segment} />
+      </View>
+      <View style={styles.route}>
+        <View style={styles.airport}>
+          <Text variant="title">{segment.flight.depIata}</Text>
+          <FlightTime
+            segment={segment}
+            endpoint="departure"
+            variant="caption"
+            color="textSecondary"
+          />
+        </View>
+        <View style={styles.path}>
+          <FlightPathLine segment={segment} caption={caption} />
+        </View>
+        <View style={[styles.airport, styles.arrival]}>
+          <Text variant="title">{segment.flight.arrIata}</Text>
+          <FlightTime
+            segment={segment}
+            endpoint="arrival"
+            variant="caption"
+            color="textSecondary"
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  summary: { gap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  countdown: { flexShrink: 1 },
+  route: { flexDirection: 'row', gap: spacing.md },
+  airport: { maxWidth: '36%' },
+  arrival: { alignItems: 'flex-end' },
+  path: { flex: 1, flexDirection: 'row', paddingTop: spacing.sm },
+}));

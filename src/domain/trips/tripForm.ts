@@ -1,0 +1,76 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import type { Trip, TripDraft } from '../models';
+import type { CitySelection } from '../search/selections';
+import type { LocalDate } from '../time';
+import type { CoverName } from './covers';
+import { countTripDays } from './tripDates';
+
+const MAX_TITLE_LENGTH = 80;
+const MAX_TRIP_DAYS = 366;
+
+export interface TripFormValues {
+  title: string;
+  destination: CitySelection | null;
+  startDate: LocalDate | null;
+  endDate: LocalDate | null;
+  /** Null chooses the cover from the destination. */
+  cover: CoverName | null;
+}
+
+export function toTripFormValues(trip: Trip | undefined): TripFormValues {
+  if (!trip) return { title: '', destination: null, startDate: null, endDate: null, cover: null };
+  const { title, startDate, endDate, cover } = trip;
+  const destination = {
+    name: trip.destinationCity,
+    lat: trip.destinationLat,
+    lng: trip.destinationLng,
+    countryCode: trip.destinationCountryCode,
+    timeZone: trip.destinationTimeZone,
+  };
+  return { title, destination, startDate, endDate, cover };
+}
+
+function createRequiredSchema<Value>(message: string) {
+  return z.custom<Value | null>().refine((value): value is Value => value !== null, message);
+}
+
+/** Validates the form, with messages in the user's language, and converts it to a draft. */
+export function createTripFormSchema(t: TFunction): z.ZodType<TripDraft, TripFormValues> {
+  return z
+    .object({
+      title: z
+        .string()
+        .overwrite((title) => title.replace(/\s+/g, ' ').trim())
+        .min(1, t('trips.editor.errors.titleRequired'))
+        // The server counts code points, not UTF-16 units.
+        .refine(
+          (title) => [...title].length <= MAX_TITLE_LENGTH,
+          t('trips.editor.errors.titleTooLong', { max: MAX_TITLE_LENGTH }),
+        ),
+      destination: createRequiredSchema<CitySelection>(
+        t('trips.editor.errors.destinationRequired'),
+      ),
+      startDate: createRequiredSchema<LocalDate>(t('trips.editor.errors.startDateRequired')),
+      endDate: createRequiredSchema<LocalDate>(t('trips.editor.errors.endDateRequired')),
+      cover: z.custom<CoverName | null>(),
+    })
+    .superRefine((dates, context) => {
+      if (!dates.startDate || !dates.endDate) return;
+      const dayCount = countTripDays(dates);
+      const addEndDateIssue = (message: string) =>
+        context.addIssue({ code: 'custom', path: ['endDate'], message });
+      if (dayCount < 1) addEndDateIssue(t('trips.editor.errors.endBeforeStart'));
+      if (dayCount > MAX_TRIP_DAYS)
+        addEndDateIssue(t('trips.editor.errors.tooLong', { max: MAX_TRIP_DAYS }));
+    })
+    .transform(({ destination, ...fields }) => ({
+      ...fields,
+      destinationCity: destination.name,
+      destinationLat: destination.lat,
+      destinationLng: destination.lng,
+      destinationCountryCode: destination.countryCode,
+      destinationTimeZone: destination.timeZone,
+    }));
+}
