@@ -1,13 +1,27 @@
+import type { Endpoint } from '../../domain/map/segmentLocations';
+import type { GroundSegmentType } from '../../domain/segmentEditor/segmentValues';
+import { PinEditorScreen } from '../../screens/PinEditorScreen';
+import { SegmentEditorScreen } from '../../screens/SegmentEditorScreen';
 import { Stack } from '../stack';
 
 export type SegmentEditorParamList = {
   SegmentEditor: {
     tripId: string;
-    type: 'hotel' | 'car' | 'taxi';
+    type: GroundSegmentType;
     segmentId?: string;
     rejectedEditId?: string;
   };
-  PinEditor: { segmentId: string; endpoint: 'start' | 'end' };
+  PinEditor: { segmentId: string; endpoint: Endpoint };
 };
 
-export const segmentEditorScreens = <Stack.Group>{null}</Stack.Group>;
+export const segmentEditorScreens = (
+  <Stack.Group>
+    <Stack.Screen name="SegmentEditor" component={SegmentEditorScreen} />
+    {/* A swipe from the edge has to move the map, not close the screen. */}
+    <Stack.Screen
+      name="PinEditor"
+      component={PinEditorScreen}
+      options={{ gestureEnabled: false }}
+    />
+  </Stack.Group>
+);

@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+
+import type { Endpoint } from '../domain/map/segmentLocations';
+import type { Trip } from '../domain/models';
+import {
+  createTypedAddress,
+  getTripCoordinates,
+  type AddressSelection,
+} from '../domain/search/selections';
+import { relocateSegment } from '../domain/segmentEditor/segmentDraft';
+import {
+  getSavedLocation,
+  getSegmentValues,
+  type GroundSegment,
+} from '../domain/segmentEditor/segmentValues';
+import { useErrorMessage } from './useErrorMessage';
+import { useItineraryActions } from './useItinerary';
+import { usePinAdjustment, type PinAdjustment } from './usePinAdjustment';
+
+interface PinForm {
+  adjustment: PinAdjustment;
+  savedLocation: AddressSelection | null;
+  isSaving: boolean;
+  saveError: string | undefined;
+  submit: () => void;
+}
+
+interface PinFormOptions {
+  segment: GroundSegment;
+  trip: Trip;
+  endpoint: Endpoint;
+  onSaved: () => void;
+}
+
+export function usePinForm({ segment, trip, endpoint, onSaved }: PinFormOptions): PinForm {
+  const { saveSegment } = useItineraryActions();
+  const getErrorMessage = useErrorMessage();
+  // A hotel, and a car that is returned where it was picked up, have only a start location.
+  const editedEndpoint = getSegmentValues(segment).hasEndLocation ? endpoint : 'start';
+  const savedLocation = getSavedLocation(segment, editedEndpoint);
+  const adjustment = usePinAdjustment(
+    savedLocation ?? createTypedAddress(''),
+    getTripCoordinates(trip),
+  );
+  const saving = useMutation({
+    mutationFn: () => saveSegment(relocateSegment(segment, editedEndpoint, adjustment.selection)),
+    onSuccess: onSaved,
+  });
+
+  return {
+    adjustment,
+    savedLocation,
+    isSaving: saving.isPending,
+    saveError: saving.error ? getErrorMessage(saving.error) : undefined,
+    submit: () => saving.mutate(),
+  };
+}

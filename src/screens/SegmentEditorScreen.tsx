@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MissingSegmentScreen } from '../components/segmentEditor/MissingSegmentScreen';
+import { SegmentFields } from '../components/segmentEditor/SegmentFields';
+import { MissingTripScreen } from '../components/trips/MissingTripScreen';
+import {
+  BackButton,
+  Banner,
+  Button,
+  FormScreen,
+  ScreenHeader,
+  useDiscardGuard,
+  useSuccessFeedback,
+} from '../components/ui';
+import type { Segment, Trip } from '../domain/models';
+import type { GroundSegmentType } from '../domain/segmentEditor/segmentValues';
+import { useSegment, useTrip } from '../hooks/useItinerary';
+import { useRejectedSegment } from '../hooks/useRejectedDraft';
+import { useSegmentForm } from '../hooks/useSegmentForm';
+import type { ScreenProps } from '../navigation/params';
+
+/** The editor of a hotel, a car rental or a taxi. */
+export function SegmentEditorScreen({ route }: ScreenProps<'SegmentEditor'>): ReactNode {
+  const { tripId, type, segmentId, rejectedEditId } = route.params;
+  const trip = useTrip(tripId);
+  const storedSegment = useSegment(segmentId);
+  const rejectedSegment = useRejectedSegment(rejectedEditId);
+  // Read once, so that a sync does not replace what the user is typing.
+  const [savedSegment] = useState(rejectedSegment ?? storedSegment);
+
+  if (!trip) return <MissingTripScreen />;
+  if (segmentId && !savedSegment) return <MissingSegmentScreen />;
+  return <SegmentEditor type={type} trip={trip} savedSegment={savedSegment} />;
+}
+
+interface SegmentEditorProps {
+  type: GroundSegmentType;
+  trip: Trip;
+  savedSegment: Segment | undefined;
+}
+
+function SegmentEditor({ type, trip, savedSegment }: SegmentEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showSuccess = useSuccessFeedback();
+  const form = useSegmentForm({
+    type,
+    trip,
+    savedSegment,
+    onSaved: () => {
+      allowLeave();
+      showSuccess(t(`segmentEditor.${type}.saved`));
+      navigation.goBack();
+    },
+  });
+  const { allowLeave } = useDiscardGuard(form.isDirty);
+
+  const title = savedSegment ? t(`segmentEditor.${type}.edit`) : t(`segmentEditor.${type}.add`);
+  return (
+    <FormScreen
+      header={<ScreenHeader title={title} leading={<BackButton kind="close" />} />}
+      footer={
+        <>
+          {!!form.submitError && (
+            <Banner tone="error" size="compact" icon="alert-circle" title={form.submitError} />
+          )}
+          <Button
+            label={t(`segmentEditor.${type}.save`)}
+            isLoading={form.isSaving}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <SegmentFields type={type} trip={trip} form={form} />
+    </FormScreen>
+  );
+}
