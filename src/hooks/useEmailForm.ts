@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { emailSchema } from '../domain/auth/credentials';
-import { useLocale } from '../i18n/useLocale';
 import { isApiError } from '../services/api/ApiError';
 import { useErrorMessage } from './useErrorMessage';
 import { useSession } from './useSession';
@@ -22,7 +21,6 @@ interface EmailForm {
 
 export function useEmailForm(onCodeSent: (email: string) => void): EmailForm {
   const { t } = useTranslation();
-  const { language } = useLocale();
   const { requestCode, expiredEmail } = useSession();
   const getErrorMessage = useErrorMessage();
   const { control, handleSubmit, setError, formState } = useForm({
@@ -33,7 +31,7 @@ export function useEmailForm(onCodeSent: (email: string) => void): EmailForm {
 
   const sendCode = handleSubmit(async ({ email }) => {
     try {
-      await requestCode(email, language);
+      await requestCode(email);
       onCodeSent(email);
     } catch (error) {
       if (isApiError(error) && 'email' in error.fields) setError('email', { type: 'server' });

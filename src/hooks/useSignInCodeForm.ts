@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../components/ui';
 import { parseCodeInput, SIGN_IN_CODE_LENGTH } from '../domain/auth/credentials';
-import { useLocale } from '../i18n/useLocale';
 import { isApiError } from '../services/api/ApiError';
 import { useCountdown } from './useCountdown';
 import { useErrorMessage } from './useErrorMessage';
@@ -35,7 +34,6 @@ function getRecovery(error: unknown): Recovery {
 /** Verifies the code as soon as its last digit is entered. */
 export function useSignInCodeForm(email: string): SignInCodeForm {
   const { t } = useTranslation();
-  const { language } = useLocale();
   const { signIn, requestCode } = useSession();
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
@@ -60,7 +58,7 @@ export function useSignInCodeForm(email: string): SignInCodeForm {
     setFailure(null);
     setIsBusy(true);
     try {
-      await requestCode(email, language);
+      await requestCode(email);
       setCode('');
       countdown.restart();
       showToast(t('auth.code.resent'));
