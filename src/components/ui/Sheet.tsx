@@ -31,7 +31,7 @@ export function SheetHandle(): ReactNode {
 }
 
 // The library's own background announces itself as a slider, in English.
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   const styles = useStyles();
   return <View style={[style, styles.background]} />;
 }

@@ -33,7 +33,7 @@ export { ScreenHeader, TabHeader } from './ScreenHeader';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl, type SegmentedOption } from './SegmentedControl';
-export { Sheet, SheetHandle } from './Sheet';
+export { Sheet, SheetBackground, SheetHandle } from './Sheet';
 export { Skeleton, SkeletonGroup } from './Skeleton';
 export { Spinner } from './Spinner';
 export { Stepper } from './Stepper';
