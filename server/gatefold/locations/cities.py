@@ -17,8 +17,8 @@ MIN_POPULATION = 5000
 MIN_POPULATION_FOR_ALTERNATE_NAMES = 40_000
 MAX_ALTERNATE_NAME_WORD_COUNT = 2
 
-# Travellers name these destinations by their island, which GeoNames does not list as a city.
-ISLAND_NAMES_BY_CITY = {
+# What travellers call these destinations: mostly islands, which GeoNames does not list as cities.
+EXTRA_NAMES_BY_CITY = {
     ("ES", "Arrecife"): ["Lanzarote"],
     ("ES", "Las Palmas de Gran Canaria"): ["Gran Canaria"],
     ("ES", "Palma"): ["Mallorca", "Majorca"],
@@ -30,6 +30,7 @@ ISLAND_NAMES_BY_CITY = {
     ("PT", "Funchal"): ["Madeira"],
     ("PT", "Ponta Delgada"): ["Azores"],
     ("US", "Kahului"): ["Maui"],
+    ("US", "New York City"): ["New York", "NYC"],
 }
 
 
@@ -89,7 +90,7 @@ def iterate_city_documents() -> Iterator[SearchDocument[CityRow]]:
                 time_zone=city["timezone"],
             ),
             weight=math.log10(max(city["population"], 1)),
-            names=[city["name"], *ISLAND_NAMES_BY_CITY.get((country_code, city["name"]), [])],
+            names=[city["name"], *EXTRA_NAMES_BY_CITY.get((country_code, city["name"]), [])],
             aliases=(
                 select_alternate_names(city)
                 if city["population"] >= MIN_POPULATION_FOR_ALTERNATE_NAMES

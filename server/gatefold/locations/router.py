@@ -27,7 +27,7 @@ class Router(Protocol):
     def modes(self) -> Sequence[RouteMode]: ...
 
     def find_route(self, start: Position, end: Position, mode: RouteMode, language: str) -> Route:
-        """Return the best route, or raise NoRouteError or RouterUnavailableError.
+        """Return the best route, or raise one of this module's errors.
 
         `mode` is one of `modes`. `language` is the BCP 47 tag for the instructions.
         """

@@ -7,8 +7,9 @@ import polyline
 import requests
 from pydantic import BaseModel, ValidationError
 
+from gatefold.errors import ApiError
 from gatefold.http_client import http_client
-from gatefold.locations.router import NoRouteError, RouterUnavailableError
+from gatefold.locations.router import ModeUnavailableError, NoRouteError, RouterUnavailableError
 from gatefold.locations.schemas import Maneuver, Position, Route, RouteMode, RouteStep
 
 SHAPE_PRECISION = 6
@@ -21,6 +22,7 @@ COSTINGS = {
 DEPART_NOW = {"type": 0}
 # Too far (154), too far from a stop (155, 156, 440), unconnected (170, 441, 442), no road (171).
 NO_ROUTE_ERROR_CODES = {154, 155, 156, 170, 171, 440, 441, 442}
+UNCONNECTED_ERROR_CODE = 170
 MANEUVER_TYPES = {
     Maneuver.DEPART: (1, 2, 3),
     Maneuver.ARRIVE: (4, 5, 6),
@@ -94,10 +96,7 @@ class ValhallaRouter:
         try:
             response = http_client.post(self._url, json=body)
             if response.status_code == HTTPStatus.BAD_REQUEST:
-                error_code = ValhallaError.model_validate_json(response.content).error_code
-                if error_code in NO_ROUTE_ERROR_CODES:
-                    raise NoRouteError(mode)
-                raise RouterUnavailableError(f"error_code={error_code}")
+                raise convert_error(ValhallaError.model_validate_json(response.content), mode)
             response.raise_for_status()
             trip = ValhallaResponse.model_validate_json(response.content).trip
         except (requests.RequestException, ValidationError) as error:
@@ -109,6 +108,15 @@ class ValhallaRouter:
         ):
             raise NoRouteError(mode)
         return convert_trip(trip)
+
+
+def convert_error(error: ValhallaError, mode: RouteMode) -> ApiError:
+    # Valhalla reports an area without timetables as unconnected.
+    if mode is RouteMode.TRANSIT and error.error_code == UNCONNECTED_ERROR_CODE:
+        return ModeUnavailableError(mode)
+    if error.error_code in NO_ROUTE_ERROR_CODES:
+        return NoRouteError(mode)
+    return RouterUnavailableError(f"error_code={error.error_code}")
 
 
 def convert_trip(trip: ValhallaTrip) -> Route:
