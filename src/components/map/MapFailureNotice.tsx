@@ -15,11 +15,12 @@ export const MAP_FAILURE_ICONS: Record<MapFailure, IconName> = {
 
 interface MapFailureNoticeProps {
   failure: MapFailure;
+  address?: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Says why there is no map, where the screen already shows the address. */
-export function MapFailureNotice({ failure, style }: MapFailureNoticeProps): ReactNode {
+/** Says why there is no map. */
+export function MapFailureNotice({ failure, address, style }: MapFailureNoticeProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -28,6 +29,11 @@ export function MapFailureNotice({ failure, style }: MapFailureNoticeProps): Rea
       <Text variant="label" color="textSecondary" align="center">
         {t(`map.failure.${failure}`)}
       </Text>
+      {!!address && (
+        <Text variant="subheading" align="center">
+          {address}
+        </Text>
+      )}
     </View>
   );
 }

@@ -71,3 +71,8 @@ export function calculateBounds(points: readonly Coordinates[]): Bounds {
 
   return { north: Math.max(...latitudes), south: Math.min(...latitudes), west, east };
 }
+
+/** "38.71302, -9.13011": about a metre's precision, in the form that maps apps accept. */
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

@@ -1,6 +1,11 @@
 import type { Segment } from '../models';
 import { countLocalDaysBetween, toEpochMs } from '../time';
-import { calculateDistanceMeters, isInLocalArea, isSamePosition } from './geometry';
+import {
+  calculateDistanceMeters,
+  isInLocalArea,
+  isSamePosition,
+  type Coordinates,
+} from './geometry';
 import {
   getSegmentLocation,
   isCancelledFlight,
@@ -71,4 +76,20 @@ export function findPreviousLocation(
 
   const distanceMeters = calculateDistanceMeters(previous.coordinates, target.coordinates);
   return distanceMeters <= MAX_DISTANCE_METERS ? previous : null;
+}
+
+/** Returns the trip's closest hotel in the area of `position`: the base for an outing. */
+export function findNearestHotel(
+  tripSegments: readonly Segment[],
+  position: Coordinates,
+): PinnedLocation | null {
+  const getDistance = (hotel: PinnedLocation) =>
+    calculateDistanceMeters(hotel.coordinates, position);
+  const [nearest] = tripSegments
+    .filter((segment) => segment.type === 'hotel')
+    .map((segment) => getSegmentLocation(segment, 'start'))
+    .filter(isPinned)
+    .filter((hotel) => isInLocalArea(hotel.coordinates, position))
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  return nearest ?? null;
 }

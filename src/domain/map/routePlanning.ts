@@ -1,7 +1,7 @@
 import type { Route } from '../models';
 import { MINUTE_MS, toEpochMs, toZonedTimestamp, type Timestamp } from '../time';
 import { calculateDistanceMeters, isInLocalArea, type Coordinates } from './geometry';
-import type { MapLine } from './overlays';
+import type { MapLine, PinIcon } from './overlays';
 import {
   getActiveEndpoint,
   isCancelledFlight,
@@ -13,8 +13,22 @@ export interface RouteOrigin {
   kind: 'position' | 'previous' | 'address';
   /** Null for the device's position. */
   name: string | null;
+  address: string | null;
   coordinates: Coordinates;
 }
+
+export interface RouteDestination {
+  name: string;
+  address: string | null;
+  coordinates: Coordinates | null;
+  icon: PinIcon;
+  /** Null for a suggestion. */
+  location: SegmentLocation | null;
+  /** The trip's location that is offered as the start. */
+  previous: PinnedLocation | null;
+}
+
+export type PinnedDestination = RouteDestination & { coordinates: Coordinates };
 
 export interface DeparturePlan {
   leaveAt: Timestamp;
@@ -27,12 +41,18 @@ export interface DeparturePlan {
 const AIRPORT_BUFFER_MINUTES = 120;
 const LEAVE_TIME_STEP_MS = 5 * MINUTE_MS;
 
-export function createPositionOrigin(coordinates: Coordinates): RouteOrigin {
-  return { kind: 'position', name: null, coordinates };
+export function isDestinationPinned(
+  destination: RouteDestination,
+): destination is PinnedDestination {
+  return destination.coordinates !== null;
 }
 
-export function createPreviousOrigin({ name, coordinates }: PinnedLocation): RouteOrigin {
-  return { kind: 'previous', name, coordinates };
+export function createPositionOrigin(coordinates: Coordinates): RouteOrigin {
+  return { kind: 'position', name: null, address: null, coordinates };
+}
+
+export function createPreviousOrigin({ name, address, coordinates }: PinnedLocation): RouteOrigin {
+  return { kind: 'previous', name, address, coordinates };
 }
 
 /** Starts from `position`, unless the user is far away and `previous` is closer. */

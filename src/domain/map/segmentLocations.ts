@@ -88,5 +88,7 @@ function hasStarted(segment: Segment, now: number): boolean {
 
 /** Returns the endpoint that the traveller is heading for at `now`. */
 export function getActiveEndpoint(segment: Segment, now: number): Endpoint {
-  return hasSeparateEnd(segment) && hasStarted(segment, now) ? 'end' : 'start';
+  const hasSecondVisit =
+    hasSeparateEnd(segment) || (segment.type === 'car' && segment.endAt !== null);
+  return hasSecondVisit && hasStarted(segment, now) ? 'end' : 'start';
 }

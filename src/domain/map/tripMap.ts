@@ -1,5 +1,5 @@
 import type { Segment, Trip } from '../models';
-import { addDays, getLocalDate, toEpochMs, type LocalDate } from '../time';
+import { addDays, getLocalDate, toEpochMs, type LocalDate, type Timestamp } from '../time';
 import { ZOOM, type Viewport } from './camera';
 import { isInLocalArea, isSamePosition, type Coordinates } from './geometry';
 import {
@@ -8,6 +8,11 @@ import {
   type PinnedLocation,
   type SegmentLocation,
 } from './segmentLocations';
+
+/** A place that is shown with a trip without being one of its segments. */
+export interface MapSuggestion extends Coordinates {
+  title: string;
+}
 
 /** The locations that share one marker. */
 export interface LocationGroup {
@@ -59,7 +64,7 @@ export function getNextInGroup(group: LocationGroup, selectedId: string | null):
 }
 
 /** A hotel lasts until check-out; a car with one location is visited again at its return. */
-function getLastVisit(location: SegmentLocation): string {
+function getLastVisit(location: SegmentLocation): Timestamp {
   const { segment } = location;
   const hasOneLocation = listSegmentLocations(segment).length === 1;
   return hasOneLocation ? (segment.endAt ?? location.dueAt) : location.dueAt;

@@ -1,19 +1,20 @@
+import type { Endpoint } from '../../domain/map/segmentLocations';
+import type { TripMapTarget } from '../../domain/map/tripMapOpening';
+import { DriverAddressScreen } from '../../screens/DriverAddressScreen';
+import { RouteScreen } from '../../screens/RouteScreen';
+import { TripMapScreen } from '../../screens/TripMapScreen';
 import { Stack } from '../stack';
 
 export type MapParamList = {
-  TripMap: {
-    tripId: string;
-    segmentId?: string;
-    endpoint?: 'start' | 'end';
-    suggestion?: { title: string; lat: number; lng: number };
-  };
-  Route: {
-    tripId: string;
-    segmentId?: string;
-    endpoint?: 'start' | 'end';
-    suggestion?: { title: string; lat: number; lng: number };
-  };
-  DriverAddress: { segmentId: string; endpoint?: 'start' | 'end' };
+  TripMap: { tripId: string } & TripMapTarget;
+  Route: { tripId: string } & TripMapTarget;
+  DriverAddress: { segmentId: string; endpoint?: Endpoint };
 };
 
-export const mapScreens = <Stack.Group>{null}</Stack.Group>;
+export const mapScreens = (
+  <Stack.Group>
+    <Stack.Screen name="TripMap" component={TripMapScreen} />
+    <Stack.Screen name="Route" component={RouteScreen} />
+    <Stack.Screen name="DriverAddress" component={DriverAddressScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TravelMode } from '../../domain/map/mapsLinks';
+import { getRouteMinutes } from '../../domain/map/routePlanning';
+import { useFormat } from '../../hooks/useFormat';
+import type { RouteOptions } from '../../hooks/useRouteOptions';
+import { SegmentedControl, type IconName, type SegmentedOption } from '../ui';
+
+const MODES: { mode: TravelMode; icon: IconName }[] = [
+  { mode: 'driving', icon: 'car' },
+  { mode: 'transit', icon: 'train' },
+  { mode: 'walking', icon: 'walk' },
+];
+
+interface ModeSelectorProps {
+  options: RouteOptions;
+  value: TravelMode;
+  onChange: (mode: TravelMode) => void;
+}
+
+/** Labels each mode with its duration, or with a dash if it has no route. */
+export function ModeSelector({ options, value, onChange }: ModeSelectorProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+
+  const segments = MODES.map(({ mode, icon }): SegmentedOption<TravelMode> => {
+    const option = options[mode];
+    const name = t(`route.mode.${mode}`);
+    if (option.status !== 'ready') {
+      return {
+        value: mode,
+        icon,
+        label: option.status === 'loading' ? '…' : '–',
+        'aria-label': name,
+      };
+    }
+    const duration = formatDuration(getRouteMinutes(option.route));
+    return {
+      value: mode,
+      icon,
+      label: duration,
+      'aria-label': t('route.modeDuration', { mode: name, duration }),
+    };
+  });
+
+  return (
+    <SegmentedControl
+      label={t('route.modeLabel')}
+      options={segments}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
