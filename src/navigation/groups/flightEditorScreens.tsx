@@ -1,7 +1,12 @@
+import { FlightEditorScreen } from '../../screens/FlightEditorScreen';
 import { Stack } from '../stack';
 
 export type FlightEditorParamList = {
   FlightEditor: { tripId: string; segmentId?: string; rejectedEditId?: string };
 };
 
-export const flightEditorScreens = <Stack.Group>{null}</Stack.Group>;
+export const flightEditorScreens = (
+  <Stack.Group>
+    <Stack.Screen name="FlightEditor" component={FlightEditorScreen} />
+  </Stack.Group>
+);

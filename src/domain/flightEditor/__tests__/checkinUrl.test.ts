@@ -3,7 +3,10 @@ import { parseCheckinUrl } from '../checkinUrl';
 describe('parseCheckinUrl', () => {
   it.each([
     ['flytap.com/check-in', 'https://flytap.com/check-in'],
-    [' https://www.lufthansa.com/de?pnr=X7K2QP#start\n', 'https://www.lufthansa.com/de?pnr=X7K2QP#start'],
+    [
+      ' https://www.lufthansa.com/de?pnr=X7K2QP#start\n',
+      'https://www.lufthansa.com/de?pnr=X7K2QP#start',
+    ],
     ['Https://flytap.com', 'https://flytap.com'],
     ['http://checkin.example.com:8443/', 'http://checkin.example.com:8443/'],
   ])('reads %j as %s', (text, expectedUrl) => {
