@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 
-import { usePlatform } from '../platform/PlatformContext';
 import type { NotificationPermission } from '../platform/push/PushGateway';
 import { useAppRuntime } from '../stores/AppRuntimeProvider';
 import { useAlertState } from './useAlerts';
@@ -26,13 +25,12 @@ export interface AlertPermission {
 
 export function useAlertPermission(): AlertPermission {
   const { alerts } = useAppRuntime();
-  const { pushGateway } = usePlatform();
   const permission = useAlertState((state) => state.permission);
   const hasPrompted = useSettings((settings) => settings.hasPromptedForAlerts);
   const isDenied = permission === 'denied';
   return {
     permission,
     isDeclined: isDenied || (permission === 'undetermined' && hasPrompted),
-    enableAlerts: () => (isDenied ? pushGateway.openSettings() : alerts.requestPermission()),
+    enableAlerts: () => (isDenied ? alerts.openSettings() : alerts.requestPermission()),
   };
 }

@@ -33,6 +33,7 @@ export interface AlertState {
 export interface Alerts {
   store: StoreApi<AlertState>;
   requestPermission(): Promise<void>;
+  openSettings(): Promise<void>;
   markAsRead(notificationIds: string[]): Promise<void>;
   dismissBanner(): void;
   pressAlert(alert: PushPayload): void;
@@ -132,6 +133,7 @@ export function createAlerts(options: AlertOptions): Alerts {
     store,
     processAlerts,
     pressAlert,
+    openSettings: () => gateway.openSettings(),
     dismissBanner: () => store.setState(({ banners }) => ({ banners: banners.slice(1) })),
     fetchSettings: () => unwrapResponse(api.GET('/notification-settings')).then(applySettings),
     saveSettings: (body) =>

@@ -8,7 +8,7 @@ import { FakeDatabase } from './FakeDatabase';
 export const TEST_TOKEN = 'test-session-token';
 
 export const TEST_USER: User = {
-  id: '00000000-0000-4000-8000-000000000001',
+  id: '00000000-0000-4000-8000-0000000000a1',
   email: 'traveller@example.com',
   displayName: 'Traveller',
   locale: 'en',

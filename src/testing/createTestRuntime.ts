@@ -1,7 +1,9 @@
 import { createFakePush, type FakePush } from '../../dev/fakePush';
 import type { User } from '../domain/models';
 import type { RecordChanges } from '../domain/sync/records';
+import type { ItineraryState } from '../services/sync/itineraryState';
 import { createAppRuntime, type AppRuntime, type RuntimeServices } from '../stores/appRuntime';
+import type { ItineraryActions } from '../stores/itineraryStore';
 import { FakeServer } from './FakeServer';
 import { MemoryStorage } from './MemoryStorage';
 
@@ -17,6 +19,9 @@ export interface TestRuntimeOptions extends RecordChanges {
 
 export interface TestDevice {
   runtime: AppRuntime;
+  /** The itinerary's actions and current state. */
+  readonly actions: ItineraryActions;
+  readonly state: ItineraryState;
   server: FakeServer;
   services: RuntimeServices & { pushGateway: FakePush };
   storage: MemoryStorage;
@@ -85,6 +90,12 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}): Promi
 
   const device: TestDevice = {
     runtime: await launchRuntime(),
+    get actions() {
+      return device.runtime.itinerary.actions;
+    },
+    get state() {
+      return device.runtime.itinerary.store.getState();
+    },
     server,
     services,
     storage,

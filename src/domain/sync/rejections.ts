@@ -16,14 +16,15 @@ export function rejectEdit(edits: Edit[], refusedEdit: Edit, rejection: Rejectio
       (!isRejectedEdit(edit) && isDependentEdit(edit, refusedEdit, rejection)),
   );
   const lastEditsByRecordId = new Map(droppedEdits.map((edit) => [edit.record.id, edit]));
+  // The user has since deleted a record that the server never stored: nothing is left to report.
+  const isWithdrawn = (recordId: string) =>
+    refusedEdit.operation === 'create' && lastEditsByRecordId.get(recordId)?.operation === 'delete';
 
   return edits.flatMap((edit): Edit[] => {
     const lastEdit = lastEditsByRecordId.get(edit.record.id);
     if (!lastEdit || edit.sequence > lastEdit.sequence) return [edit];
-    if (edit !== lastEdit) return [];
-    const isDependent = edit.id !== refusedEdit.id;
-    // The user deleted a record that the server never stored: nothing is left to report.
-    if (isDependent && edit.operation === 'delete') return [];
+    if (edit !== lastEdit || isWithdrawn(edit.record.id) || isWithdrawn(refusedEdit.record.id))
+      return [];
     const reason = edit.record.id === refusedEdit.record.id ? rejection.reason : 'tripRejected';
     return [{ ...edit, rejection: { ...rejection, reason } }];
   });

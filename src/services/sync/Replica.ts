@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand';
 
+import { correctClockOffset, type ClockSample } from '../../domain/sync/clockOffset';
 import type { Edit, Rejection } from '../../domain/sync/edits';
 import {
   applyChanges,
@@ -13,13 +14,13 @@ import { attemptWrite, type KeyValueStorage } from '../storage';
 import { EditQueue } from './EditQueue';
 import { deriveState, type ItineraryState } from './itineraryState';
 import { INITIAL_CHECKPOINT, RecordCache } from './RecordCache';
-import type { Checkpoint } from './storedFormats';
 
 export interface PullResult {
   pages: RecordChanges[];
   /** The pages hold every record, so any other record is gone. */
   isComplete: boolean;
-  checkpoint: Checkpoint;
+  cursor: string;
+  clockSample: ClockSample;
 }
 
 export interface EditContext {
@@ -53,7 +54,7 @@ export class Replica {
     this.queue = new EditQueue(storage, userId);
   }
 
-  get cursor(): Checkpoint['cursor'] {
+  get cursor(): string | null {
     return this.checkpoint.cursor;
   }
 
@@ -114,11 +115,15 @@ export class Replica {
     });
   }
 
-  applyPull({ pages, isComplete, checkpoint }: PullResult): Promise<void> {
+  applyPull({ pages, isComplete, cursor, clockSample }: PullResult): Promise<void> {
     return this.runChange(async () => {
       const baseRecords = isComplete ? EMPTY_RECORDS : this.serverRecords;
       this.serverRecords = pages.reduce(applyChanges, baseRecords);
-      this.checkpoint = checkpoint;
+      this.checkpoint = {
+        cursor,
+        lastSyncedAt: clockSample.receivedAt,
+        clockOffsetMs: correctClockOffset(this.checkpoint.clockOffsetMs, clockSample),
+      };
       this.publishState({ syncError: null });
       await this.persistState();
     });

@@ -1,30 +1,24 @@
 import { unwrapResponse, type ApiClient } from '../api/apiClient';
 import { isApiError } from '../api/ApiError';
 import type { Replica } from './Replica';
-import type { Checkpoint } from './storedFormats';
 
-function fetchPage(api: ApiClient, cursor: Checkpoint['cursor']) {
+function fetchPage(api: ApiClient, cursor: string | null) {
   return unwrapResponse(api.GET('/sync', { params: { query: { cursor: cursor ?? undefined } } }));
 }
 
 /** Applies all pages at once, so that no screen sees a segment before its trip. */
-async function pullFromCursor(api: ApiClient, replica: Replica, cursor: Checkpoint['cursor']) {
+async function pullFromCursor(api: ApiClient, replica: Replica, cursor: string | null) {
+  const sentAt = replica.getDeviceTime();
   let page = await fetchPage(api, cursor);
+  const receivedAt = replica.getDeviceTime();
+  const clockSample = { sentAt, receivedAt, serverTime: Date.parse(page.serverTime) };
+
   const pages = [page];
   while (page.hasMore && !replica.isClosed) {
     page = await fetchPage(api, page.cursor);
     pages.push(page);
   }
-  const receivedAt = replica.getDeviceTime();
-  await replica.applyPull({
-    pages,
-    isComplete: cursor === null,
-    checkpoint: {
-      cursor: page.cursor,
-      lastSyncedAt: receivedAt,
-      clockOffsetMs: Date.parse(page.serverTime) - receivedAt,
-    },
-  });
+  await replica.applyPull({ pages, isComplete: cursor === null, cursor: page.cursor, clockSample });
 }
 
 export async function pullChanges(api: ApiClient, replica: Replica): Promise<void> {

@@ -1,0 +1,46 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildTrip } from '../../../testing/factories';
+import { freezeClock } from '../../../testing/freezeClock';
+import { renderWithApp } from '../../../testing/renderWithApp';
+import { OfflineBanner } from '../OfflineBanner';
+import { PendingEditBadge } from '../PendingEditBadge';
+
+// Without an offset, so that the times are the device's in any zone.
+const syncedAt = Date.parse('2027-05-10T09:12:00');
+const getDeviceTime = () => syncedAt;
+
+test('gives the time of the last sync', async () => {
+  freezeClock('2027-05-10T11:00:00');
+
+  await renderWithApp(<OfflineBanner />, { isOnline: false, getDeviceTime });
+
+  expect(screen.getByText('Offline – last updated 09:12')).toBeOnTheScreen();
+});
+
+test('adds the date if the last sync was yesterday', async () => {
+  freezeClock('2027-05-11T08:00:00');
+
+  await renderWithApp(<OfflineBanner />, { isOnline: false, getDeviceTime });
+
+  expect(screen.getByText('Offline – last updated 10 May, 09:12')).toBeOnTheScreen();
+});
+
+test('goes away when the network returns', async () => {
+  const device = await renderWithApp(<OfflineBanner />, { isOnline: false });
+
+  await act(async () => device.setOnline(true));
+
+  expect(screen.queryByText(/Offline/)).toBeNull();
+});
+
+test('an edit made offline is marked until it has synced', async () => {
+  const trip = buildTrip();
+  const device = await renderWithApp(<PendingEditBadge recordId={trip.id} />, { isOnline: false });
+
+  await act(() => device.actions.saveTrip(trip));
+  expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+
+  await act(async () => device.setOnline(true));
+  expect(screen.queryByText('Waiting to sync')).toBeNull();
+});
