@@ -34,6 +34,8 @@ export interface RuntimeIo {
 
 export interface AppRuntime {
   api: ApiClient;
+  /** For a request to another host than the API: it adds no session token. */
+  fetch: Fetch;
   queryClient: QueryClient;
   session: Session;
   itinerary: Itinerary;
@@ -163,6 +165,7 @@ export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): Ap
 
   return {
     api,
+    fetch: io.fetch,
     queryClient,
     session,
     itinerary,
