@@ -61,6 +61,9 @@ def _require_json_body(view: View) -> View:
 
     @wraps(view)
     def parse_body(**arguments: Any) -> Any:
+        flask.request.get_data()
+        # Werkzeug truncates a chunked body at the size limit and raises 413 on the next read.
+        flask.request.stream.read(1)
         flask.request.get_json()
         return view(**arguments)
 

@@ -5,14 +5,18 @@ import re
 
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s: %(message)s"
 
-# Libraries quote these in exception messages: `requests` a URL's query string, which holds
-# positions and addresses, and PostgreSQL the values of a failing row.
-SENSITIVE_TEXT = re.compile(r"(?<=\?)\w+=\S*|(?<=DETAIL:  ).*")
+# `requests` quotes the URL in its exceptions, and query strings hold positions and addresses.
+QUERY_STRING = re.compile(r"(?<=\?)\w+=\S*")
+# PostgreSQL quotes the values of a failing row, which can span several lines.
+POSTGRESQL_DETAIL = re.compile(
+    r"(?<=DETAIL:  ).*?(?=\n+The above exception|\n+\[SQL: |\Z)", re.DOTALL
+)
 
 
 class RedactingFormatter(logging.Formatter):
     def format(self, record: logging.LogRecord) -> str:
-        return SENSITIVE_TEXT.sub("[redacted]", super().format(record))
+        text = POSTGRESQL_DETAIL.sub("[redacted]", super().format(record))
+        return QUERY_STRING.sub("[redacted]", text)
 
 
 def configure_logging(level: int = logging.INFO) -> None:

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from typing import Protocol
 
 import flask_mail
+from flask import current_app
 
 from gatefold.settings import SmtpSettings
 
@@ -32,7 +33,7 @@ class VerifiedConnection(flask_mail.Connection):
     """Adds the timeout and certificate verification that Flask-Mail's connection lacks."""
 
     def __init__(self, settings: SmtpSettings) -> None:
-        super().__init__(flask_mail.Mail().init_mail({}))
+        super().__init__(current_app.extensions["mail"])
         self.settings = settings
 
     def configure_host(self) -> smtplib.SMTP:

@@ -1,6 +1,5 @@
 """Builds the production application from the environment."""
 
-import sys
 from typing import TypeVar
 
 from flask import Flask
@@ -19,6 +18,10 @@ from gatefold.settings import Settings, SmtpSettings
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
+class InvalidSettingsError(Exception):
+    """A required environment variable is missing, or one is invalid."""
+
+
 def create_providers(settings: Settings, smtp_settings: SmtpSettings) -> Providers:
     feed_url = settings.flight_feed_url
     return Providers(
@@ -32,12 +35,12 @@ def create_providers(settings: Settings, smtp_settings: SmtpSettings) -> Provide
 
 
 def load_settings() -> tuple[Settings, SmtpSettings]:
-    """Read the environment, or exit with one line for each missing or invalid variable."""
+    """Read the environment, or raise with one line for each missing or invalid variable."""
     problems: list[str] = []
     settings = _read_settings(Settings, problems)
     smtp_settings = _read_settings(SmtpSettings, problems)
     if settings is None or smtp_settings is None:
-        sys.exit("\n".join(["Gatefold cannot start:", *problems]))
+        raise InvalidSettingsError("\n".join(["Gatefold cannot start:", *problems]))
     return settings, smtp_settings
 
 

@@ -3,16 +3,16 @@
 from __future__ import annotations
 
 from collections.abc import Callable
-from dataclasses import dataclass, field, field
+from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from typing import TYPE_CHECKING
 
 from flask import current_app
 
 from gatefold.auth.code_generator import generate_random_code
+from gatefold.bookings.samples.provider import SampleOfferProvider
 from gatefold.destinations.sights import BundledSightProvider, SightProvider
 from gatefold.destinations.weather import SampleWeatherProvider, WeatherProvider
-from gatefold.bookings.samples.provider import SampleOfferProvider
 
 if TYPE_CHECKING:
     from gatefold.bookings.offer_provider import OfferProvider

@@ -26,11 +26,13 @@ def create_celery(app: Flask, redis_url: str, beat_schedule: Mapping[str, Any]) 
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery = Celery(app.name, task_cls=AppContextTask)
+    celery: Celery[Any] = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
         broker_url=redis_url,
         broker_connection_max_retries=None,
         broker_transport_options={
+            # A request must not wait for the broker. Workers reconnect under the setting above.
+            "max_retries": 0,
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
             "socket_timeout": BROKER_TIMEOUT_SECONDS,
         },

@@ -1,6 +1,8 @@
 import os
+import socket
 
 import pytest
+from flask import has_app_context
 from flask.testing import FlaskClient
 from flask_migrate import upgrade
 from hypothesis import settings as hypothesis_settings
@@ -14,6 +16,7 @@ from gatefold.providers import Providers
 from gatefold.settings import Settings
 from tests.factories import create_user
 from tests.fakes import FakeClock, FakeMailer, FakeTaskQueue
+from tests.smtp_server import SmtpServer
 
 DATABASE_URL = os.environ.get(
     "TEST_DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/gatefold_test"
@@ -30,7 +33,8 @@ class IsolatedClient(FlaskClient):
     def open(self, *args, **kwargs):
         with self.application.app_context():
             response = super().open(*args, **kwargs)
-        db.session.expire_all()
+        if has_app_context():
+            db.session.expire_all()
         return response
 
 
@@ -93,6 +97,21 @@ def app(migrated_app, settings, providers, task_queue):
 
 
 @pytest.fixture
+def create_configured_app(app, settings, providers):
+    """Builds a second application, for the settings that are read only at start-up."""
+    apps = []
+
+    def create_with_overrides(**overrides):
+        apps.append(create_app(settings.model_copy(update=overrides), providers))
+        return apps[-1]
+
+    yield create_with_overrides
+    for configured_app in apps:
+        with configured_app.app_context():
+            db.engine.dispose()
+
+
+@pytest.fixture
 def guest_client(app):
     return app.test_client()
 
@@ -147,3 +166,17 @@ def sql_statements(app):
     event.listen(db.engine, "before_cursor_execute", record_statement)
     yield statements
     event.remove(db.engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that refuses connections: it is bound, but nothing listens on it."""
+    with socket.socket() as reservation:
+        reservation.bind(("127.0.0.1", 0))
+        yield reservation.getsockname()[1]
+
+
+@pytest.fixture
+def smtp_server():
+    with SmtpServer() as server:
+        yield server

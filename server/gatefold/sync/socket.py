@@ -1,11 +1,12 @@
 """The Socket.IO signal that tells a user's devices to call GET /sync."""
 
+from typing import Any
 from uuid import UUID
 
 from flask import Flask, current_app
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import SocketIO, join_room
 from socketio import RedisManager
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from gatefold.auth.sessions import UnauthorizedError, authenticate_token
 from gatefold.database import parse_database_url
@@ -19,18 +20,19 @@ MAX_PACKET_BYTES = 4096
 def create_socket_server(app: Flask, settings: Settings) -> SocketIO:
     # Redis channels are shared by all of a server's numbered databases, so the name is scoped.
     channel = f"gatefold:{parse_database_url(settings.database_url).database}"
-    socket_server = SocketIO(
-        app,
-        async_mode="gevent",
-        client_manager=RedisManager(
+    options: dict[str, Any] = {
+        "async_mode": "gevent",
+        "client_manager": RedisManager(
             settings.redis_url,
             channel=channel,
             redis_options={"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS},
         ),
-        transports=["websocket"],
-        max_http_buffer_size=MAX_PACKET_BYTES,
-        cors_allowed_origins=settings.socket_allowed_origin,
-    )
+        "transports": ["websocket"],
+        "max_http_buffer_size": MAX_PACKET_BYTES,
+        # None accepts the API's own origin, which is what the phone's WebSocket client sends.
+        "cors_allowed_origins": settings.socket_allowed_origin,
+    }
+    socket_server = SocketIO(app, **options)
     socket_server.on_event("connect", join_user_room)
     return socket_server
 

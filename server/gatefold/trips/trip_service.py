@@ -83,7 +83,7 @@ def delete_trip(user_id: UUID, trip_id: UUID, query: DeleteQuery) -> None:
     segments = db.session.execute(
         select(Segment.id, Segment.updated_at).where(Segment.trip_id == trip_id)
     ).all()
-    last_edit_time = max(record.updated_at for record in [trip, *segments])
+    last_edit_time = max([trip.updated_at, *(segment.updated_at for segment in segments)])
     reject_stale_edit(RecordType.TRIP, trip_id, clamp_edit_time(query.updated_at), last_edit_time)
 
     detach_trip(trip_id, revision)
