@@ -1,0 +1,98 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import {
+  sortOffers,
+  type FlightSearch,
+  type HotelSearch,
+  type Offer,
+  type OfferOrder,
+} from '../../domain/booking/offers';
+import { useOffers } from '../../hooks/booking/useOffers';
+import { useIsOnline } from '../../hooks/useSyncStatus';
+import { createStyles } from '../../theme';
+import { Chip, Text, useContentStyle } from '../ui';
+import { PriceChangedNotice } from './BookingNotices';
+import { OfferCard } from './OfferCard';
+import { OffersPlaceholder } from './OffersPlaceholder';
+import { SearchSummary } from './SearchSummary';
+
+const ORDERS: Record<OfferResultsProps['search']['kind'], OfferOrder[]> = {
+  flight: ['cheapest', 'fastest', 'earliest'],
+  hotel: ['cheapest', 'mostStars', 'mostCentral'],
+};
+
+interface OfferResultsProps {
+  search: FlightSearch | HotelSearch;
+  onEditSearch: () => void;
+}
+
+export function OfferResults({ search, onEditSearch }: OfferResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const query = useOffers(search);
+  const [order, setOrder] = useState<OfferOrder>('cheapest');
+  const offerList = useIsOnline() ? query.data : undefined;
+  const offers = offerList ? sortOffers(offerList, order) : [];
+
+  function renderOffer({ item: offer }: { item: Offer }): ReactElement | null {
+    if (!offerList) return null;
+    const { destination, isSample } = offerList;
+    const highlight = (['cheapest', 'fastest'] as const).find(
+      (best) => offers.length > 1 && sortOffers(offerList, best)[0] === offer,
+    );
+    return <OfferCard {...{ search, offer, destination, isSample, highlight }} />;
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <SearchSummary search={search} onPress={onEditSearch} />
+      <PriceChangedNotice search={search} />
+      {offers.length > 0 && (
+        <View style={styles.toolbar}>
+          <View role="radiogroup" aria-label={t('booking.order.label')} style={styles.orders}>
+            {ORDERS[search.kind].map((option) => (
+              <Chip
+                key={option}
+                label={t(`booking.order.${option}`)}
+                isSelected={option === order}
+                onPress={() => setOrder(option)}
+              />
+            ))}
+          </View>
+          {offerList?.isSample && (
+            <Text variant="footnote" color="textSecondary">
+              {t(`booking.sample.${search.kind}`)}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={offers}
+      renderItem={renderOffer}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <OffersPlaceholder kind={search.kind} query={query} onEditSearch={onEditSearch} />
+      }
+      contentContainerStyle={useContentStyle()}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { gap: spacing.md },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+    marginVertical: -spacing.xs,
+  },
+  orders: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', columnGap: spacing.sm },
+}));

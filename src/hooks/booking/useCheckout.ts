@@ -1,0 +1,99 @@
+import { useState } from 'react';
+
+import { createTripDraft, findMatchingTrip, isAlreadyBooked } from '../../domain/booking/checkout';
+import type { Offer, OfferSearch } from '../../domain/booking/offers';
+import type { City, Trip } from '../../domain/models';
+import { collapseWhitespace } from '../../domain/search/selections';
+import { listActiveTrips } from '../../domain/trips/activeTrips';
+import { useCapabilities } from '../useCapabilities';
+import { useBookings, useItineraryActions, useTrip, useTrips } from '../useItinerary';
+import { useToday } from '../useNow';
+import { useIsOnline } from '../useSyncStatus';
+import { useCardForm, type CardForm } from './useCardForm';
+import { usePayment, type PaymentStatus } from './usePayment';
+import { useTravellerForm, type TravellerForm } from './useTravellerForm';
+
+const EDITABLE_STATUSES: PaymentStatus['name'][] = ['idle', 'failed', 'error'];
+
+/** An offer, with the search and the results that it was chosen from. */
+export interface OfferSelection {
+  search: OfferSearch;
+  offer: Offer;
+  destination: City;
+  isSample: boolean;
+  /** The trip that the search was opened from. */
+  tripId?: string;
+}
+
+export type PaymentAvailability = 'available' | 'offline' | 'unsupported' | 'loading';
+
+export interface Checkout {
+  availability: PaymentAvailability;
+  trips: Trip[];
+  /** Undefined for a new trip. */
+  trip: Trip | undefined;
+  selectTrip: (tripId: string | undefined) => void;
+  isDuplicate: boolean;
+  travellerForm: TravellerForm;
+  cardForm: CardForm;
+  status: PaymentStatus;
+  /** A payment is under way or has an unknown outcome, so its details can no longer change. */
+  isLocked: boolean;
+  submitPayment: () => void;
+}
+
+function usePaymentAvailability(): PaymentAvailability {
+  const capabilities = useCapabilities();
+  if (!useIsOnline()) return 'offline';
+  if (!capabilities) return 'loading';
+  return capabilities.paymentTokenizationUrl ? 'available' : 'unsupported';
+}
+
+export function useCheckout({ offer, destination, ...selection }: OfferSelection): Checkout {
+  const tokenizationUrl = useCapabilities()?.paymentTokenizationUrl;
+  const { saveTrip } = useItineraryActions();
+  const trips = listActiveTrips(useTrips(), useToday());
+  const bookings = useBookings();
+  const [isDuplicate] = useState(() => isAlreadyBooked(bookings, offer.details));
+  const [tripId, setTripId] = useState(
+    () =>
+      trips.find(({ id }) => id === selection.tripId)?.id ??
+      findMatchingTrip(trips, offer.details, destination)?.id,
+  );
+  const trip = useTrip(tripId);
+  const travellerForm = useTravellerForm(offer.details);
+  const cardForm = useCardForm();
+  const payment = usePayment();
+
+  // A new trip becomes the selected one, so that a retry after a decline does not create another.
+  async function resolveTripId(): Promise<string> {
+    const id = trip?.id ?? (await saveTrip(createTripDraft(offer.details, destination)));
+    setTripId(id);
+    return id;
+  }
+
+  const submitPayment = cardForm.handleSubmit((card) => {
+    if (!tokenizationUrl) return;
+    const travellerNames = travellerForm.getValues('names').map(collapseWhitespace);
+    payment.submitPayment({
+      offerId: offer.id,
+      travellerNames,
+      card,
+      tokenizationUrl,
+      resolveTripId,
+    });
+  });
+
+  return {
+    availability: usePaymentAvailability(),
+    trips,
+    trip,
+    selectTrip: setTripId,
+    isDuplicate,
+    travellerForm,
+    cardForm,
+    status: payment.status,
+    isLocked: !EDITABLE_STATUSES.includes(payment.status.name),
+    submitPayment: () => void submitPayment(),
+  };
+}
