@@ -53,7 +53,7 @@ export default defineConfig({
     {
       name: 'preview',
       command:
-        `expo export dev --platform web --output-dir ../${PREVIEW_DIRECTORY} && ` +
+        `expo export --output-dir ../${PREVIEW_DIRECTORY} dev && ` +
         `sirv ${PREVIEW_DIRECTORY} --single --quiet --port ${PREVIEW_PORT}`,
       url: PREVIEW_URL,
       timeout: 900_000,

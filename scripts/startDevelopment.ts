@@ -30,7 +30,7 @@ console.log(`
 
 const { result } = concurrently(
   [
-    { name: 'api', command: `${SERVER_COMMAND} api` },
+    { name: 'api', command: `${SERVER_COMMAND} api --reload` },
     { name: 'worker', command: `${SERVER_COMMAND} worker` },
     {
       name: 'metro',

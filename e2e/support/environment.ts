@@ -8,6 +8,6 @@ export const OUTPUT_DIRECTORY = `output/e2e-${apiPort}`;
 export const SERVER_ENVIRONMENT = {
   API_HOST: '127.0.0.1',
   API_PORT: String(apiPort),
-  DATABASE_URL: process.env.E2E_DATABASE_URL ?? 'postgresql://localhost/gatefold_e2e',
-  REDIS_URL: process.env.E2E_REDIS_URL ?? 'redis://localhost:6379/2',
+  DATABASE_URL: process.env.E2E_DATABASE_URL ?? 'postgresql://postgres@127.0.0.1:5432/gatefold_e2e',
+  REDIS_URL: process.env.E2E_REDIS_URL ?? 'redis://127.0.0.1:6379/2',
 };

@@ -26,16 +26,14 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
 beforeEach(async () => {
-  jest
-    .mocked(getLocales)
-    .mockReturnValue([
-      {
-        languageCode: 'en',
-        regionCode: 'GB',
-        measurementSystem: 'metric',
-        temperatureUnit: 'celsius',
-      },
-    ]);
+  jest.mocked(getLocales).mockReturnValue([
+    {
+      languageCode: 'en',
+      regionCode: 'GB',
+      measurementSystem: 'metric',
+      temperatureUnit: 'celsius',
+    },
+  ]);
   jest.mocked(getCalendars).mockReturnValue([{ uses24hourClock: true, firstWeekday: 2 }]);
   applyLanguage('en');
   await AsyncStorage.clear();

@@ -1,0 +1,49 @@
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Coordinates } from '../domain/map/geometry';
+import type { Schemas, Trip } from '../domain/models';
+import { HOUR_MS } from '../domain/time';
+import { unwrapResponse } from '../services/api/apiClient';
+import { useApi } from './useApi';
+import { useTripSegments } from './useItinerary';
+import { useHasPendingEdit } from './useSyncStatus';
+
+export function useForecast(position: Coordinates): UseQueryResult<Schemas['Forecast']> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['weather', position],
+    queryFn: ({ signal }) =>
+      unwrapResponse(api.GET('/weather', { params: { query: position }, signal })),
+    staleTime: HOUR_MS,
+    gcTime: HOUR_MS,
+  });
+}
+
+/** Returns the ISO 4217 code, once it is known. */
+export function useLocalCurrency(countryCode: string | null): string | null {
+  const api = useApi();
+  const { data } = useQuery({
+    queryKey: ['country', countryCode],
+    queryFn: countryCode
+      ? () => unwrapResponse(api.GET('/country', { params: { query: { countryCode } } }))
+      : skipToken,
+    staleTime: Infinity,
+    gcTime: Infinity,
+  });
+  return data?.currency ?? null;
+}
+
+/** The server derives rides from the trip's segments, so the query waits until it has every edit. */
+export function useSuggestions(trip: Trip): UseQueryResult<Schemas['SuggestionList']> {
+  const api = useApi();
+  const editTimes = [trip, ...useTripSegments(trip.id)].map((record) => record.updatedAt);
+  return useQuery({
+    queryKey: ['suggestions', trip.id, editTimes],
+    queryFn: ({ signal }) =>
+      unwrapResponse(
+        api.GET('/trips/{id}/suggestions', { params: { path: { id: trip.id } }, signal }),
+      ),
+    enabled: !useHasPendingEdit(trip.id),
+    placeholderData: keepPreviousData,
+  });
+}

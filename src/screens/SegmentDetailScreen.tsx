@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { SEGMENT_MAP_HEIGHT, SegmentMap } from '../components/map/SegmentMap';
+import { FlightDetails } from '../components/segmentDetail/FlightDetails';
+import { GroundSegmentDetails } from '../components/segmentDetail/GroundSegmentDetails';
+import { SegmentHeading } from '../components/segmentDetail/SegmentHeading';
+import { OfflineBanner } from '../components/sync/OfflineBanner';
+import {
+  Button,
+  EmptyState,
+  HeroHeader,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  useContentStyle,
+  useHeroScroll,
+} from '../components/ui';
+import { isFlightSegment, type Segment } from '../domain/models';
+import { useSegment } from '../hooks/useItinerary';
+import { useSegmentDeletion } from '../hooks/useSegmentDeletion';
+import { useSegmentTitle } from '../hooks/useSegmentTitle';
+import type { ScreenProps } from '../navigation/params';
+import { createStyles } from '../theme';
+
+function SegmentDetail({ segment }: { segment: Segment }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const contentStyle = useContentStyle();
+  const navigation = useNavigation();
+  const title = useSegmentTitle(segment);
+  const confirmDeletion = useSegmentDeletion(segment);
+  const { isSolid, scrollProps } = useHeroScroll(SEGMENT_MAP_HEIGHT);
+
+  function openEditor(): void {
+    const { type, tripId, id: segmentId } = segment;
+    if (type === 'flight') navigation.navigate('FlightEditor', { tripId, segmentId });
+    else navigation.navigate('SegmentEditor', { tripId, segmentId, type });
+  }
+
+  const editButton = (
+    <IconButton
+      variant="floating"
+      icon="create-outline"
+      label={t('common.edit')}
+      onPress={openEditor}
+    />
+  );
+
+  return (
+    <Screen header={<HeroHeader title={title} isSolid={isSolid} trailing={editButton} />}>
+      <ScrollView {...scrollProps}>
+        <SegmentMap segment={segment} />
+        <View style={[contentStyle, styles.sheet]}>
+          <SegmentHeading segment={segment} />
+          <OfflineBanner />
+          {isFlightSegment(segment) ? (
+            <FlightDetails segment={segment} />
+          ) : (
+            <GroundSegmentDetails segment={segment} />
+          )}
+          <Button
+            variant="destructiveText"
+            icon="trash-outline"
+            label={t(`segmentDetail.delete.action.${segment.type}`)}
+            onPress={confirmDeletion}
+          />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+export function SegmentDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'SegmentDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const segment = useSegment(route.params.segmentId);
+  if (segment) return <SegmentDetail segment={segment} />;
+  return (
+    <Screen header={<ScreenHeader />}>
+      <EmptyState
+        artwork="noResults"
+        title={t('map.removed.title')}
+        message={t('map.removed.message')}
+        action={{ label: t('trips.detail.backToTrips'), onPress: () => navigation.popToTop() }}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
+  sheet: {
+    marginTop: -radii.sheet,
+    paddingTop: spacing.lg + spacing.xs,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+}));
