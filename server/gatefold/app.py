@@ -36,6 +36,7 @@ def create_app(settings: Settings, providers: Providers) -> Flask:
             "max_overflow": 0,
             "pool_timeout": 10,
             "pool_pre_ping": True,
+            "executemany_mode": "values_plus_batch",
             "hide_parameters": True,
             "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
         },
