@@ -70,7 +70,7 @@ class ScriptedFlightFeed:
         redis_key = f"{REDIS_KEY_PREFIX}{key}"
         self._redis.hsetnx(redis_key, "status", FlightStatus.SCHEDULED)
         if fields:
-            self._redis.hset(redis_key, mapping=fields)
+            self._redis.hset(redis_key, mapping={**fields})
 
     def clear_reports(self) -> None:
         for redis_key in self._redis.scan_iter(f"{REDIS_KEY_PREFIX}*"):

@@ -71,12 +71,16 @@ def create_flight_event() -> ResponseReturnValue:
 
 @blueprint.get("/dev/flights")
 def list_upcoming_flights() -> ResponseReturnValue:
-    """List the keys of all users' flights that depart yesterday or later."""
+    """List all users' flights that depart yesterday or later, once per key."""
     yesterday = get_current_time().date() - timedelta(days=1)
     flights = db.session.scalars(
         select(FlightInfo)
         .where(FlightInfo.departure_date >= yesterday)
         .order_by(FlightInfo.departure_date)
     )
-    keys = dict.fromkeys(flight.key for flight in flights)
-    return {"items": [FlightKeySchema.model_validate(key).model_dump(mode="json") for key in keys]}
+    items_by_key = {
+        flight.key: FlightKeySchema.model_validate(flight).model_dump(mode="json")
+        | {"hasBaseline": flight.observed_at is not None}
+        for flight in flights
+    }
+    return {"items": list(items_by_key.values())}

@@ -13,6 +13,7 @@ from gatefold.flights.status import FlightStatus
 
 DEMO_FLIGHT_CODE = "TP573"
 REQUEST_TIMEOUT_SECONDS = 40
+BASELINE_NOTE = "  This first event is the baseline: a gate or terminal alerts from the next one."
 
 SCRIPTS: dict[str, list[dict[str, object]]] = {
     "flight": [
@@ -100,6 +101,8 @@ def main() -> None:
             call_api("POST", "/dev/flight-events", flight | report)
             description = ", ".join(f"{name} {value}" for name, value in report.items())
             print(f"{format_flight(flight)}: {description}", flush=True)
+            if index == 0 and not flight["hasBaseline"]:
+                print(BASELINE_NOTE)
 
 
 if __name__ == "__main__":
