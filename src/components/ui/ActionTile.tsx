@@ -15,7 +15,7 @@ interface ActionTileProps {
   disabledReason?: string;
 }
 
-/** One of a row of equally wide actions. */
+/** One of several equally wide actions. Its parent is a row. */
 export function ActionTile({
   icon,
   label,

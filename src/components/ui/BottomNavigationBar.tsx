@@ -12,51 +12,59 @@ import { useTabBarOffset } from './useBottomInset';
 
 const TAB_ICONS = { Trips: 'airplane', Book: 'ticket', More: 'grid' } as const;
 
-export function BottomNavigationBar({ state, navigation }: BottomTabBarProps): ReactNode {
+interface TabButtonProps {
+  name: keyof TabParamList;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const color = isSelected ? 'accent' : 'textSecondary';
+  const icon = isSelected ? TAB_ICONS[name] : (`${TAB_ICONS[name]}-outline` as const);
+  const label = t(`common.tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      {isSelected && <View style={styles.indicator} />}
+      <Icon name={icon} size={24} color={color} />
+      <Text
+        variant="footnote"
+        weight={isSelected ? 600 : 500}
+        color={color}
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function BottomNavigationBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
   const bottom = useTabBarOffset();
+
+  function selectTab({ key, name, params }: (typeof state.routes)[number]): void {
+    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name, params);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'textSecondary';
-        const label = t(`common.tabs.${name}`);
-        const selectTab = () => {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isSelected && !event.defaultPrevented) navigation.navigate(name, route.params);
-        };
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            aria-label={label}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            {isSelected && <View style={styles.indicator} />}
-            <Icon
-              name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-              size={24}
-              color={color}
-            />
-            <Text
-              variant="footnote"
-              weight={isSelected ? 600 : 500}
-              color={color}
-              maxFontSizeMultiplier={1.3}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          name={route.name as keyof TabParamList}
+          isSelected={index === state.index}
+          onPress={() => selectTab(route)}
+        />
+      ))}
     </View>
   );
 }

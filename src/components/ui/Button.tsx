@@ -46,9 +46,9 @@ export function Button({
   return (
     <Touchable
       aria-label={accessibleName}
-      aria-busy={isLoading}
+      isBusy={isLoading}
       isDisabled={isDisabled}
-      onPress={isLoading ? undefined : () => onPress()}
+      onPress={() => onPress()}
       style={[styles.button, styles[size], { backgroundColor: colors[background] }, style]}
     >
       {isLoading && <Spinner color={foreground} />}

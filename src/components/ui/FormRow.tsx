@@ -9,7 +9,7 @@ interface FormRowProps {
   weights?: readonly number[];
 }
 
-/** Lays out fields, buttons or action tiles side by side. */
+/** Lays out fields or buttons side by side. */
 export function FormRow({ children, weights }: FormRowProps): ReactNode {
   const styles = useStyles();
   return (

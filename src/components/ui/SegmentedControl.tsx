@@ -14,6 +14,34 @@ export interface SegmentedOption<Value extends string> {
   'aria-label'?: string;
 }
 
+interface OptionButtonProps {
+  option: SegmentedOption<string>;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function OptionButton({ option, isSelected, onPress }: OptionButtonProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'textPrimary' : 'textSecondary';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={option['aria-label'] ?? option.label}
+      isDisabled={option.isDisabled}
+      onPress={onPress}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.option, isSelected && styles.selected]}>
+        {option.icon && <Icon name={option.icon} size={16} color={color} />}
+        <Text variant="label" color={color} align="center" style={styles.label}>
+          {option.label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the choice. */
   label: string;
@@ -31,28 +59,14 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const color = isSelected ? 'textPrimary' : 'textSecondary';
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={option['aria-label'] ?? option.label}
-            isDisabled={option.isDisabled}
-            onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
-          >
-            <View style={[styles.option, isSelected && styles.selected]}>
-              {option.icon && <Icon name={option.icon} size={16} color={color} />}
-              <Text variant="label" color={color} align="center" style={styles.label}>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <OptionButton
+          key={option.value}
+          option={option}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   );
 }

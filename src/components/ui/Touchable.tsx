@@ -9,15 +9,23 @@ import {
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
   isDisabled?: boolean;
+  /** Ignores presses without dimming the control. */
+  isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a button by default, with pressed and disabled feedback. */
-export function Touchable({ isDisabled, style, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  isDisabled,
+  isBusy,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
-      disabled={isDisabled}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
       {...pressableProps}
     />

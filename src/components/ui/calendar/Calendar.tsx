@@ -42,6 +42,8 @@ export function Calendar({
     getMonthStart(selectedDates[0] || initialDate || minDate || today),
   );
   const weeks = buildMonthGrid(month, firstWeekday);
+  const monthName = formatDate(month, 'month');
+  const weekdayNames = weeks[0]?.map((date) => formatDate(date, 'weekdayShort'));
   const nextMonth = addMonths(month, 1);
   return (
     <View>
@@ -54,7 +56,7 @@ export function Calendar({
           onPress={() => setMonth(addMonths(month, -1))}
         />
         <Text variant="subheading" align="center" aria-live="polite" style={styles.cell}>
-          {formatDate(month, 'month')}
+          {monthName}
         </Text>
         <IconButton
           variant="muted"
@@ -65,16 +67,16 @@ export function Calendar({
         />
       </View>
       <View aria-hidden style={styles.header}>
-        {weeks[0]?.map((date) => (
+        {weekdayNames?.map((weekdayName) => (
           <Text
-            key={date}
+            key={weekdayName}
             variant="footnote"
             color="textSecondary"
             align="center"
             numberOfLines={1}
             style={styles.cell}
           >
-            {formatDate(date, 'weekdayShort')}
+            {weekdayName}
           </Text>
         ))}
       </View>
