@@ -22,10 +22,10 @@ interface TripForm {
   saveError: string | undefined;
   /** Also names a trip that has no title after the city. */
   setDestination: (destination: CitySelection) => void;
-  submit: () => Promise<void>;
+  submit: (onSaved: (tripId: string) => void) => Promise<void>;
 }
 
-export function useTripForm(trip: Trip | undefined, onSaved: (tripId: string) => void): TripForm {
+export function useTripForm(trip: Trip | undefined): TripForm {
   const { t } = useTranslation();
   const { saveTrip } = useItineraryActions();
   const getErrorMessage = useErrorMessage();
@@ -43,13 +43,14 @@ export function useTripForm(trip: Trip | undefined, onSaved: (tripId: string) =>
     setValue('destination', destination, options);
   };
 
-  const submit = handleSubmit(async (draft) => {
-    try {
-      onSaved(await saveTrip({ ...draft, id: trip?.id }));
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
-  });
+  const submit: TripForm['submit'] = (onSaved) =>
+    handleSubmit(async (draft) => {
+      try {
+        onSaved(await saveTrip({ ...draft, id: trip?.id }));
+      } catch (error) {
+        setError('root', { message: getErrorMessage(error) });
+      }
+    })();
 
   return {
     control,

@@ -28,13 +28,14 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
   // Read once, so that the form keeps its layout while a deletion closes it.
   const [savedTrip] = useState(useTrip(route.params?.tripId));
   const rejectedTrip = useRejectedTrip(route.params?.rejectedEditId);
+  const form = useTripForm(rejectedTrip ?? savedTrip);
+  const { allowLeave } = useDiscardGuard(form.isDirty);
 
-  const form = useTripForm(rejectedTrip ?? savedTrip, (tripId) => {
+  const showSavedTrip = (tripId: string) => {
     allowLeave();
     showSuccess(t('trips.editor.saved'));
     navigation.popTo('TripDetail', { tripId });
-  });
-  const { allowLeave } = useDiscardGuard(form.isDirty);
+  };
   const deleteTrip = useTripDeletion(savedTrip, () => {
     allowLeave();
     // Closes the editor and the trip's detail screen below it.
@@ -55,7 +56,11 @@ export function TripEditorScreen({ navigation, route }: ScreenProps<'TripEditor'
               message={form.saveError}
             />
           )}
-          <Button label={t('trips.editor.save')} isLoading={form.isSaving} onPress={form.submit} />
+          <Button
+            label={t('trips.editor.save')}
+            isLoading={form.isSaving}
+            onPress={() => form.submit(showSavedTrip)}
+          />
         </>
       }
     >
