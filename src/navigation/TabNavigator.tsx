@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { BottomNavigationBar } from '../components/ui/BottomNavigationBar';
 import { useAccountLocaleSync } from '../hooks/useAccountLocaleSync';
+import { BookScreen } from '../screens/BookScreen';
 import { MoreScreen } from '../screens/MoreScreen';
 import { TripsScreen } from '../screens/TripsScreen';
 import type { TabParamList } from './params';
@@ -17,6 +18,7 @@ export function TabNavigator(): ReactNode {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Trips" component={TripsScreen} />
+      <Tabs.Screen name="Book" component={BookScreen} />
       <Tabs.Screen name="More" component={MoreScreen} />
     </Tabs.Navigator>
   );

@@ -21,8 +21,9 @@ export function useCheckoutExit(search: OfferSearch, status: PaymentStatus): voi
       const earlierRoutes = state.routes.filter(
         ({ name }) => !COMPLETED_ROUTE_NAMES.includes(name),
       );
-      const routes = [...earlierRoutes, { name: 'BookingConfirmation', params: { booking } }];
-      return CommonActions.reset({ index: routes.length - 1, routes });
+      const confirmation = { key: booking.id, name: 'BookingConfirmation', params: { booking } };
+      const routes = [...earlierRoutes, confirmation];
+      return CommonActions.reset({ ...state, index: routes.length - 1, routes });
     });
   }
 
