@@ -60,8 +60,9 @@ export function getAddressAfterName({
   name,
   address,
 }: Pick<AddressSelection, 'name' | 'address'>): string | null {
-  if (!name || !address.startsWith(name)) return address;
-  return address.slice(name.length).replace(/^[,\s]+/, '') || null;
+  if (address === name) return null;
+  const prefix = `${name}, `;
+  return name && address.startsWith(prefix) ? address.slice(prefix.length) : address;
 }
 
 /** Returns one line with the name first: "Hotel Azulejo, Rua Garrett 64, Lisboa". */

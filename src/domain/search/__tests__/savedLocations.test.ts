@@ -1,0 +1,41 @@
+import { buildFlight, buildSegment, buildTrip } from '../../../testing/factories';
+import {
+  filterByQuery,
+  listSavedAddresses,
+  listSavedAirports,
+  listSavedCities,
+} from '../savedLocations';
+
+it.each(['sao', 'PAULO', 'são-pau', ''])('matches São Paulo with "%s"', (query) => {
+  expect(filterByQuery(['São Paulo'], query, String)).toEqual(['São Paulo']);
+});
+
+it('does not match from the middle of a word', () => {
+  expect(filterByQuery(['São Paulo'], 'aulo', String)).toEqual([]);
+});
+
+it('lists recent airports before those of saved flights, each once', () => {
+  const airports = listSavedAirports([{ iata: 'LIS' }], [buildSegment(), buildFlight()]);
+
+  expect(airports.map(({ iata }) => iata)).toEqual(['LIS', 'FRA']);
+});
+
+it('lists each located destination once', () => {
+  const typedTrip = buildTrip({ destinationCity: 'Somewhere', destinationLat: null });
+
+  const cities = listSavedCities([buildTrip(), typedTrip, buildTrip()]);
+
+  expect(cities.map(({ name }) => name)).toEqual(['Lisbon']);
+});
+
+it('names an address after the hotel, not after the taxi that stops there', () => {
+  const addresses = listSavedAddresses([buildSegment({ type: 'taxi' }), buildSegment()]);
+
+  expect(addresses.map(({ name }) => name)).toEqual(['Casa do Miradouro']);
+});
+
+it('gives each airport of a flight its own time zone', () => {
+  const addresses = listSavedAddresses([buildFlight()]);
+
+  expect(addresses.map(({ timeZone }) => timeZone)).toEqual(['Europe/Berlin', 'Europe/Lisbon']);
+});
