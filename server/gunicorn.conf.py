@@ -4,6 +4,8 @@ wsgi_app = "gatefold.wsgi:app"
 bind = "127.0.0.1:8000"
 worker_class = "gevent"
 worker_connections = 2000
+# Covers a worker's start-up, which builds the search indexes.
+timeout = 90
 # Open sockets never finish, so a shutdown always lasts this long.
 graceful_timeout = 10
 # Longer than the idle timeout of common load balancers, so that they close connections first.

@@ -3,12 +3,13 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import wraps
+from functools import lru_cache, wraps
 from typing import ParamSpec, TypeVar
 from uuid import UUID, uuid4
 
 import jwt
 from flask import g, request
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select, update
 
 from gatefold.auth.models import User, UserSession
@@ -20,6 +21,7 @@ from gatefold.settings import get_settings
 SESSION_IDLE_TIMEOUT = timedelta(days=365)
 SESSION_RENEWAL_INTERVAL = timedelta(days=7)
 JWT_ALGORITHM = "HS256"
+TOKEN_CACHE_SIZE = 4096
 
 # Built once: this statement runs on every request.
 SELECT_SESSION = (
@@ -57,17 +59,12 @@ def create_session(user_id: UUID) -> str:
     )
     db.session.add(session)
     claims = {"sub": str(user_id), "sid": str(session.id)}
-    return jwt.encode(claims, _get_signing_key(), JWT_ALGORITHM)
+    return jwt.encode(claims, _create_signing_key(get_settings().secret_key), JWT_ALGORITHM)
 
 
 def authenticate_token(token: str) -> AuthenticatedSession:
     """Return the session of `token`, extending its expiry, or raise UnauthorizedError."""
-    try:
-        claims = jwt.decode(token, _get_signing_key(), [JWT_ALGORITHM])
-    except jwt.InvalidTokenError:
-        raise UnauthorizedError from None
-
-    session_id = UUID(claims["sid"])
+    session_id = _decode_session_id(token, get_settings().secret_key)
     row = db.session.connection().execute(SELECT_SESSION, {"session_id": session_id}).first()
     now = get_current_time()
     if row is None or row.expires_at <= now:
@@ -117,5 +114,15 @@ def get_current_user() -> User:
     return user
 
 
-def _get_signing_key() -> jwt.Key:
-    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+# Every request repeats its token. Caching is safe: expiry and revocation are in the database.
+@lru_cache(maxsize=TOKEN_CACHE_SIZE)
+def _decode_session_id(token: str, secret_key: SecretStr) -> UUID:
+    try:
+        claims = jwt.decode(token, _create_signing_key(secret_key), [JWT_ALGORITHM])
+    except jwt.InvalidTokenError:
+        raise UnauthorizedError from None
+    return UUID(claims["sid"])
+
+
+def _create_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key.get_secret_value(), JWT_ALGORITHM)

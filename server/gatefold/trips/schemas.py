@@ -29,6 +29,10 @@ def convert_blank_to_null(text: str | None) -> str | None:
 BlankAsNull = AfterValidator(convert_blank_to_null)
 
 
+def convert_to_zone(instant: datetime | None, time_zone: str) -> datetime | None:
+    return instant and instant.astimezone(ZoneInfo(time_zone))
+
+
 def check_coordinate_pair(lat: float | None, lng: float | None) -> None:
     if (lat is None) != (lng is None):
         raise PydanticCustomError(
@@ -139,10 +143,10 @@ class SegmentSchema(Schema):
     trip_id: UUID
     type: SegmentType
     title: str
-    start_at: datetime
     start_time_zone: str
-    end_at: datetime | None
     end_time_zone: str | None
+    start_at: datetime
+    end_at: datetime | None
     address: str | None
     lat: float | None
     lng: float | None
@@ -156,19 +160,31 @@ class SegmentSchema(Schema):
     updated_at: datetime
     flight: FlightInfoSchema | None
 
-    @model_validator(mode="after")
-    def convert_to_local_time(self) -> Self:
-        start_zone = ZoneInfo(self.start_time_zone)
-        end_zone = ZoneInfo(self.end_time_zone or self.start_time_zone)
-        self.start_at = self.start_at.astimezone(start_zone)
-        if self.end_at:
-            self.end_at = self.end_at.astimezone(end_zone)
-        flight = self.flight
+    # These validators read the time zones from `info.data`, so the zones are declared first.
+    @field_validator("start_at")
+    @classmethod
+    def localize_start(cls, start_at: datetime, info: ValidationInfo) -> datetime | None:
+        return convert_to_zone(start_at, info.data["start_time_zone"])
+
+    @field_validator("end_at")
+    @classmethod
+    def localize_end(cls, end_at: datetime | None, info: ValidationInfo) -> datetime | None:
+        return convert_to_zone(end_at, info.data["end_time_zone"])
+
+    @field_validator("flight")
+    @classmethod
+    def localize_estimates(
+        cls, flight: FlightInfoSchema | None, info: ValidationInfo
+    ) -> FlightInfoSchema | None:
         if flight and flight.estimated_departure_at:
-            flight.estimated_departure_at = flight.estimated_departure_at.astimezone(start_zone)
+            flight.estimated_departure_at = convert_to_zone(
+                flight.estimated_departure_at, info.data["start_time_zone"]
+            )
         if flight and flight.estimated_arrival_at:
-            flight.estimated_arrival_at = flight.estimated_arrival_at.astimezone(end_zone)
-        return self
+            flight.estimated_arrival_at = convert_to_zone(
+                flight.estimated_arrival_at, info.data["end_time_zone"]
+            )
+        return flight
 
 
 class SegmentList(ItemList[SegmentSchema]):

@@ -28,9 +28,8 @@ class Deployment(NamedTuple):
 
 
 def start_gunicorn(listener, environment, output):
-    command = [sys.executable, "-m", "gunicorn", "--bind", f"fd://{listener.fileno()}"]
     return subprocess.Popen(
-        [*command, "--timeout", str(TIMEOUT_SECONDS)],
+        [sys.executable, "-m", "gunicorn", "--bind", f"fd://{listener.fileno()}"],
         cwd=SERVER_DIRECTORY,
         env=environment,
         pass_fds=[listener.fileno()],
