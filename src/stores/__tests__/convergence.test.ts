@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ApiError } from '../../services/api/ApiError';
 import { createTestRuntime } from '../../testing/createTestRuntime';

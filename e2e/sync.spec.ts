@@ -1,0 +1,131 @@
+import { SIGN_IN_CODE } from './support/Account';
+import { API_URL } from './support/environment';
+import { expect, test } from './support/fixtures';
+import { requestSignInCode } from './support/signIn';
+import { renameTrip } from './support/tripEditor';
+
+const findVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).last();
+const disconnectServer = (page) => page.route(`${API_URL}/**`, (route) => route.abort());
+
+/** Opens a new trip on Trip Detail. */
+async function openTrip({ page, account, openApp }) {
+  const trip = await account.createTrip();
+  await openApp(`/trips/${trip.id}`);
+  await expect(page.getByRole('button', { name: 'Edit trip' })).toBeVisible();
+  const readTitle = async () => (await account.call('GET', `/trips/${trip.id}`)).title;
+  const saveFromOtherDevice = (title) =>
+    account.call('PUT', `/trips/${trip.id}`, {
+      ...trip,
+      title,
+      updatedAt: new Date().toISOString(),
+    });
+  return { trip, readTitle, saveFromOtherDevice };
+}
+
+test("another device's edit appears with no refresh", async ({ page, account, openApp }) => {
+  const { saveFromOtherDevice } = await openTrip({ page, account, openApp });
+
+  await saveFromOtherDevice('From the tablet');
+
+  await expect(findVisibleText(page, 'From the tablet')).toBeVisible();
+});
+
+test('an edit survives a cold start without the server, and is sent when it is back', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const { readTitle } = await openTrip({ page, account, openApp });
+  await disconnectServer(page);
+  await renameTrip(page, 'Renamed offline');
+
+  await openApp();
+  await expect(page.getByText('Renamed offline')).toBeVisible();
+  await expect(page.getByText(/^Offline – last updated \d\d:\d\d$/)).toBeVisible();
+  await expect(page.getByText('Waiting to sync')).toBeVisible();
+
+  await page.unrouteAll();
+  await expect.poll(readTitle, { timeout: 60_000 }).toBe('Renamed offline');
+  await expect(page.getByText('Waiting to sync')).toBeHidden();
+});
+
+test('an edit that lost a conflict can be reopened and saved', async ({
+  page,
+  context,
+  account,
+  openApp,
+}) => {
+  const { readTitle, saveFromOtherDevice } = await openTrip({ page, account, openApp });
+  await context.setOffline(true);
+  await renameTrip(page, 'My title');
+  await saveFromOtherDevice('From the tablet');
+  await context.setOffline(false);
+
+  await page.getByRole('button', { name: 'Reopen my version' }).click();
+  await page.getByRole('button', { name: 'Save trip' }).click();
+
+  await expect.poll(readTitle).toBe('My title');
+  await expect(page.getByRole('button', { name: 'Reopen my version' })).toBeHidden();
+});
+
+test('an edit of a trip that was deleted elsewhere can be saved as a new trip', async ({
+  page,
+  context,
+  account,
+  openApp,
+}) => {
+  const { trip } = await openTrip({ page, account, openApp });
+  await context.setOffline(true);
+  await renameTrip(page, 'My title');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await account.call('DELETE', `/trips/${trip.id}`);
+  await context.setOffline(false);
+
+  await page.getByRole('button', { name: 'Reopen my version' }).click();
+  await page.getByRole('button', { name: 'Save trip' }).click();
+
+  await expect
+    .poll(() => account.call('GET', '/trips'))
+    .toMatchObject({ items: [{ title: 'My title' }] });
+  await expect(page.getByRole('button', { name: 'Edit trip' })).toBeVisible();
+});
+
+test('a device whose clock is a day fast loses to a later edit', async ({
+  page,
+  context,
+  account,
+  openApp,
+}) => {
+  await page.clock.setSystemTime(Date.now() + 86_400_000);
+  const { readTitle, saveFromOtherDevice } = await openTrip({ page, account, openApp });
+  await context.setOffline(true);
+  await renameTrip(page, 'Earlier');
+  // The offset is exact only to within one request, so the other edit comes a few steps later.
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(findVisibleText(page, 'Waiting to sync')).toBeVisible();
+  await saveFromOtherDevice('Later');
+
+  await context.setOffline(false);
+
+  await expect(page.getByRole('button', { name: 'Reopen my version' })).toBeVisible();
+  expect(await readTitle()).toBe('Later');
+});
+
+test('an edit waits through a revoked session until the user signs in again', async ({
+  page,
+  context,
+  account,
+  openApp,
+}) => {
+  const { readTitle } = await openTrip({ page, account, openApp });
+  await context.setOffline(true);
+  await renameTrip(page, 'Renamed offline');
+  await account.call('POST', '/auth/sign-out');
+  await account.signIn();
+  await context.setOffline(false);
+
+  await requestSignInCode(page, account.email);
+  await page.getByRole('textbox', { name: '6-digit code' }).fill(SIGN_IN_CODE);
+
+  await expect.poll(readTitle).toBe('Renamed offline');
+});
