@@ -1,0 +1,49 @@
+import { buildFlight, buildSegment } from '../../../testing/factories';
+import { getActiveEndpoint, listSegmentLocations, splitAddress } from '../segmentLocations';
+import { createSegmentLines, getDefaultFocus } from '../segmentMap';
+
+const listEndpoints = (segment) => listSegmentLocations(segment).map(({ endpoint }) => endpoint);
+
+test('a car that is returned where it was picked up has one location', () => {
+  const car = buildSegment({ type: 'car', endLat: 38.7133, endLng: -9.1303 });
+
+  expect(listEndpoints(car)).toEqual(['start']);
+});
+
+test('a car that is returned elsewhere has two locations', () => {
+  const car = buildSegment({ type: 'car', endLat: 41.1489, endLng: -8.5866 });
+
+  expect(listEndpoints(car)).toEqual(['start', 'end']);
+});
+
+test('a drop-off without coordinates is listed, but gets no line', () => {
+  const taxi = buildSegment({ type: 'taxi', endAddress: 'Beco das Flores 3' });
+
+  expect(listEndpoints(taxi)).toEqual(['start', 'end']);
+  expect(createSegmentLines(taxi)).toEqual([]);
+});
+
+test('after pick-up, a car heads for its return', () => {
+  const car = buildSegment({ type: 'car' });
+
+  expect(getActiveEndpoint(car, Date.parse('2027-05-12T12:00:00Z'))).toBe('end');
+});
+
+test.each([
+  ['2027-05-10T10:34:00+02:00', {}, 'overview'],
+  ['2027-05-10T10:35:00+02:00', {}, 'start'],
+  ['2027-05-10T13:40:00+02:00', {}, 'end'],
+  ['2027-05-10T13:40:00+02:00', { estimatedDepartureAt: '2027-05-10T14:30:00+02:00' }, 'start'],
+  ['2027-05-10T13:00:00+02:00', { status: 'cancelled' }, 'overview'],
+])('at %s a 13:35 flight with %j opens on "%s"', (now, flight, expected) => {
+  expect(getDefaultFocus(buildFlight({ flight }), Date.parse(now))).toBe(expected);
+});
+
+test.each([
+  ['Rua Augusta 1, 1100-053 Lisboa, Portugal', 'Rua Augusta 1', '1100-053 Lisboa, Portugal'],
+  ['12, rue de Rivoli, Paris', '12 rue de Rivoli', 'Paris'],
+  ['Hauptstraße 5\n10827 Berlin', 'Hauptstraße 5', '10827 Berlin'],
+  ['東京都新宿区西新宿2-8-1', '東京都新宿区西新宿2-8-1', null],
+])('%j splits into %j and %j', (address, firstLine, secondLine) => {
+  expect(splitAddress(address)).toEqual({ firstLine, secondLine });
+});
