@@ -1,0 +1,173 @@
+import type { Account } from './support/Account';
+import {
+  APPROVED_CARD,
+  createLisbonTrip,
+  DECLINED_CARD,
+  dropPaymentResponse,
+  expireOfferAtPayment,
+  getOfferCards,
+  openPaymentSheet,
+  payForFirstOffer,
+  searchPrefilledFlights,
+  submitCard,
+  TIMEOUT_CARD,
+} from './support/booking';
+import { expect, test } from './support/fixtures';
+
+async function listBookings(account: Account) {
+  return (await account.call('GET', '/bookings')).items;
+}
+
+async function listSegments(account: Account) {
+  return (await account.call('GET', '/segments')).items;
+}
+
+test('acceptance 9: offline, a cached trip opens and "Book taxi" is disabled', async ({
+  page,
+  context,
+  account,
+  openApp,
+}) => {
+  await createLisbonTrip(account);
+  await openApp();
+  await expect(page.getByText('Spring in Lisbon')).toBeVisible();
+
+  await context.setOffline(true);
+  await page.getByText('Spring in Lisbon').click();
+  await page
+    .getByRole('button', { name: /Casa do Miradouro/ })
+    .first()
+    .click();
+
+  await expect(page.getByText(/^Offline – last updated \d\d:\d\d$/).last()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Book taxi/ })).toBeDisabled();
+});
+
+test('acceptance 10: a declined card fails a taxi booking and adds no segment', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const { hotel } = await createLisbonTrip(account);
+  await openApp(`/segments/${hotel.id}`);
+  await page.getByRole('button', { name: 'Book taxi' }).click();
+
+  await payForFirstOffer(page, DECLINED_CARD);
+
+  await expect(page.getByText('Your card was declined')).toBeVisible();
+  await expect(page.getByLabel(/^Card number/)).toHaveValue(DECLINED_CARD);
+  expect(await listBookings(account)).toMatchObject([
+    { kind: 'taxi', state: 'failed', segmentId: null },
+  ]);
+  expect(await listSegments(account)).toHaveLength(2);
+});
+
+test('a taxi is paid with another card after a decline', async ({ page, account, openApp }) => {
+  const { hotel } = await createLisbonTrip(account);
+  await openApp(`/segments/${hotel.id}`);
+  await page.getByRole('button', { name: 'Book taxi' }).click();
+  await payForFirstOffer(page, DECLINED_CARD);
+  await expect(page.getByText('Your card was declined')).toBeVisible();
+
+  await submitCard(page, APPROVED_CARD);
+
+  await expect(page.getByText("You're booked")).toBeVisible();
+  expect(await listBookings(account)).toMatchObject([{ state: 'paid' }, { state: 'failed' }]);
+  expect(await listSegments(account)).toContainEqual(
+    expect.objectContaining({ type: 'taxi', endLat: hotel.lat }),
+  );
+});
+
+test('a paid flight appears in the trip', async ({ page, account, openApp }) => {
+  await createLisbonTrip(account);
+  await openApp('/book');
+  await searchPrefilledFlights(page);
+
+  await payForFirstOffer(page, APPROVED_CARD);
+
+  await expect(page.getByText("You're booked")).toBeVisible();
+  const [{ providerRef, details }] = await listBookings(account);
+  await expect(page.getByText(providerRef)).toBeVisible();
+  await page.getByRole('button', { name: 'View in trip' }).click();
+  const { carrierCode, flightNumber } = details.outbound;
+  await expect(page.getByText(`${carrierCode} ${flightNumber}`).last()).toBeVisible();
+});
+
+test('a paid hotel can start a new trip', async ({ page, account, openApp }) => {
+  const existingTrip = await account.createTrip();
+  await openApp('/book');
+  await page.getByRole('radio', { name: 'Hotels' }).click();
+  await expect(page.getByRole('button', { name: /^City, Lisbon/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Search hotels' }).click();
+  await getOfferCards(page).first().click();
+  await page.getByRole('button', { name: 'Add to trip, Spring in Lisbon' }).click();
+  await page.getByRole('radio', { name: /New trip/ }).click();
+
+  await openPaymentSheet(page);
+  await submitCard(page, APPROVED_CARD);
+
+  await page.getByRole('button', { name: 'View in trip' }).click();
+  await expect(
+    page.getByRole('button', { name: /Check-in.*Sample|Sample.*Check-in/ }),
+  ).toBeVisible();
+  const [hotel] = await listSegments(account);
+  expect(hotel.tripId).not.toBe(existingTrip.id);
+});
+
+test('an expired offer returns to fresh results with "Price changed"', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await createLisbonTrip(account);
+  await expireOfferAtPayment(page, account);
+  await openApp('/book');
+  await searchPrefilledFlights(page);
+
+  await payForFirstOffer(page, APPROVED_CARD);
+
+  await expect(page.getByText('Price changed')).toBeVisible();
+  await payForFirstOffer(page, APPROVED_CARD);
+  await expect(page.getByText("You're booked")).toBeVisible();
+});
+
+test('a gateway timeout is confirmed by the worker', async ({ page, account, openApp }) => {
+  await createLisbonTrip(account);
+  await openApp('/book');
+  await page.getByRole('radio', { name: 'Taxi' }).click();
+
+  await payForFirstOffer(page, TIMEOUT_CARD);
+
+  await expect(page.getByText('Confirming your payment')).toBeVisible();
+  await expect(page.getByText("You're booked")).toBeVisible({ timeout: 60_000 });
+});
+
+test('a lost response makes one booking', async ({ page, account, openApp }) => {
+  await createLisbonTrip(account);
+  await dropPaymentResponse(page);
+  await openApp('/book');
+  await searchPrefilledFlights(page);
+  await payForFirstOffer(page, APPROVED_CARD);
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByText("You're booked")).toBeVisible();
+  expect(await listBookings(account)).toHaveLength(1);
+});
+
+test('"Find another flight" searches the route of a cancelled flight', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const { flight } = await createLisbonTrip(account);
+  await account.sendFlightEvent(flight, { status: 'cancelled' });
+  await openApp(`/segments/${flight.id}`);
+
+  await page.getByRole('button', { name: 'Find another flight' }).click();
+
+  await expect(
+    page.getByRole('button', { name: /^Frankfurt to Lisbon.*Change search/ }),
+  ).toBeVisible();
+  await expect(getOfferCards(page).first()).toBeVisible();
+});

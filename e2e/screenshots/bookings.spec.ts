@@ -1,0 +1,194 @@
+import { getDateFromToday } from '../support/Account';
+import {
+  APPROVED_CARD,
+  createLisbonTrip,
+  DECLINED_CARD,
+  dropPaymentResponse,
+  expireOfferAtPayment,
+  getOfferCards,
+  payForFirstOffer,
+  searchPrefilledFlights,
+  submitCard,
+} from '../support/booking';
+import { expect, test } from '../support/fixtures';
+
+const headers = { 'Access-Control-Allow-Origin': '*' };
+
+/** Returns a route handler that merges `changes` into the JSON of the real response. */
+function overrideResponse(changes: object) {
+  return async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...changes } });
+  };
+}
+
+test('booking a flight', async ({ page, account, openApp, capture }) => {
+  await createLisbonTrip(account);
+  await openApp('/book');
+  await searchPrefilledFlights(page);
+  await expect(getOfferCards(page).first()).toBeVisible();
+  await capture('book-flights');
+
+  await page.getByRole('button', { name: /Change search/ }).click();
+  await page.getByRole('radio', { name: 'Return' }).click();
+  await page.getByRole('button', { name: 'Increase Passengers' }).click();
+  await capture('book-flights-form');
+  await searchPrefilledFlights(page);
+  await expect(getOfferCards(page).first()).toBeVisible();
+  await capture('book-flights-return');
+
+  await getOfferCards(page).first().click();
+  await page.getByRole('textbox', { name: /Passenger 1/ }).fill('First Traveller');
+  await page.getByRole('button', { name: 'Continue to payment' }).click();
+  await expect(page.getByText('Enter the full name')).toBeVisible();
+  await capture('checkout-flight', { isFullHeight: true });
+
+  await page.getByRole('textbox', { name: /Passenger 2/ }).fill('Second Traveller');
+  await page.getByRole('button', { name: 'Continue to payment' }).click();
+  await page.getByRole('button', { name: /^Pay / }).click();
+  await expect(page.getByText('Check the card number')).toBeVisible();
+  await capture('checkout-card-errors');
+
+  await submitCard(page, APPROVED_CARD);
+  await expect(page.getByText("You're booked")).toBeVisible();
+  await capture('booking-confirmation-flight');
+});
+
+test('booking a hotel', async ({ page, account, openApp, capture }) => {
+  await createLisbonTrip(account);
+  await expireOfferAtPayment(page, account);
+  await openApp('/book');
+  await page.getByRole('radio', { name: 'Hotels' }).click();
+  await expect(page.getByRole('button', { name: /^City, Lisbon/ })).toBeVisible();
+  await capture('book-hotels-form');
+  await page.getByRole('button', { name: 'Search hotels' }).click();
+  await expect(getOfferCards(page).first()).toBeVisible();
+  await capture('book-hotels');
+
+  await payForFirstOffer(page, APPROVED_CARD);
+  await expect(page.getByText('Price changed')).toBeVisible();
+  await expect(getOfferCards(page).first()).toBeVisible();
+  await capture('book-price-changed');
+
+  await getOfferCards(page).first().click();
+  await page.getByRole('button', { name: /^Add to trip/ }).click();
+  await expect(page.getByRole('radio', { name: /New trip/ })).toBeInViewport({ ratio: 1 });
+  await capture('checkout-trip-picker');
+});
+
+test('booking a taxi', async ({ page, account, openApp, capture }) => {
+  const { hotel } = await createLisbonTrip(account);
+  await openApp(`/segments/${hotel.id}`);
+  await page.getByRole('button', { name: 'Book taxi' }).click();
+  await expect(getOfferCards(page).first()).toBeVisible();
+  await capture('taxi-booking');
+
+  await payForFirstOffer(page, DECLINED_CARD);
+  await expect(page.getByText('Your card was declined')).toBeVisible();
+  await capture('checkout-declined');
+
+  await dropPaymentResponse(page);
+  await submitCard(page, APPROVED_CARD);
+  await expect(page.getByText('We lost the connection')).toBeVisible();
+  await capture('checkout-unanswered');
+
+  await page.route('**/bookings{,/*}', overrideResponse({ state: 'pending' }));
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('Confirming your payment')).toBeVisible();
+  await capture('checkout-pending');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await expect(page.getByText("You're booked")).toBeVisible();
+  await capture('booking-confirmation-taxi');
+});
+
+test('the booking list', async ({ page, account, openApp, capture }) => {
+  const { trip } = await createLisbonTrip(account);
+  await openApp('/more');
+  await page.getByRole('button', { name: /^Bookings/ }).click();
+  await expect(page.getByText('No bookings yet')).toBeVisible();
+  await capture('bookings-empty');
+
+  const departureDate = getDateFromToday(10);
+  const states = ['cancelled', 'failed', 'pending', 'paid'];
+  for (const destination of ['CDG', 'HND', 'JFK', 'LIS']) {
+    const query = new URLSearchParams({ origin: 'FRA', destination, departureDate });
+    const [offer] = (await account.call('GET', `/offers/flights?${query}`)).items;
+    const number = (destination === 'HND' ? DECLINED_CARD : APPROVED_CARD).replaceAll(' ', '');
+    const { token } = await account.call('POST', '/dev/payment-tokens', { number });
+    await account.call('POST', '/bookings', {
+      idempotencyKey: crypto.randomUUID(),
+      offerId: offer.id,
+      tripId: trip.id,
+      paymentToken: token,
+      travellerNames: ['Test Traveller'],
+    });
+  }
+  await page.route('**/sync*', async (route) => {
+    const response = await route.fetch({ url: route.request().url().split('?')[0] });
+    const json = await response.json();
+    json.bookings = json.bookings.map((booking, index) => ({ ...booking, state: states[index] }));
+    await route.fulfill({ response, json });
+  });
+  await openApp('/more');
+  await page.getByRole('button', { name: /^Bookings/ }).click();
+  await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
+  await capture('bookings');
+
+  await page.getByRole('button', { name: /Lisbon.*Paid/ }).click();
+  await expect(page.getByText(/^Paid on/)).toBeVisible();
+  await capture('booking-paid');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /Cancelled/ }).click();
+  await expect(page.getByText('Cancelled by the provider')).toBeVisible();
+  await capture('booking-cancelled');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('searches without results', async ({ page, context, account, openApp, capture }) => {
+  await createLisbonTrip(account);
+  const searches = [];
+  await page.route('**/offers/flights*', (route) => void searches.push(route));
+  await openApp('/book');
+  await searchPrefilledFlights(page);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('book-loading');
+
+  await searches[0].fulfill({
+    status: 503,
+    headers,
+    json: { code: 'offers_unavailable', message: '' },
+  });
+  await expect(page.getByText("We couldn't load offers")).toBeVisible();
+  await capture('book-error');
+
+  await page.route('**/offers/flights*', overrideResponse({ items: [] }));
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('No flights found')).toBeVisible();
+  await capture('book-empty');
+
+  await page.getByRole('button', { name: 'Change search', exact: true }).click();
+  await context.setOffline(true);
+  await expect(page.getByText('Booking needs a connection')).toBeVisible();
+  await capture('book-offline');
+});
+
+test('forms without a trip', async ({ page, openApp, capture }) => {
+  await openApp('/book');
+  await page.getByRole('button', { name: 'Search flights' }).click();
+  await expect(page.getByText('Choose a date')).toBeVisible();
+  await capture('book-flights-errors');
+
+  await page.getByRole('radio', { name: 'Taxi' }).click();
+  await capture('book-taxi-empty');
+});
+
+test('checkout without a payment gateway', async ({ page, account, openApp, capture }) => {
+  await createLisbonTrip(account);
+  await page.route('**/capabilities', overrideResponse({ paymentTokenizationUrl: null }));
+  await openApp('/book');
+  await searchPrefilledFlights(page);
+  await getOfferCards(page).first().click();
+  await expect(page.getByText("Booking isn't available yet")).toBeVisible();
+  await capture('checkout-unavailable');
+});
