@@ -10,6 +10,7 @@ module.exports = {
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup', './src/testing/removeNonHermesIntl.ts'],
   setupFilesAfterEnv: ['./src/testing/setupTests.ts'],
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     dependencyPattern.replace('(?!(', `(?!(${esModulePackages.join('|')}|`),
     ...otherPatterns,

@@ -31,7 +31,8 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
   projects: [
-    { name: 'acceptance', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'acceptance', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
   ],
   // Playwright starts these in order, so the worker finds a migrated database.

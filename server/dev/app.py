@@ -9,6 +9,7 @@ from dev import bookings, demo, flights, outbox
 from dev.flight_feed import ScriptedFlightFeed
 from dev.locations import SampleGeocoder, SampleRouter
 from dev.settings import SIGN_IN_CODE, load_development_settings
+from dev.weather import ArcticFailureWeatherProvider
 from gatefold.app import create_app
 from gatefold.logging_config import configure_logging
 from gatefold.providers import Providers
@@ -32,6 +33,7 @@ def create_development_app() -> Flask:
         flight_feed=ScriptedFlightFeed(settings.redis_url),
         geocoder=SampleGeocoder(),
         router=SampleRouter(),
+        weather_provider=ArcticFailureWeatherProvider(),
         offer_provider=bookings.FakeOfferProvider(settings.redis_url),
         payment_gateway=bookings.FakePaymentGateway(settings.redis_url),
     )

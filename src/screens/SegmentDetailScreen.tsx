@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { CancelledBookingBanner } from '../components/booking/CancelledBookingBanner';
 import { SEGMENT_MAP_HEIGHT, SegmentMap } from '../components/map/SegmentMap';
 import { FlightDetails } from '../components/segmentDetail/FlightDetails';
 import { GroundSegmentDetails } from '../components/segmentDetail/GroundSegmentDetails';
@@ -19,6 +20,7 @@ import {
   useHeroScroll,
 } from '../components/ui';
 import { isFlightSegment, type Segment } from '../domain/models';
+import { useIsBookingCancelled } from '../hooks/booking/useIsBookingCancelled';
 import { useSegment } from '../hooks/useItinerary';
 import { useSegmentDeletion } from '../hooks/useSegmentDeletion';
 import { useSegmentTitle } from '../hooks/useSegmentTitle';
@@ -31,6 +33,7 @@ function SegmentDetail({ segment }: { segment: Segment }): ReactNode {
   const contentStyle = useContentStyle();
   const navigation = useNavigation();
   const title = useSegmentTitle(segment);
+  const isBookingCancelled = useIsBookingCancelled(segment);
   const confirmDeletion = useSegmentDeletion(segment);
   const { isSolid, scrollProps } = useHeroScroll(SEGMENT_MAP_HEIGHT);
 
@@ -56,6 +59,7 @@ function SegmentDetail({ segment }: { segment: Segment }): ReactNode {
         <View style={[contentStyle, styles.sheet]}>
           <SegmentHeading segment={segment} />
           <OfflineBanner />
+          {isBookingCancelled && <CancelledBookingBanner />}
           {isFlightSegment(segment) ? (
             <FlightDetails segment={segment} />
           ) : (

@@ -15,6 +15,9 @@ export interface RenderOptions extends TestRuntimeOptions {
   platform?: Partial<PlatformServices>;
 }
 
+/** The tab navigator sets state this long after it mounts, which must happen inside act(). */
+const TAB_TRANSITION_MS = 40;
+
 const TEST_PLATFORM: Partial<PlatformServices> = {
   MapView: FakeMapView,
   isMapAvailable: true,
@@ -36,6 +39,7 @@ async function renderInProviders(element: ReactNode, options: RenderOptions): Pr
     </AppProviders>,
   );
   await act(async () => {});
+  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
   return device;
 }
 

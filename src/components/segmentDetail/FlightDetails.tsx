@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { listSegmentLocations } from '../../domain/map/segmentLocations';
 import type { FlightSegment } from '../../domain/models';
 import { getLocalDate } from '../../domain/time';
-import { Button, DetailRow, RowGroup } from '../ui';
+import { Button, DetailRow, RowGroup, SectionHeader } from '../ui';
 import { AddressList } from './AddressList';
 import { FlightBoard } from './FlightBoard';
 import { FlightStatusBanner } from './FlightStatusBanner';
@@ -46,6 +46,7 @@ export function FlightDetails({ segment }: { segment: FlightSegment }): ReactNod
         {!!notes && <DetailRow label={t('segmentDetail.notes')} value={notes} isMultiline />}
       </RowGroup>
       <FlightUpdateList segmentId={segment.id} />
+      <SectionHeader variant="subheading" title={t('segmentDetail.airports')} />
       <AddressList locations={listSegmentLocations(segment)} />
     </>
   );

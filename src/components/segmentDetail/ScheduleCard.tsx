@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Segment } from '../../domain/models';
-import { countLocalDaysBetween, countMinutesBetween, type Timestamp } from '../../domain/time';
+import {
+  countLocalDaysBetween,
+  countMinutesBetween,
+  toEpochMs,
+  type Timestamp,
+} from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
 import { createStyles } from '../../theme';
 import { Badge, Card, Text } from '../ui';
 
@@ -47,6 +53,13 @@ function LengthBadge({ segment, endAt }: { segment: Segment; endAt: Timestamp })
   );
 }
 
+function CountdownBadge({ segment: { type, startAt } }: { segment: Segment }): ReactNode {
+  const { formatCountdown } = useFormat();
+  const now = useNow();
+  if (toEpochMs(startAt) < now) return null;
+  return <Badge tone={type} icon="time" label={formatCountdown(startAt, now)} />;
+}
+
 /** The start and end of a hotel stay, rental or ride, in local time. */
 export function ScheduleCard({ segment }: { segment: Segment }): ReactNode {
   const { t } = useTranslation();
@@ -55,19 +68,26 @@ export function ScheduleCard({ segment }: { segment: Segment }): ReactNode {
   return (
     <Card style={styles.card}>
       <ScheduleEnd label={t(`map.endpoint.${type}.start`)} at={startAt} align="left" />
-      {endAt && (
+      {endAt ? (
         <>
           <View style={styles.length}>
             <LengthBadge segment={segment} endAt={endAt} />
           </View>
           <ScheduleEnd label={t(`map.endpoint.${type}.end`)} at={endAt} align="right" />
         </>
+      ) : (
+        <CountdownBadge segment={segment} />
       )}
     </Card>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   length: { flex: 1, alignItems: 'center' },
 }));
