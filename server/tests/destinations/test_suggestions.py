@@ -65,7 +65,12 @@ def test_arranged_taxi_removes_the_suggested_ride(client, trip_id):
     create_flight(client, trip_id)
     create_hotel(client, trip_id)
     create_hotel(
-        client, trip_id, type="taxi", startAt="2027-05-10T16:30:00+01:00", endAt=None, endTimeZone=None
+        client,
+        trip_id,
+        type="taxi",
+        startAt="2027-05-10T16:30:00+01:00",
+        endAt=None,
+        endTimeZone=None,
     )
 
     assert list_suggestions(client, trip_id, "taxi") == []

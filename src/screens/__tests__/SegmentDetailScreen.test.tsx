@@ -17,7 +17,7 @@ function openSegment(segment, options = {}) {
 }
 
 const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 beforeEach(() => {
   jest.clearAllMocks();
