@@ -4,6 +4,17 @@ import { expect, test } from '../support/fixtures';
 
 const FULL_HEIGHT = { isFullHeight: true };
 
+// An alert's banner would cover the header in the pictures.
+test.beforeEach(async ({ account }) => {
+  await account.call('PUT', '/notification-settings', {
+    isStatusChangeEnabled: false,
+    isGateChangeEnabled: false,
+    isCheckinOpenEnabled: false,
+    isCancellationEnabled: false,
+    isEmailEnabled: false,
+  });
+});
+
 test('trips with the demo itinerary', async ({ page, context, account, openApp, capture }) => {
   const { segments } = await account.loadDemoData();
   await account.sendFlightEvent(segments[0], { gate: 'B12', terminal: '1' });
@@ -12,7 +23,6 @@ test('trips with the demo itinerary', async ({ page, context, account, openApp, 
   await capture('trips');
 
   await account.sendFlightEvent(segments[0], { delayMinutes: 50 });
-  await page.reload();
   await expect(page.getByText('Delayed 50 min', { exact: true }).first()).toBeVisible();
   await capture('trips-delayed');
 
@@ -67,6 +77,7 @@ test('trip detail with the demo itinerary', async ({ page, account, openApp, cap
   await account.sendFlightEvent(segments[0], { gate: 'C4', terminal: '1' });
   await openApp(`/trips/${trip.id}`);
   await expect(page.getByText('Gate C4', { exact: true })).toBeVisible();
+  await expect(page.getByText('Around Lisbon')).toBeAttached();
   await capture('trip-detail', FULL_HEIGHT);
 
   await page.getByText('Around Lisbon').scrollIntoViewIfNeeded();
@@ -81,6 +92,8 @@ test('trip detail with a connection at risk', async ({ page, account, openApp, c
   const trip = await account.createTrip({
     title: 'Madeira with the whole family for the flower festival',
     destinationCity: 'Funchal',
+    destinationLat: 32.67,
+    destinationLng: -16.92,
   });
   const inbound = await account.createFlight(trip.id);
   await account.createFlight(trip.id, {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '../domain/models';
-import { joinDetails } from '../i18n/format/joinDetails';
+import { joinDetails, preventWrapping } from '../i18n/format/joinDetails';
 import { useFormat } from './useFormat';
 
 /** Returns "Lisbon, Portugal · 10–14 May". */
@@ -12,5 +12,6 @@ export function useTripSummary(trip: Trip, dateOptions?: { includeYear?: boolean
   const country = trip.destinationCountryCode && formatCountry(trip.destinationCountryCode);
   const destination =
     country && country !== city ? t('trips.destination', { city, country }) : city;
-  return joinDetails(destination, formatDateRange(trip.startDate, trip.endDate, dateOptions));
+  const dates = formatDateRange(trip.startDate, trip.endDate, dateOptions);
+  return joinDetails(destination, dates.split(' – ').map(preventWrapping).join(' – '));
 }

@@ -10,20 +10,13 @@ import { TimelineRowView } from '../components/timeline/TimelineRowView';
 import { AddItemButton } from '../components/trips/AddItemButton';
 import { MissingTripScreen } from '../components/trips/MissingTripScreen';
 import { TripCoverHeader, useCoverHeaderHeight } from '../components/trips/TripCoverHeader';
-import {
-  EmptyState,
-  HeroHeader,
-  IconButton,
-  Screen,
-  useBottomInset,
-  useHeroScroll,
-} from '../components/ui';
+import { EmptyState, HeroHeader, IconButton, Screen, useHeroScroll } from '../components/ui';
 import { buildTimeline } from '../domain/timeline/timeline';
 import { getTripBucket } from '../domain/trips/tripDates';
 import { useTrip, useTripSegments } from '../hooks/useItinerary';
 import { useToday } from '../hooks/useNow';
 import type { ScreenProps } from '../navigation/params';
-import { createStyles, sizes, spacing } from '../theme';
+import { createStyles } from '../theme';
 
 export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>): ReactNode {
   const { tripId, isAddingItem } = route.params;
@@ -34,7 +27,6 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
   const segments = useTripSegments(tripId);
   const rows = useMemo(() => buildTimeline(segments), [segments]);
   const { isSolid, scrollProps } = useHeroScroll(useCoverHeaderHeight());
-  const paddingBottom = useBottomInset() + sizes.button + spacing.xl;
   if (!trip) return <MissingTripScreen />;
 
   const isPast = getTripBucket(trip, today) === 'past';
@@ -65,7 +57,7 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
         renderItem={({ item }) => <TimelineRowView row={item} trip={trip} />}
         initialNumToRender={12}
         windowSize={7}
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>
             <TripCoverHeader trip={trip} isPast={isPast} />
@@ -92,7 +84,8 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ spacing }) => ({
+  content: { paddingBottom: spacing.lg },
   notices: { gap: spacing.md, marginTop: -spacing.sm, paddingHorizontal: spacing.gutter },
   suggestions: { marginTop: spacing.lg },
 }));

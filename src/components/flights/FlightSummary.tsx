@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getFlightPhase } from '../../domain/flights/flightPhase';
+import { getArrivalAt, getDepartureAt, getFlightPhase } from '../../domain/flights/flightPhase';
 import type { FlightSegment } from '../../domain/models';
 import { countMinutesBetween } from '../../domain/time';
 import { createFlightEvent } from '../../domain/timeline/events';
 import { useEventCountdown } from '../../hooks/useEventText';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useClockSelector } from '../../hooks/useNow';
 import { joinDetails } from '../../i18n/format/joinDetails';
 import { createStyles } from '../../theme';
@@ -38,6 +39,10 @@ export function FlightSummary({ segment }: { segment: FlightSegment }): ReactNod
   const styles = useStyles();
   const countdown = useEventCountdown(createFlightEvent(segment));
   const caption = useFlightCaption(segment);
+  const hasNewTime =
+    countMinutesBetween(segment.startAt, getDepartureAt(segment)) !== 0 ||
+    countMinutesBetween(segment.endAt ?? segment.startAt, getArrivalAt(segment)) !== 0;
+  const isCaptionBetweenTimes = !useIsCompactLayout() && !hasNewTime;
   return (
     <View style={styles.summary}>
       <View style={styles.header}>
@@ -46,34 +51,46 @@ export function FlightSummary({ segment }: { segment: FlightSegment }): ReactNod
         </Text>
         <FlightStatusBadge segment={segment} />
       </View>
-      <View style={styles.route}>
-        <View style={styles.airport}>
+      <View>
+        <View style={styles.row}>
           <Text variant="title">{segment.flight.depIata}</Text>
-          <FlightTime
-            segment={segment}
-            endpoint="departure"
-            variant="caption"
-            color="textSecondary"
-          />
-        </View>
-        <View style={styles.path}>
-          <FlightPathLine segment={segment} caption={caption} />
-        </View>
-        <View style={[styles.airport, styles.arrival]}>
+          <FlightPathLine segment={segment} />
           <Text variant="title">{segment.flight.arrIata}</Text>
-          <FlightTime
-            segment={segment}
-            endpoint="arrival"
-            variant="caption"
-            color="textSecondary"
-          />
+        </View>
+        <View style={[styles.row, styles.times]}>
+          <View style={styles.time}>
+            <FlightTime
+              segment={segment}
+              endpoint="departure"
+              variant="caption"
+              color="textSecondary"
+            />
+          </View>
+          {isCaptionBetweenTimes && (
+            <Text variant="footnote" color="textSecondary" align="center" style={styles.caption}>
+              {caption}
+            </Text>
+          )}
+          <View style={styles.time}>
+            <FlightTime
+              segment={segment}
+              endpoint="arrival"
+              variant="caption"
+              color="textSecondary"
+            />
+          </View>
         </View>
       </View>
+      {!isCaptionBetweenTimes && (
+        <Text variant="label" color="textSecondary" align="center" style={styles.captionBelow}>
+          {caption}
+        </Text>
+      )}
     </View>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   summary: { gap: spacing.sm },
   header: {
     flexDirection: 'row',
@@ -84,8 +101,9 @@ const useStyles = createStyles(({ spacing }) => ({
     rowGap: spacing.xs,
   },
   countdown: { flexShrink: 1 },
-  route: { flexDirection: 'row', gap: spacing.md },
-  airport: { maxWidth: '36%' },
-  arrival: { alignItems: 'flex-end' },
-  path: { flex: 1, flexDirection: 'row', paddingTop: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  times: { justifyContent: 'space-between', alignItems: 'baseline' },
+  time: { flexShrink: 1 },
+  caption: { flex: 1 },
+  captionBelow: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
 }));

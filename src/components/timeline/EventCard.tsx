@@ -3,13 +3,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Segment } from '../../domain/models';
-import { useHasPendingEdit } from '../../hooks/useSyncStatus';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useSegmentTitle } from '../../hooks/useSegmentTitle';
+import { useHasPendingEdit } from '../../hooks/useSyncStatus';
 import { createStyles } from '../../theme';
 import { SegmentTypeIcon } from '../segments/SegmentTypeIcon';
 import { PendingEditBadge } from '../sync/PendingEditBadge';
 import { Card, Text, Touchable } from '../ui';
 import { useTimeColumnWidth } from './useTimeColumnWidth';
+
+const COMPACT_ICON_SIZE = 30;
 
 interface EventCardProps {
   segment: Segment;
@@ -25,6 +28,7 @@ export function EventCard({ segment, time, subtitle, badges }: EventCardProps): 
   const title = useSegmentTitle(segment);
   const timeColumnWidth = useTimeColumnWidth();
   const hasPendingEdit = useHasPendingEdit(segment.id);
+  const isCompact = useIsCompactLayout();
   return (
     <Touchable
       onPress={() => navigation.navigate('SegmentDetail', { segmentId: segment.id })}
@@ -33,7 +37,7 @@ export function EventCard({ segment, time, subtitle, badges }: EventCardProps): 
       <View style={[styles.time, { width: timeColumnWidth }]}>{time}</View>
       <Card padding="compact" style={styles.card}>
         <View style={styles.summary}>
-          <SegmentTypeIcon type={segment.type} />
+          <SegmentTypeIcon type={segment.type} size={isCompact ? COMPACT_ICON_SIZE : undefined} />
           <View style={styles.text}>
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}

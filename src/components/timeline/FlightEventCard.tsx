@@ -7,7 +7,7 @@ import { getArrivalAt, getFlightPhase } from '../../domain/flights/flightPhase';
 import type { FlightSegment } from '../../domain/models';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockSelector } from '../../hooks/useNow';
-import { joinDetails } from '../../i18n/format/joinDetails';
+import { joinDetails, preventWrapping } from '../../i18n/format/joinDetails';
 import { FlightStatusBadge } from '../flights/FlightStatusBadge';
 import { FlightTime } from '../flights/FlightTime';
 import { Badge, Text } from '../ui';
@@ -24,7 +24,7 @@ export const FlightEventCard = memo(function FlightEventCard({
   const hasStatus = useClockSelector((now) => getDisplayStatus(segment, now) !== null);
   const { flight } = segment;
 
-  const time = formatFlightTime(getArrivalAt(segment), segment.startAt);
+  const time = preventWrapping(formatFlightTime(getArrivalAt(segment), segment.startAt));
   const arrival =
     phase === 'landed' ? t('flights.arrivalAt', { time }) : t('flights.landsAt', { time });
   const isBeforeDeparture =

@@ -15,7 +15,7 @@ interface AddItemButtonProps {
   isInitiallyOpen?: boolean;
 }
 
-/** The floating "Add item" button and its picker, which opens the editor of the chosen type. */
+/** The "Add item" button and its picker, which opens the editor of the chosen type. */
 export function AddItemButton({ tripId, isInitiallyOpen = false }: AddItemButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -31,12 +31,13 @@ export function AddItemButton({ tripId, isInitiallyOpen = false }: AddItemButton
 
   return (
     <>
-      <Button
-        icon="add"
-        label={t('trips.addItem.title')}
-        onPress={() => setIsPickerVisible(true)}
-        style={[styles.button, { bottom: bottomInset }]}
-      />
+      <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+        <Button
+          icon="add"
+          label={t('trips.addItem.title')}
+          onPress={() => setIsPickerVisible(true)}
+        />
+      </View>
       <Sheet
         isVisible={isPickerVisible}
         title={t('trips.addItem.title')}
@@ -58,11 +59,6 @@ export function AddItemButton({ tripId, isInitiallyOpen = false }: AddItemButton
   );
 }
 
-const useStyles = createStyles(({ spacing, elevation }) => ({
-  button: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    ...elevation.floating,
-  },
+const useStyles = createStyles(({ spacing }) => ({
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 }));

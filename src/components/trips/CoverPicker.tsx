@@ -7,9 +7,10 @@ import { COVER_NAMES } from '../../domain/trips/covers';
 import type { TripFormControl } from '../../hooks/useTripForm';
 import { createStyles } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
+import { CoverCaption } from './CoverCaption';
 import { TripCover } from './TripCover';
 
-const PREVIEW_HEIGHT = 168;
+const PREVIEW_HEIGHT = 204;
 const OPTION_SIZE = 60;
 
 /** A live preview of the trip's card, above the covers to choose from. */
@@ -27,10 +28,14 @@ export function CoverPicker({ control }: { control: TripFormControl }): ReactNod
 
   return (
     <View style={styles.picker}>
-      <TripCover trip={{ ...city, cover: selectedCover }} hasScrim style={styles.preview}>
-        <Text aria-hidden variant="title" color="onImage" numberOfLines={1}>
-          {title}
-        </Text>
+      <TripCover trip={{ ...city, cover: selectedCover }} style={styles.preview}>
+        {!!title && (
+          <CoverCaption>
+            <Text aria-hidden variant="title" color="onImage" numberOfLines={1}>
+              {title}
+            </Text>
+          </CoverCaption>
+        )}
       </TripCover>
       <ScrollView
         horizontal
@@ -71,7 +76,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   preview: {
     height: PREVIEW_HEIGHT,
     justifyContent: 'flex-end',
-    padding: spacing.lg,
     borderRadius: radii.featuredCard,
   },
   scroller: { marginHorizontal: -spacing.gutter },

@@ -7,6 +7,7 @@ import { useTripSummary } from '../../hooks/useTripSummary';
 import { createStyles } from '../../theme';
 import { PendingEditBadge } from '../sync/PendingEditBadge';
 import { Card, Text, Touchable } from '../ui';
+import { CoverCaption } from './CoverCaption';
 import { NextEventPanel } from './NextEventPanel';
 import { TripCover } from './TripCover';
 import { TripProgressBadge } from './TripProgressBadge';
@@ -21,15 +22,15 @@ export const FeaturedTripCard = memo(function FeaturedTripCard({ trip }: { trip:
   return (
     <Card padding="none" style={styles.card}>
       <Touchable onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}>
-        <TripCover trip={trip} hasScrim style={styles.cover}>
-          <View>
+        <TripCover trip={trip} style={styles.cover}>
+          <CoverCaption>
             <Text variant="title" color="onImage" numberOfLines={2}>
               {trip.title}
             </Text>
             <Text variant="caption" color="onImage">
               {summary}
             </Text>
-          </View>
+          </CoverCaption>
           <View style={styles.badges}>
             <TripProgressBadge trip={trip} />
             <PendingEditBadge recordId={trip.id} />
@@ -49,8 +50,6 @@ const useStyles = createStyles(({ spacing, radii, scheme, elevation }) => ({
     flexDirection: 'column-reverse',
     justifyContent: 'space-between',
     gap: spacing.xxl,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md + spacing.xxs,
     borderTopLeftRadius: radii.featuredCard,
     borderTopRightRadius: radii.featuredCard,
   },
@@ -59,5 +58,6 @@ const useStyles = createStyles(({ spacing, radii, scheme, elevation }) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.xs,
+    padding: spacing.md + spacing.xxs,
   },
 }));

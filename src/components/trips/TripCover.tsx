@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -16,7 +15,7 @@ import savanna from '../../../assets/covers/savanna.webp';
 import southAsia from '../../../assets/covers/south-asia.webp';
 import tropical from '../../../assets/covers/tropical.webp';
 import { chooseCover, type CoverName, type CoverSource } from '../../domain/trips/covers';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles } from '../../theme';
 
 const COVER_IMAGES: Record<CoverName, typeof coast> = {
   alpine,
@@ -35,15 +34,12 @@ const COVER_IMAGES: Record<CoverName, typeof coast> = {
 
 interface TripCoverProps {
   trip: CoverSource;
-  /** Darkens the foot of the image, behind white text. */
-  hasScrim?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export function TripCover({ trip, hasScrim, style, children }: TripCoverProps): ReactNode {
+export function TripCover({ trip, style, children }: TripCoverProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <View style={[styles.cover, style]}>
       <Image
@@ -52,13 +48,6 @@ export function TripCover({ trip, hasScrim, style, children }: TripCoverProps): 
         contentFit="cover"
         style={StyleSheet.absoluteFill}
       />
-      {hasScrim && (
-        <LinearGradient
-          colors={[colors.imageScrimClear, colors.imageScrim]}
-          locations={[0.3, 0.9]}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
       {children}
     </View>
   );

@@ -8,10 +8,11 @@ import { getMinutesAheadOfDevice } from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockSelector } from '../../hooks/useNow';
 import { useTripSummary } from '../../hooks/useTripSummary';
-import { joinDetails } from '../../i18n/format/joinDetails';
+import { joinDetails, preventWrapping } from '../../i18n/format/joinDetails';
 import { createStyles } from '../../theme';
 import { PendingEditBadge } from '../sync/PendingEditBadge';
 import { Text } from '../ui';
+import { CoverCaption } from './CoverCaption';
 import { TripCover } from './TripCover';
 import { TripProgressBadge } from './TripProgressBadge';
 
@@ -48,34 +49,39 @@ export function TripCoverHeader({ trip, isPast }: { trip: Trip; isPast: boolean 
   const summary = useTripSummary(trip);
   const timeDifference = useTimeDifferenceText(trip);
   return (
-    <TripCover
-      trip={trip}
-      hasScrim
-      style={[styles.cover, { minHeight, paddingTop: minHeight / 3 }]}
-    >
-      <View style={styles.text}>
-        <View style={styles.badges}>
-          {!isPast && <TripProgressBadge trip={trip} />}
-          <PendingEditBadge recordId={trip.id} />
-        </View>
+    <TripCover trip={trip} style={[styles.cover, { minHeight, paddingTop: minHeight / 2 }]}>
+      <View style={styles.badges}>
+        {!isPast && <TripProgressBadge trip={trip} />}
+        <PendingEditBadge recordId={trip.id} />
+      </View>
+      <CoverCaption>
         <Text role="heading" variant="title" color="onImage">
           {trip.title}
         </Text>
         <Text variant="caption" color="onImage">
-          {joinDetails(summary, !isPast && timeDifference)}
+          {joinDetails(summary, !isPast && timeDifference && preventWrapping(timeDifference))}
         </Text>
-      </View>
-      <View style={styles.sheetEdge} />
+        <View style={styles.sheetEdge} />
+      </CoverCaption>
     </TripCover>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   cover: { justifyContent: 'flex-end' },
-  text: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginBottom: spacing.xs },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.xs,
+    zIndex: 1,
+  },
   sheetEdge: {
     height: radii.sheet,
+    marginTop: spacing.lg,
+    marginHorizontal: -spacing.lg,
+    marginBottom: -(spacing.md + spacing.xxs),
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,

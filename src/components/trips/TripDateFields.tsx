@@ -9,18 +9,23 @@ export function TripDateFields({ control }: { control: TripFormControl }): React
   const { t } = useTranslation();
   const start = useController({ control, name: 'startDate', rules: { deps: 'endDate' } });
   const end = useController({ control, name: 'endDate' });
+  const startDate = start.field.value;
+  const endDate = end.field.value;
+  const range = startDate && endDate && startDate <= endDate ? { startDate, endDate } : undefined;
   return (
     <FormRow>
       <DateField
         label={t('trips.editor.startDate')}
-        value={start.field.value}
+        value={startDate}
+        highlightedRange={range}
         onChange={start.field.onChange}
         error={start.fieldState.error?.message}
       />
       <DateField
         label={t('trips.editor.endDate')}
-        value={end.field.value}
-        initialDate={start.field.value ?? undefined}
+        value={endDate}
+        highlightedRange={range}
+        initialDate={startDate ?? undefined}
         onChange={end.field.onChange}
         error={end.fieldState.error?.message}
       />

@@ -30,7 +30,7 @@ function TripListSkeleton(): ReactNode {
   return (
     <SkeletonGroup>
       <Card padding="none" style={styles.featured}>
-        <Skeleton height={FEATURED_COVER_HEIGHT} />
+        <Skeleton height={FEATURED_COVER_HEIGHT} style={styles.cover} />
         <View style={styles.panel}>
           <Skeleton width="45%" height={14} />
           <Skeleton height={52} />
@@ -94,6 +94,7 @@ export function TripListPlaceholder({ hasPastTrips }: { hasPastTrips: boolean })
 
 const useStyles = createStyles(({ spacing, radii }) => ({
   featured: { overflow: 'hidden', borderRadius: radii.featuredCard },
+  cover: { marginHorizontal: -radii.small },
   panel: { gap: spacing.md, padding: spacing.lg },
   heading: { marginTop: spacing.sm },
   row: {

@@ -39,6 +39,9 @@ function createStayRows(
 export function buildTimeline(segments: readonly Segment[]): TimelineRow[] {
   const events = listTimelineEvents(segments);
   const hotels = segments.filter(({ type }) => type === 'hotel');
+  const connections = events.map(({ segment }, index) =>
+    isOperatingFlight(segment) ? findConnection(segment, events.slice(index + 1)) : null,
+  );
 
   return events.flatMap((event, index) => {
     const { date, kind, segment } = event;
@@ -48,11 +51,16 @@ export function buildTimeline(segments: readonly Segment[]): TimelineRow[] {
     if (date !== previousDate) {
       rows.push({ type: 'day', key: `day:${key}`, firstDate: date, lastDate: date });
     }
-    rows.push({ type: 'event', key, event });
 
-    const connection =
-      isOperatingFlight(segment) && findConnection(segment, events.slice(index + 1));
-    if (connection) rows.push({ type: 'connection', key: `connection:${key}`, connection });
+    // A transfer introduces its taxi or car, even on the next day; a layover follows its flight.
+    const [before, after] = [connections[index - 1], connections[index]];
+    if (before?.kind === 'transfer') {
+      rows.push({ type: 'connection', key: `transfer:${key}`, connection: before });
+    }
+    rows.push({ type: 'event', key, event });
+    if (after?.kind === 'layover') {
+      rows.push({ type: 'connection', key: `layover:${key}`, connection: after });
+    }
     return rows;
   });
 }

@@ -31,6 +31,9 @@ const NAME_TABLES: Record<Language, { countries: Record<string, string | string[
 
 /** Returns the country's shortest name in `language`, or `countryCode` if it is unknown. */
 export function getCountryName(countryCode: string, language: Language): string {
-  const names = [NAME_TABLES[language].countries[countryCode] ?? countryCode].flat();
-  return names.reduce((shortest, name) => (name.length < shortest.length ? name : shortest));
+  const names = [NAME_TABLES[language].countries[countryCode] ?? []].flat();
+  const [shortestName] = names
+    .filter((name) => name !== countryCode)
+    .sort((first, second) => first.length - second.length);
+  return shortestName ?? countryCode;
 }

@@ -2,3 +2,8 @@
 export function joinDetails(...details: (string | null | undefined | false)[]): string {
   return details.filter(Boolean).join(' · ');
 }
+
+/** Makes a short detail move to the next line as a whole. */
+export function preventWrapping(detail: string): string {
+  return detail.replaceAll(' ', '\u00A0');
+}

@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFlight, buildSegment, buildTrip, TRIP_ID } from '../../testing/factories';
-import { freezeClock } from '../../testing/freezeClock';
 import { renderScreen } from '../../testing/renderWithApp';
 
 const PORTO = {
@@ -32,7 +31,7 @@ function renderSavedTripEditor() {
   );
 }
 
-beforeEach(() => freezeClock('2027-05-01T12:00:00Z'));
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-05-01T12:00:00Z') }));
 
 it('names each missing field of a new trip', async () => {
   await renderScreen('TripEditor');
@@ -70,7 +69,9 @@ it('clears the date error when the start date is corrected', async () => {
   pressButton(/^Start date/);
   fireEvent.press(screen.getByTestId('calendar-day-2027-05-05'));
 
-  await waitFor(() => expect(screen.queryByText('End date must be after start')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('End date must be after start')).not.toBeOnTheScreen(),
+  );
 });
 
 it('saves the chosen cover', async () => {

@@ -115,7 +115,10 @@ describe('without trips', () => {
   });
 
   it('does not claim that there are none when offline with no cache', async () => {
-    await renderApp({ isOnline: false });
+    const server = new FakeServer();
+    server.refuse('GET /sync', 503, 'service_unavailable');
+
+    await renderApp({ server, isOnline: false });
 
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
     expect(screen.queryByText('No trips yet')).toBeNull();
