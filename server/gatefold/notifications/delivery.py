@@ -9,9 +9,11 @@ from sqlalchemy import select, update
 from gatefold.auth.models import User
 from gatefold.clock import get_current_time
 from gatefold.database import db
+from gatefold.flights.models import FlightInfo
+from gatefold.flights.status import FlightStatus
 from gatefold.mail import MailDeliveryError, MailMessage
 from gatefold.notifications.email_text import compose_alert_email
-from gatefold.notifications.models import Notification
+from gatefold.notifications.models import Notification, NotificationKind
 from gatefold.notifications.schemas import NotificationSchema
 from gatefold.notifications.settings import load_settings
 from gatefold.providers import get_providers
@@ -71,13 +73,20 @@ def _lock_next_due_notification() -> Notification | None:
 
 
 def _create_message(notification: Notification) -> MailMessage | None:
-    """Return None if the user has turned e-mail off."""
-    if not load_settings(notification.user_id).is_email_enabled:
+    """Return None if the alert is superseded or the user has turned e-mail off."""
+    if _is_superseded(notification) or not load_settings(notification.user_id).is_email_enabled:
         return None
     user = db.session.get_one(User, notification.user_id)
     return compose_alert_email(
         NotificationSchema.model_validate(notification), user.email, user.locale
     )
+
+
+def _is_superseded(notification: Notification) -> bool:
+    """A delay or gate e-mail after the cancellation would suggest that the flight operates."""
+    flight = db.session.get_one(FlightInfo, notification.segment_id)
+    is_cancellation = notification.kind is NotificationKind.CANCELLATION
+    return flight.status is FlightStatus.CANCELLED and not is_cancellation
 
 
 def _schedule_retry(notification: Notification) -> None:

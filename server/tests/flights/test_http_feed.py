@@ -107,3 +107,13 @@ def test_unknown_flight_has_no_scheduled_legs(httpserver, http_feed):
     httpserver.expect_request(SCHEDULE_PATH).respond_with_data(status=404)
 
     assert http_feed.fetch_scheduled_legs("TP", "573", date(2027, 5, 10)) == []
+
+
+def test_credentials_in_the_base_url_become_basic_authentication(httpserver):
+    httpserver.expect_request(STATUS_PATH).respond_with_json(OBSERVATION)
+    feed = HttpFlightStatusFeed(f"http://gatefold:secret@{httpserver.host}:{httpserver.port}")
+
+    feed.fetch_observation(FLIGHT_KEY)
+
+    [(request, _)] = httpserver.log
+    assert dict(request.authorization.parameters) == {"username": "gatefold", "password": "secret"}

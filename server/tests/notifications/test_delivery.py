@@ -77,6 +77,15 @@ def test_cancellation_is_emailed_at_once_even_if_acknowledged(
     assert [message.subject for message in mailer.messages] == ["TP 573 to Lisbon: cancelled"]
 
 
+def test_cancellation_supersedes_a_pending_delay_email(feed, clock, mailer, observed_segment):
+    poll_next_tick(feed, delay_minutes=50)
+    poll_next_tick(feed, status="cancelled")
+
+    deliver_after(clock, minutes=5)
+
+    assert [message.subject for message in mailer.messages] == ["TP 573 to Lisbon: cancelled"]
+
+
 def test_email_is_sent_once(feed, clock, mailer, observed_segment):
     poll_next_tick(feed, status="cancelled")
 
