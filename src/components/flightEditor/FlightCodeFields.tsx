@@ -48,6 +48,7 @@ export function FlightCodeFields({ form }: { form: FlightForm }): ReactNode {
       <TextField
         ref={numberRef}
         label={t('flightEditor.number')}
+        placeholder={t('flightEditor.numberPlaceholder')}
         value={flightNumber}
         error={numberState.error?.message}
         inputMode="numeric"

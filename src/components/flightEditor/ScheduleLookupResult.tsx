@@ -42,7 +42,7 @@ function getLookupStatus(lookup: ScheduleLookup, route: RouteValues): LookupStat
 
 function ScheduleRow({ schedule, onPress }: { schedule: FlightSchedule; onPress: () => void }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormat();
+  const { formatTime, formatFlightTime } = useFormat();
   const { departureAirport, departureAt, arrivalAirport, arrivalAt } = schedule;
   return (
     <ListRow
@@ -53,7 +53,7 @@ function ScheduleRow({ schedule, onPress }: { schedule: FlightSchedule; onPress:
         from: departureAirport.iata,
         departure: formatTime(departureAt),
         to: arrivalAirport.iata,
-        arrival: formatTime(arrivalAt),
+        arrival: formatFlightTime(arrivalAt, departureAt),
       })}
       trailing={
         <Text variant="label" color="accent">

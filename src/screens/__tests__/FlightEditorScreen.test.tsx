@@ -4,7 +4,6 @@ import type { Segment } from '../../domain/models';
 import { AIRPORTS } from '../../testing/airports';
 import { buildFlight, buildTrip, TRIP_ID } from '../../testing/factories';
 import { FakeServer } from '../../testing/FakeServer';
-import { freezeClock } from '../../testing/freezeClock';
 import { renderScreen, type RenderOptions } from '../../testing/renderWithApp';
 
 const LISBON_LEG = {
@@ -56,7 +55,8 @@ async function saveAndGetRequest(server: FakeServer, route: string) {
   return server.findRequests(route)[0]!.body;
 }
 
-beforeEach(() => freezeClock('2027-04-01T12:00:00Z'));
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-04-01T12:00:00Z') }));
+afterEach(() => jest.useRealTimers());
 
 describe('adding a flight', () => {
   it('splits a pasted code across both fields', async () => {
@@ -104,9 +104,9 @@ describe('adding a flight', () => {
 
     await pressButton('Save flight');
 
-    expect(screen.getByText("Enter the airline's code, such as LH or U2")).toBeOnTheScreen();
-    expect(screen.getAllByText('Choose an airport')).toHaveLength(2);
-    expect(screen.getAllByText('Choose a time')).toHaveLength(2);
+    expect(screen.getByText('Enter the airline’s code, such as LH or U2')).toBeOnTheScreen();
+    expect(screen.getAllByText('The airport is missing')).toHaveLength(2);
+    expect(screen.getAllByText('The time is missing')).toHaveLength(2);
   });
 
   it('clears the errors once the schedule fills the fields', async () => {
