@@ -22,10 +22,12 @@ const fixedColors = {
 export const lightColors = {
   ...fixedColors,
   background: '#F5F0E8',
+  backgroundClear: 'rgba(245, 240, 232, 0)',
   surface: '#FFFFFF',
   surfaceMuted: '#EDE5D8',
   /** Controls that float above content: icon buttons, chips and the tab bar. */
   surfaceRaised: '#FFFFFF',
+  surfaceSelected: '#FFFFFF',
   border: '#E2D8C8',
   borderStrong: '#9A8A74',
   backdrop: 'rgba(26, 23, 20, 0.45)',
@@ -65,9 +67,11 @@ export type Colors = Record<ColorToken, string>;
 export const darkColors: Colors = {
   ...fixedColors,
   background: '#1A1714',
+  backgroundClear: 'rgba(26, 23, 20, 0)',
   surface: '#262220',
   surfaceMuted: '#322D29',
   surfaceRaised: '#322D29',
+  surfaceSelected: '#524940',
   border: '#3A3530',
   borderStrong: '#7D7162',
   backdrop: 'rgba(0, 0, 0, 0.6)',

@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { TabParamList } from '../../navigation/params';
-import { createStyles } from '../../theme';
+import { createStyles, sizes, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -48,6 +49,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactNode {
 
 export function BottomNavigationBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   const bottom = useTabBarOffset();
 
   function selectTab({ key, name, params }: (typeof state.routes)[number]): void {
@@ -56,20 +58,29 @@ export function BottomNavigationBar({ state, navigation }: BottomTabBarProps): R
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          name={route.name as keyof TabParamList}
-          isSelected={index === state.index}
-          onPress={() => selectTab(route)}
-        />
-      ))}
-    </View>
+    <>
+      <LinearGradient
+        colors={[colors.backgroundClear, colors.background]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: bottom + sizes.tabBar }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabParamList}
+            isSelected={index === state.index}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii, sizes, elevation }) => ({
+const useStyles = createStyles(({ colors, spacing, radii, elevation }) => ({
+  // Hides the content that scrolls through the gap below the bar.
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.gutter,

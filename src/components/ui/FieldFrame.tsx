@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '../../theme';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
+import { Text } from './Text';
 
 interface FieldFrameProps extends FieldMessageProps {
   isFocused?: boolean;
@@ -32,6 +33,22 @@ export function FieldFrame({
       </View>
       <FieldMessage {...messages} />
     </View>
+  );
+}
+
+/** Stays on one line, so that fields side by side are equally tall. The control carries the name. */
+export function FieldLabel({ label }: { label: string }): ReactNode {
+  return (
+    <Text
+      aria-hidden
+      variant="footnote"
+      color="textSecondary"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      minimumFontScale={0.75}
+    >
+      {label}
+    </Text>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { FieldFrame, useFieldStyles } from './FieldFrame';
+import { FieldFrame, FieldLabel, useFieldStyles } from './FieldFrame';
 import type { FieldMessageProps } from './FieldMessage';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -59,9 +59,7 @@ export function PickerField({
         style={styles.content}
       >
         <View style={styles.text}>
-          <Text variant="footnote" color="textSecondary">
-            {label}
-          </Text>
+          <FieldLabel label={label} />
           {value ? (
             <Text variant="bodyMedium" numberOfLines={2}>
               {value}

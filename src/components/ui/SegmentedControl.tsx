@@ -73,7 +73,7 @@ export function SegmentedControl<Value extends string>({
 
 const TRACK_INSET = 3;
 
-const useStyles = createStyles(({ scheme, colors, spacing, radii, sizes, elevation }) => ({
+const useStyles = createStyles(({ colors, spacing, radii, sizes, elevation }) => ({
   track: { flexDirection: 'row', borderRadius: radii.button, backgroundColor: colors.surfaceMuted },
   // Equal widths where the labels allow; a longer label takes space from the shorter ones.
   touchTarget: {
@@ -93,7 +93,7 @@ const useStyles = createStyles(({ scheme, colors, spacing, radii, sizes, elevati
     borderRadius: radii.button - TRACK_INSET,
   },
   selected: {
-    backgroundColor: scheme === 'dark' ? colors.background : colors.surface,
+    backgroundColor: colors.surfaceSelected,
     ...elevation.card,
   },
   label: { flexShrink: 1 },

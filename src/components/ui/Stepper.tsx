@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../theme';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -46,6 +47,6 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
 }
 
 const styles = StyleSheet.create({
-  content: { paddingRight: 8, paddingVertical: 7 },
-  value: { minWidth: 24 },
+  content: { paddingRight: spacing.sm, paddingVertical: spacing.xs },
+  value: { minWidth: spacing.xl },
 });

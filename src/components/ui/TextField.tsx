@@ -9,7 +9,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { FieldFrame, useFieldStyles } from './FieldFrame';
+import { spacing } from '../../theme';
+import { FieldFrame, FieldLabel, useFieldStyles } from './FieldFrame';
 import type { FieldMessageProps } from './FieldMessage';
 import { Input } from './Input';
 import { Text } from './Text';
@@ -21,6 +22,20 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldMess
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput | null>;
+}
+
+/** Draws `detail` over the input, after an invisible copy of `value` that takes up its width. */
+function ValueDetail({ value, detail }: { value?: string; detail: string }): ReactNode {
+  return (
+    <View style={styles.overlay}>
+      <Text aria-hidden variant="bodyMedium" style={styles.spacer}>
+        {value}
+      </Text>
+      <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.detail}>
+        {detail}
+      </Text>
+    </View>
+  );
 }
 
 export function TextField({
@@ -49,10 +64,8 @@ export function TextField({
         style={fieldStyles.content}
       >
         <View style={fieldStyles.text}>
-          <Text aria-hidden variant="footnote" color="textSecondary">
-            {label}
-          </Text>
-          <View style={styles.valueRow}>
+          <FieldLabel label={label} />
+          <View>
             <Input
               ref={inputRef}
               aria-label={label}
@@ -65,17 +78,10 @@ export function TextField({
                 setIsFocused(false);
                 onBlur?.(event);
               }}
-              style={[
-                detail ? styles.shortInput : styles.input,
-                inputProps.multiline && styles.multiline,
-              ]}
+              style={inputProps.multiline && styles.multiline}
               {...inputProps}
             />
-            {!!detail && (
-              <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.input}>
-                {detail}
-              </Text>
-            )}
+            {!!detail && <ValueDetail value={inputProps.value} detail={detail} />}
           </View>
         </View>
       </Pressable>
@@ -84,8 +90,15 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  valueRow: { flexDirection: 'row', alignItems: 'center' },
-  input: { flex: 1 },
-  shortInput: { width: 44 },
   multiline: { minHeight: 84, textAlignVertical: 'top' },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.sm,
+  },
+  spacer: { opacity: 0 },
+  detail: { flex: 1 },
 });

@@ -17,7 +17,7 @@ export interface WorldMapPaths {
   destinations: string;
 }
 
-const DESTINATION_RADIUS = 2.4;
+const DESTINATION_RADIUS = 2.8;
 
 // The frame crops Antarctica and the empty Pacific; the rotation keeps Siberia in one piece.
 const projection = geoNaturalEarth1()

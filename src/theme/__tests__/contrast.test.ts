@@ -43,6 +43,7 @@ const textPairs = [
     .map(({ foreground, background }) => [foreground, background]),
   ['textPrimary', 'accentTint'],
   ['textSecondary', 'accentTint'],
+  ['textPrimary', 'surfaceSelected'],
   ['onInverse', 'inverse'],
   ['onImage', 'imageScrim'],
   ['onImage', 'welcomeBackground'],

@@ -17,10 +17,10 @@ test('a loading button ignores presses', () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-test('the error of a field is shown and announced', () => {
+test('the error of a field is shown and announced', async () => {
   render(<TextField label="Title" value="" error="Enter a title" />);
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Enter a title/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Enter a title/);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a title');
 });
 
