@@ -10,6 +10,8 @@ timeout = 90
 graceful_timeout = 10
 # Longer than the idle timeout of common load balancers, so that they close connections first.
 keepalive = 75
+# Its default path is in the home directory, where several servers would share it.
+control_socket_disable = True
 
 accesslog = "-"
 # %(U)s is the path without the query string, which holds positions and addresses.

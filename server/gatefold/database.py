@@ -6,10 +6,11 @@ from enum import StrEnum
 from typing import Literal
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, exc, make_url
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, registry
 
 AFTER_COMMIT_CALLBACKS = "after_commit_callbacks"
+DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 
 def get_enum_values(enum_class: type[StrEnum]) -> list[str]:

@@ -6,6 +6,7 @@ from flask import Flask, Response, jsonify, request
 from sqlalchemy import exc
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
+from gatefold.database import DATABASE_OUTAGE_ERRORS
 from gatefold.errors import ApiError
 from gatefold.schemas import ErrorSchema
 
@@ -16,7 +17,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _render_api_error)
     app.register_error_handler(HTTPException, _render_http_error)
     app.register_error_handler(RequestEntityTooLarge, _render_size_error)
-    for error_class in (exc.OperationalError, exc.InterfaceError, exc.TimeoutError):
+    for error_class in DATABASE_OUTAGE_ERRORS:
         app.register_error_handler(error_class, _render_database_error)
 
 

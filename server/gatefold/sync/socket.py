@@ -9,11 +9,12 @@ from socketio import RedisManager
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from gatefold.auth.sessions import UnauthorizedError, authenticate_token
-from gatefold.database import parse_database_url
+from gatefold.database import DATABASE_OUTAGE_ERRORS, parse_database_url
 from gatefold.settings import Settings
 
 CHANGED_EVENT = "changed"
-REDIS_CONNECT_TIMEOUT_SECONDS = 0.5
+# A save waits for its signal to be published, with two attempts.
+REDIS_TIMEOUT_SECONDS = 0.5
 MAX_PACKET_BYTES = 4096
 
 
@@ -25,7 +26,10 @@ def create_socket_server(app: Flask, settings: Settings) -> SocketIO:
         "client_manager": RedisManager(
             settings.redis_url,
             channel=channel,
-            redis_options={"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS},
+            redis_options={
+                "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+                "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            },
         ),
         "transports": ["websocket"],
         "max_http_buffer_size": MAX_PACKET_BYTES,
@@ -43,6 +47,9 @@ def join_user_room(auth: object = None) -> None:
         session = authenticate_token(str(token))
     except UnauthorizedError as error:
         raise SocketRefusedError(error.code) from None
+    except DATABASE_OUTAGE_ERRORS:
+        # An unhandled exception would leave the client connected to no room, with no reply.
+        raise SocketRefusedError("service_unavailable") from None
     join_room(str(session.user_id))
 
 

@@ -1,5 +1,8 @@
 import pytest
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
+from gatefold.auth.sessions import create_session
+from gatefold.sync.socket import join_user_room
 from tests.factories import build_flight, build_hotel, create_record, create_trip
 
 
@@ -51,3 +54,13 @@ def test_readiness_fails_without_the_database(client_without_database):
 
 def test_liveness_holds_without_the_database(client_without_database):
     assert client_without_database.get("/health/live").status_code == 200
+
+
+def test_socket_is_refused_without_the_database(client_without_database, user):
+    token = create_session(user.id)
+
+    with (
+        client_without_database.application.app_context(),
+        pytest.raises(SocketRefusedError, match="service_unavailable"),
+    ):
+        join_user_room({"token": token})
