@@ -6,6 +6,8 @@ export type KeyValueStorage = Pick<
   'getAllKeys' | 'getItem' | 'multiGet' | 'multiSet' | 'multiRemove'
 >;
 
+type KeyValuePair = [key: string, text: string | null];
+
 /** Part of every key. Raise it, with a migration, when a stored format changes. */
 const FORMAT_VERSION = 1;
 const USER_KEY_ROOT = `gatefold:v${FORMAT_VERSION}:user:`;
@@ -40,7 +42,25 @@ export async function readValue<Value>(
   return parseValue(await storage.getItem(key).catch(() => null), schema);
 }
 
-/** Reads every value whose key starts with `prefix`, and removes the unreadable ones. */
+/** multiGet rejects as a whole if one key fails; the result then leaves out only that key. */
+async function readEntries(
+  storage: KeyValueStorage,
+  keys: string[],
+): Promise<readonly KeyValuePair[]> {
+  try {
+    return await storage.multiGet(keys);
+  } catch {
+    const results = await Promise.allSettled(
+      keys.map(async (key): Promise<KeyValuePair> => [key, await storage.getItem(key)]),
+    );
+    return results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
+  }
+}
+
+/**
+ * Reads every value whose key starts with `prefix`, and removes the invalid ones. A key that fails
+ * to read stays, since the failure may be temporary.
+ */
 export async function readCollection<Value>(
   storage: KeyValueStorage,
   prefix: string,
@@ -48,14 +68,14 @@ export async function readCollection<Value>(
 ): Promise<{ values: Value[]; unreadableCount: number }> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const values: Value[] = [];
-  const unreadableKeys: string[] = [];
-  for (const [key, text] of await storage.multiGet(keys)) {
+  const invalidKeys: string[] = [];
+  for (const [key, text] of await readEntries(storage, keys)) {
     const value = parseValue(text, schema);
-    if (value === null) unreadableKeys.push(key);
+    if (value === null) invalidKeys.push(key);
     else values.push(value);
   }
-  await removeKeys(storage, unreadableKeys);
-  return { values, unreadableCount: unreadableKeys.length };
+  await removeKeys(storage, invalidKeys);
+  return { values, unreadableCount: keys.length - values.length };
 }
 
 /** Rejects with StorageFullError: AsyncStorage reports no portable cause for a failed write. */

@@ -93,8 +93,11 @@ export function createSession({ api, storage, tokenStorage, lifecycle }: Session
       const { token, user } = await unwrapResponse(request);
       await transitionMutex.runExclusive(async () => {
         const previousUser = await readStoredUser(storage);
-        if (previousUser?.id !== user.id) await lifecycle.eraseUserData(user.id);
-        // iOS keeps the keychain across a reinstall; that token must never pair with this user.
+        if (previousUser?.id !== user.id) {
+          // First, so that no interruption can pair the new token with the previous user.
+          await removeStoredUser(storage);
+          await lifecycle.eraseUserData(user.id);
+        }
         await tokenStorage.writeToken(token);
         await attemptWrite(writeStoredUser(storage, user));
         await beginSession(user, token);

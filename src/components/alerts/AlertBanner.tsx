@@ -45,7 +45,11 @@ export function AlertBanner({ alert }: { alert: PushPayload }): ReactNode {
             <Text variant="caption" color="textSecondary">
               {alert.title}
             </Text>
-            <Text variant="bodyStrong">{alert.body}</Text>
+            {alert.body.split('\n').map((line, index) => (
+              <Text key={line} variant={index === 0 ? 'bodyStrong' : 'caption'}>
+                {line}
+              </Text>
+            ))}
           </View>
         </Touchable>
         <IconButton

@@ -22,7 +22,7 @@ function createAlertText(
   lines: string[],
 ): AlertText {
   const title = t('alerts.text.title', { flight: formatFlightCode(flight), city: flight.arrCity });
-  return { title, lines, body: lines.join(' · ') };
+  return { title, lines, body: lines.join('\n') };
 }
 
 function describeStatus(t: TFunction, { status, delay }: FlightChanges): string | null {

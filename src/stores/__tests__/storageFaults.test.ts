@@ -1,6 +1,6 @@
 import { StorageFullError } from '../../services/storage';
 import { createTestRuntime } from '../../testing/createTestRuntime';
-import { buildSegment, buildTrip } from '../../testing/factories';
+import { buildFlight, buildSegment, buildTrip } from '../../testing/factories';
 import { freezeClock } from '../../testing/freezeClock';
 
 const trip = buildTrip();
@@ -36,6 +36,20 @@ describe('a corrupt key', () => {
     await device.actions.synchronize();
 
     expect(device.state.records.segments[hotel.id]).toEqual(hotel);
+  });
+
+  test('that fails the whole batch read costs that record only', async () => {
+    const flight = buildFlight();
+    const device = await createTestRuntime({ trips: [trip], segments: [hotel, flight] });
+    const { storage } = device;
+    const { getItem } = storage;
+    storage.multiGet = () => Promise.reject(new Error('Failed to read a storage file.'));
+    storage.getItem = (key) => (key.endsWith(hotel.id) ? storage.multiGet([key]) : getItem(key));
+
+    await device.restart();
+
+    expect(device.state.storageFault).toBe('corruptCache');
+    expect(Object.keys(device.state.records.segments)).toEqual([flight.id]);
   });
 
   test('of the checkpoint causes a full sync', async () => {

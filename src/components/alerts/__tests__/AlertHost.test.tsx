@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createFakePush } from '../../../../dev/fakePush';
 import { useAlertPermissionPrompt } from '../../../hooks/useAlertPermission';
@@ -75,6 +76,16 @@ test('a gate change that happened offline alerts once on reconnection', async ()
   await act(async () => device.setOnline(true));
 
   expect(device.services.pushGateway.sent).toHaveLength(1);
+});
+
+test('a gate change whose signal was missed alerts once on resume', async () => {
+  const addListener = jest.mocked(AppState.addEventListener).mockClear();
+  const { server, services } = await renderWithApp(<AlertHost />, records);
+  server.database.writeChanges({ notifications: [buildNotification(flight)] });
+
+  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(services.pushGateway.sent).toHaveLength(1);
 });
 
 test('a tap that launches the app opens the flight', async () => {

@@ -25,9 +25,9 @@ test.each([
   [{ status: { previous: 'scheduled', current: 'cancelled' } }, 'Flight cancelled'],
   [
     { status: { previous: 'scheduled', current: 'delayed' }, delay: buildDelay(0, 35) },
-    'Delayed by 35 min, new departure 14:10',
+    'Delayed 35 min, departure 14:10',
   ],
-  [{ delay: buildDelay(60, 35) }, 'Delay down to 35 min, new departure 14:10'],
+  [{ delay: buildDelay(60, 35) }, 'Delay down to 35 min, departure 14:10'],
   [
     { status: { previous: 'delayed', current: 'scheduled' }, delay: buildDelay(30, 5) },
     'Back on schedule, departure 14:10',
@@ -37,7 +37,7 @@ test.each([
       status: { previous: 'scheduled', current: 'boarding' },
       gate: { previous: 'B12', current: 'C4' },
     },
-    'Now boarding · Gate changed to C4 (was B12)',
+    'Now boarding\nGate changed to C4 (was B12)',
   ],
 ])('words %j', (changes, expectedBody) => {
   expect(describeChanges(changes)).toBe(expectedBody);
