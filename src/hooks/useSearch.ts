@@ -16,7 +16,7 @@ export interface Search<Item> {
   /** `text` without surplus whitespace. */
   query: string;
   status: SearchStatus;
-  /** While `status` is `loading`, these are the items of the previous query. */
+  /** While `status` is `loading`, the items of the query that the user is extending or shortening. */
   items: readonly Item[];
   retry: () => void;
 }
@@ -40,9 +40,12 @@ export function useSearch<Item>({
   const [debouncedQuery] = useDebounce(query, DEBOUNCE_MS);
   const result = useQuery({
     queryKey: [...queryKey, debouncedQuery],
-    queryFn: ({ signal }) => fetchItems(debouncedQuery, signal),
+    queryFn: async ({ signal }) => ({
+      query: debouncedQuery,
+      ...(await fetchItems(debouncedQuery, signal)),
+    }),
     enabled: isOnline && debouncedQuery !== '',
-    placeholderData: debouncedQuery === '' ? undefined : keepPreviousData,
+    placeholderData: keepPreviousData,
     staleTime: STALE_TIME_MS,
   });
 
@@ -54,13 +57,15 @@ export function useSearch<Item>({
   }
 
   const status = getStatus();
-  const hasItems = status === 'loading' || status === 'ready';
+  const { data } = result;
+  const isSameSearch = data && (query.startsWith(data.query) || data.query.startsWith(query));
+  const hasItems = isSameSearch && (status === 'loading' || status === 'ready');
   return {
     text,
     setText,
     query,
     status,
-    items: (hasItems && result.data?.items) || [],
+    items: hasItems ? data.items : [],
     retry: () => void result.refetch(),
   };
 }

@@ -1,15 +1,19 @@
 """Address search and routing through the configured providers or the bundled defaults."""
 
+from bisect import bisect_left
+
 from gatefold.locations.airport_search import load_airport_index
 from gatefold.locations.bundled_geocoder import BundledGeocoder
 from gatefold.locations.cities import load_city_index
 from gatefold.locations.estimate_router import EstimateRouter
 from gatefold.locations.geocoder import Geocoder
-from gatefold.locations.geometry import is_in_local_area
+from gatefold.locations.geometry import LOCAL_AREA_RADIUS_METERS, calculate_distance_meters
 from gatefold.locations.router import ModeUnavailableError, Router
 from gatefold.locations.schemas import Address, Position, Route, RouteMode
 from gatefold.locations.search_index import split_words
 from gatefold.providers import get_providers
+
+DISTANCE_BANDS_METERS = (LOCAL_AREA_RADIUS_METERS, 1_000_000)
 
 
 def get_geocoder() -> Geocoder:
@@ -27,13 +31,17 @@ def load_search_indexes() -> None:
 
 
 def search_addresses(query: str, near: Position | None) -> list[Address]:
-    """Return the geocoder's matches in its order, those in the area of `near` first."""
+    """Return the matches by distance band from `near`, in the geocoder's order within a band."""
     if not split_words(query):
         return []
     addresses = get_geocoder().search_addresses(" ".join(query.split()), near)
     if near is None:
         return addresses
-    return sorted(addresses, key=lambda address: not is_in_local_area(address, near))
+    return sorted(addresses, key=lambda address: get_distance_band(address, near))
+
+
+def get_distance_band(address: Address, near: Position) -> int:
+    return bisect_left(DISTANCE_BANDS_METERS, calculate_distance_meters(address, near))
 
 
 def find_route(start: Position, end: Position, mode: RouteMode, language: str = "en") -> Route:

@@ -61,8 +61,8 @@ function AirportSearch({ onSelect }: { onSelect: (airport: Airport) => void }): 
   });
 
   const createOption = (airport: Airport): SearchOption => ({
-    title: `${airport.city}, ${formatCountry(airport.countryCode)}`,
-    subtitle: airport.name,
+    title: airport.name,
+    subtitle: `${airport.city}, ${formatCountry(airport.countryCode)}`,
     leading: (
       <View style={styles.code}>
         <Text variant="label" color="accent">

@@ -56,7 +56,6 @@ export function SearchPanel({
       <View style={styles.input}>
         <SearchField
           autoFocus
-          selectTextOnFocus
           label={t(`search.${kind}.placeholder`)}
           maxLength={MAX_QUERY_LENGTH}
           value={search.text}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Trip } from '../../domain/models';
 import { getTripCoordinates, type AddressSelection } from '../../domain/search/selections';
+import { formatSegmentAddress } from '../../domain/segmentEditor/segmentDraft';
 import type { GroundSegmentType } from '../../domain/segmentEditor/segmentValues';
 import { useFarFromTripWarning } from '../../hooks/useFarFromTripWarning';
 import type { EndpointControl } from '../../hooks/useSegmentForm';
@@ -19,8 +20,7 @@ interface LocationFieldsProps {
   type: GroundSegmentType;
   trip: Trip;
   endpoint: EndpointControl;
-  /** What the search starts with while there is no address, such as the hotel's name. */
-  initialText?: string;
+  title: string;
 }
 
 /** An address with the preview of its pin, and the way to set that pin by hand. */
@@ -29,7 +29,7 @@ export function LocationFields({
   type,
   trip,
   endpoint: { location, setLocation },
-  initialText,
+  title,
 }: LocationFieldsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -38,6 +38,11 @@ export function LocationFields({
   const destination = getTripCoordinates(trip);
   const coordinates = location?.coordinates;
   const warning = useFarFromTripWarning(trip, coordinates);
+  const displayedLocation = location && {
+    ...location,
+    name: null,
+    address: formatSegmentAddress(location, { type, title }),
+  };
   const openPinPicker = () => setIsAdjusting(true);
 
   function confirmPin(selection: AddressSelection): void {
@@ -49,11 +54,11 @@ export function LocationFields({
     <>
       <AddressField
         label={label}
-        value={location}
+        value={displayedLocation}
         pinIcon={type}
         near={destination}
         tripId={trip.id}
-        initialText={location ? undefined : initialText}
+        initialText={type === 'hotel' && !location ? title : undefined}
         warning={warning}
         onChange={setLocation}
         onClear={() => setLocation(null)}

@@ -23,7 +23,7 @@ export function SegmentFields({ type, trip, form }: SegmentFieldsProps): ReactNo
       type={type}
       trip={trip}
       endpoint={start}
-      initialText={type === 'taxi' ? undefined : form.title}
+      title={form.title}
     />
   );
 
@@ -64,6 +64,7 @@ export function SegmentFields({ type, trip, form }: SegmentFieldsProps): ReactNo
           type={type}
           trip={trip}
           endpoint={end}
+          title={form.title}
         />
       )}
       <DateTimeFields

@@ -87,7 +87,7 @@ export function listSavedAddresses(segments: readonly Segment[]): SavedAddress[]
     .filter(isPinned)
     .map(({ segment, endpoint, name, address, coordinates }) => ({
       segmentType: segment.type,
-      name: segment.type === 'taxi' ? null : name,
+      name: segment.flight || (segment.type !== 'taxi' && endpoint === 'start') ? name : null,
       address: address ?? name,
       coordinates,
       timeZone: endpoint === 'start' ? segment.startTimeZone : segment.endTimeZone,

@@ -28,9 +28,13 @@ export interface SegmentMessages {
 }
 
 /** A business's name is part of the address, unless the segment is that business. */
-function formatAddress(location: AddressSelection | null, isNamedByTitle: boolean): string | null {
-  if (!location) return null;
-  return (isNamedByTitle ? location.address : formatNamedAddress(location)) || null;
+export function formatSegmentAddress(
+  location: AddressSelection,
+  { type, title }: Pick<SegmentDraft, 'type' | 'title'>,
+): string {
+  return type === 'hotel' || location.name === title
+    ? location.address
+    : formatNamedAddress(location);
 }
 
 /** Returns null if a time in `values` has an error. */
@@ -40,6 +44,8 @@ function createSegmentDraft(values: SegmentValues, context: DraftContext): Segme
   const title = values.title || (context.defaultTitle ?? '');
   const start = values.start.location;
   const end = values.hasEndLocation ? values.end.location : null;
+  const formatAddress = (location: AddressSelection | null) =>
+    (location && formatSegmentAddress(location, { type: context.type, title })) || null;
   return {
     id: context.savedSegment?.id,
     tripId: context.tripId,
@@ -49,11 +55,11 @@ function createSegmentDraft(values: SegmentValues, context: DraftContext): Segme
     startTimeZone: times.start.timeZone,
     endAt: times.end.timestamp,
     endTimeZone: times.end.timestamp ? times.end.timeZone : null,
-    address: formatAddress(start, context.type === 'hotel' || start?.name === title),
+    address: formatAddress(start),
     lat: start?.coordinates?.lat ?? null,
     lng: start?.coordinates?.lng ?? null,
     isPinManual: start?.isPinManual ?? false,
-    endAddress: formatAddress(end, false),
+    endAddress: formatAddress(end),
     endLat: end?.coordinates?.lat ?? null,
     endLng: end?.coordinates?.lng ?? null,
     isEndPinManual: end?.isPinManual ?? false,

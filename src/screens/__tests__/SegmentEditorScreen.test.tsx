@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFlight, buildSegment, buildTrip, TRIP_ID } from '../../testing/factories';
-import { freezeClock } from '../../testing/freezeClock';
 import { renderScreen } from '../../testing/renderWithApp';
 
 const FRANKFURT_HOTEL = {
@@ -42,7 +41,8 @@ function movePin(coordinates) {
   fireEvent(screen.getByTestId('map'), 'cameraSettle', coordinates);
 }
 
-beforeEach(() => freezeClock('2027-05-01T12:00:00Z'));
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-05-01T12:00:00Z') }));
+afterEach(() => jest.useRealTimers());
 
 describe('the segment editor', () => {
   it('takes the name, pin and time zone from the chosen hotel', async () => {

@@ -44,6 +44,9 @@ async function pressButton(name: string | RegExp) {
   await act(async () => fireEvent.press(button));
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('AirportField', () => {
   it('reports the chosen airport', async () => {
     const { server, onChange } = await openField(AirportField);
@@ -97,6 +100,17 @@ describe('AirportField', () => {
 
     expect(screen.getByText('OPO')).toBeOnTheScreen();
     expect(screen.queryByText('PDX')).toBeNull();
+  });
+
+  it('hides the previous results while a different search loads', async () => {
+    const { server } = await openField(AirportField);
+    server.on('GET /airports', () => ({ items: [PORTO_AIRPORT] }));
+    typeQuery('porto');
+    await screen.findByText('OPO');
+
+    typeQuery('berlin');
+
+    expect(screen.queryByText('OPO')).toBeNull();
   });
 
   it('retries a failed search', async () => {
