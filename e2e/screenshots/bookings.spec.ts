@@ -192,3 +192,36 @@ test('checkout without a payment gateway', async ({ page, account, openApp, capt
   await expect(page.getByText("Booking isn't available yet")).toBeVisible();
   await capture('checkout-unavailable');
 });
+
+test.describe('in German on a narrow phone', () => {
+  test.use({ locale: 'de-DE', viewport: { width: 320, height: 640 } });
+
+  test('booking', async ({ page, account, openApp, capture }) => {
+    const firstOffer = page.getByRole('button', { name: /\d\s€/ }).first();
+    await createLisbonTrip(account);
+    await openApp('/book');
+    await page.getByRole('radio', { name: 'Hin und zurück' }).click();
+    await expect(page.getByRole('button', { name: /^Nach, LIS/ })).toBeVisible();
+    await capture('book-german-form');
+    await page.getByRole('button', { name: 'Flüge suchen' }).click();
+    await expect(firstOffer).toBeVisible();
+    await capture('book-german-flights');
+
+    await page.getByRole('radio', { name: 'Hotels' }).click();
+    await page.getByRole('button', { name: 'Hotels suchen' }).click();
+    await expect(firstOffer).toBeVisible();
+    await capture('book-german-hotels');
+
+    await page.getByRole('radio', { name: 'Taxi' }).click();
+    await firstOffer.scrollIntoViewIfNeeded();
+    await capture('book-german-taxi');
+
+    await firstOffer.click();
+    await page.getByRole('textbox', { name: 'Vollständiger Name' }).fill('Test Traveller');
+    await capture('checkout-german');
+    await page.getByRole('button', { name: 'Weiter zur Zahlung' }).click();
+    await page.getByRole('button', { name: /bezahlen$/ }).click();
+    await expect(page.getByText('Prüfe die Kartennummer')).toBeVisible();
+    await capture('checkout-german-payment');
+  });
+});

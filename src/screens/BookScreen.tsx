@@ -10,7 +10,9 @@ import { TaxiPanel } from '../components/booking/TaxiPanel';
 import { SEGMENT_ICONS } from '../components/segments/SegmentTypeIcon';
 import { IconButton, Screen, SegmentedControl, TabHeader } from '../components/ui';
 import type { BookingKind } from '../domain/booking/offers';
-import { useNextTrip } from '../hooks/booking/useNextTrip';
+import { listActiveTrips } from '../domain/trips/activeTrips';
+import { useTrips } from '../hooks/useItinerary';
+import { useToday } from '../hooks/useNow';
 import type { TabParamList } from '../navigation/params';
 import { createStyles } from '../theme';
 
@@ -20,7 +22,7 @@ export function BookScreen({ route }: BottomTabScreenProps<TabParamList, 'Book'>
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const nextTrip = useNextTrip();
+  const [nearestTrip] = listActiveTrips(useTrips(), useToday());
   const flightSearch = route.params?.flightSearch;
   const [kind, setKind] = useState<BookingKind>('flight');
 
@@ -59,7 +61,7 @@ export function BookScreen({ route }: BottomTabScreenProps<TabParamList, 'Book'>
         request={request.flightSearch}
       />
       <HotelSearchPanel isVisible={kind === 'hotel'} />
-      <TaxiPanel isVisible={kind === 'taxi'} request={{ tripId: nextTrip?.id }} />
+      <TaxiPanel isVisible={kind === 'taxi'} request={{ tripId: nearestTrip?.id }} />
     </Screen>
   );
 }

@@ -55,6 +55,7 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
         <Button
           icon="card"
           label={t('booking.checkout.continue')}
+          isLoading={availability === 'loading'}
           isDisabled={availability !== 'available'}
           onPress={openSheet}
         />

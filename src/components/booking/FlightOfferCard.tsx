@@ -11,7 +11,7 @@ import { FlightLegRow } from './FlightLegRow';
 import { OfferPrice } from './OfferPrice';
 
 // A leg that is narrower than this moves the price to a line of its own.
-const MIN_LEG_WIDTH = 230;
+const MIN_LEG_WIDTH = 222;
 const MIN_12_HOUR_LEG_WIDTH = 290;
 
 interface FlightOfferCardProps {
@@ -81,7 +81,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.lg,
+    columnGap: spacing.xl,
     rowGap: spacing.xs,
   },
   legs: { flexGrow: 1, flexShrink: 1, gap: spacing.md },

@@ -6,6 +6,7 @@ import {
   useFlightSearchForm,
   type FlightSearchRequest,
 } from '../../hooks/booking/useFlightSearchForm';
+import { useNextTrip } from '../../hooks/booking/useNextTrip';
 import { FlightSearchFields } from './FlightSearchFields';
 import { OfferResults } from './OfferResults';
 import { SearchFormLayout } from './SearchFormLayout';
@@ -19,6 +20,7 @@ interface FlightSearchPanelProps {
 
 export function FlightSearchPanel({ isVisible, request }: FlightSearchPanelProps): ReactNode {
   const { t } = useTranslation();
+  const nextTrip = useNextTrip();
   const { form, requestedSearch } = useFlightSearchForm(request);
   // Undefined until the user submits or reopens the form; null while they edit it.
   const [submittedSearch, setSubmittedSearch] = useState<FlightSearch | null>();
@@ -28,6 +30,7 @@ export function FlightSearchPanel({ isVisible, request }: FlightSearchPanelProps
   if (search) return <OfferResults search={search} onEditSearch={() => setSubmittedSearch(null)} />;
   return (
     <SearchFormLayout
+      sourceTrip={request ? undefined : nextTrip}
       submitLabel={t('booking.form.searchFlights')}
       onSubmit={form.handleSubmit(setSubmittedSearch)}
     >

@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import hotelArtwork from '../../../assets/activities/hotel.webp';
+import parkArtwork from '../../../assets/activities/park.webp';
+import hillTownArtwork from '../../../assets/covers/mediterranean.webp';
+import oldTownArtwork from '../../../assets/covers/old-town.webp';
 import type { HotelDetails } from '../../domain/booking/offers';
 import { calculateDistanceMeters, type Coordinates } from '../../domain/map/geometry';
 import type { Money } from '../../domain/money';
@@ -14,12 +17,14 @@ import { createStyles } from '../../theme';
 import { Card, Icon, Text } from '../ui';
 import { OfferPrice } from './OfferPrice';
 
-const ARTWORK_CROPS = ['left', 'right', 'center'] as const;
+const ARTWORK = [hotelArtwork, oldTownArtwork, parkArtwork, hillTownArtwork];
 
 interface HotelOfferCardProps {
   hotel: HotelDetails;
   price: Money;
   cityCenter: Coordinates;
+  /** Offers have no photographs, so neighbouring cards take different illustrations. */
+  artworkIndex: number;
   onPress: () => void;
 }
 
@@ -27,6 +32,7 @@ export function HotelOfferCard({
   hotel,
   price,
   cityCenter,
+  artworkIndex,
   onPress,
 }: HotelOfferCardProps): ReactNode {
   const { t } = useTranslation();
@@ -38,9 +44,8 @@ export function HotelOfferCard({
     <Card padding="compact" onPress={onPress} style={styles.card}>
       <View style={styles.artwork}>
         <Image
-          source={hotelArtwork}
+          source={ARTWORK[artworkIndex % ARTWORK.length]}
           accessibilityLabel=""
-          contentPosition={ARTWORK_CROPS[hotel.name.length % ARTWORK_CROPS.length]}
           style={StyleSheet.absoluteFill}
         />
       </View>

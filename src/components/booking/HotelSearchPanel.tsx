@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_TRAVELLER_COUNT, type HotelSearch } from '../../domain/booking/offers';
 import { countDaysBetween } from '../../domain/time';
 import { useHotelSearchForm } from '../../hooks/booking/useHotelSearchForm';
+import { useNextTrip } from '../../hooks/booking/useNextTrip';
 import { useToday } from '../../hooks/useNow';
 import { CityField } from '../search/CityField';
 import { DateRangeField, Stepper } from '../ui';
@@ -14,6 +15,7 @@ import { SearchFormLayout } from './SearchFormLayout';
 /** A hidden panel keeps its form and its search. */
 export function HotelSearchPanel({ isVisible }: { isVisible: boolean }): ReactNode {
   const { t } = useTranslation();
+  const nextTrip = useNextTrip();
   const today = useToday();
   const { control, handleSubmit } = useHotelSearchForm();
   const city = useController({ control, name: 'city' });
@@ -26,6 +28,7 @@ export function HotelSearchPanel({ isVisible }: { isVisible: boolean }): ReactNo
   if (search) return <OfferResults search={search} onEditSearch={() => setSearch(null)} />;
   return (
     <SearchFormLayout
+      sourceTrip={nextTrip}
       submitLabel={t('booking.form.searchHotels')}
       onSubmit={handleSubmit(setSearch)}
     >

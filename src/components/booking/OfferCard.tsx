@@ -7,11 +7,13 @@ import { HotelOfferCard } from './HotelOfferCard';
 import { TaxiOfferCard } from './TaxiOfferCard';
 
 interface OfferCardProps extends OfferSelection {
+  artworkIndex?: number;
   highlight?: 'cheapest' | 'fastest';
 }
 
 /** A search result of any kind. It opens Checkout. */
 export const OfferCard = memo(function OfferCard({
+  artworkIndex = 0,
   highlight,
   ...selection
 }: OfferCardProps): ReactNode {
@@ -25,7 +27,14 @@ export const OfferCard = memo(function OfferCard({
     case 'flight':
       return <FlightOfferCard flight={details} highlight={highlight} {...cardProps} />;
     case 'hotel':
-      return <HotelOfferCard hotel={details} cityCenter={selection.destination} {...cardProps} />;
+      return (
+        <HotelOfferCard
+          hotel={details}
+          cityCenter={selection.destination}
+          artworkIndex={artworkIndex}
+          {...cardProps}
+        />
+      );
     case 'taxi':
       return <TaxiOfferCard taxi={details} {...cardProps} />;
   }

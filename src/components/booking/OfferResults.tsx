@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 
 import {
   sortOffers,
@@ -23,6 +23,8 @@ const ORDERS: Record<OfferResultsProps['search']['kind'], OfferOrder[]> = {
   hotel: ['cheapest', 'mostStars', 'mostCentral'],
 };
 
+const HIGHLIGHTS = ['cheapest', 'fastest'] as const;
+
 interface OfferResultsProps {
   search: FlightSearch | HotelSearch;
   onEditSearch: () => void;
@@ -35,14 +37,18 @@ export function OfferResults({ search, onEditSearch }: OfferResultsProps): React
   const [order, setOrder] = useState<OfferOrder>('cheapest');
   const offerList = useIsOnline() ? query.data : undefined;
   const offers = offerList ? sortOffers(offerList, order) : [];
+  const bestOffers = HIGHLIGHTS.map((best) => offerList && sortOffers(offerList, best)[0]);
 
   function renderOffer({ item: offer }: { item: Offer }): ReactElement | null {
     if (!offerList) return null;
-    const { destination, isSample } = offerList;
-    const highlight = (['cheapest', 'fastest'] as const).find(
-      (best) => offers.length > 1 && sortOffers(offerList, best)[0] === offer,
+    const { items, destination, isSample } = offerList;
+    return (
+      <OfferCard
+        {...{ search, offer, destination, isSample }}
+        artworkIndex={items.indexOf(offer)}
+        highlight={items.length > 1 ? HIGHLIGHTS[bestOffers.indexOf(offer)] : undefined}
+      />
     );
-    return <OfferCard {...{ search, offer, destination, isSample, highlight }} />;
   }
 
   const header = (
@@ -51,7 +57,14 @@ export function OfferResults({ search, onEditSearch }: OfferResultsProps): React
       <PriceChangedNotice search={search} />
       {offers.length > 0 && (
         <View style={styles.toolbar}>
-          <View role="radiogroup" aria-label={t('booking.order.label')} style={styles.orders}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            role="radiogroup"
+            aria-label={t('booking.order.label')}
+            style={styles.orders}
+            contentContainerStyle={styles.chips}
+          >
             {ORDERS[search.kind].map((option) => (
               <Chip
                 key={option}
@@ -60,7 +73,7 @@ export function OfferResults({ search, onEditSearch }: OfferResultsProps): React
                 onPress={() => setOrder(option)}
               />
             ))}
-          </View>
+          </ScrollView>
           {offerList?.isSample && (
             <Text variant="footnote" color="textSecondary">
               {t(`booking.sample.${search.kind}`)}
@@ -94,5 +107,6 @@ const useStyles = createStyles(({ spacing }) => ({
     columnGap: spacing.xs,
     marginVertical: -spacing.xs,
   },
-  orders: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', columnGap: spacing.sm },
+  orders: { flexGrow: 0, maxWidth: '100%' },
+  chips: { gap: spacing.sm },
 }));

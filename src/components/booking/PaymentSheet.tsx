@@ -27,6 +27,13 @@ export function PaymentSheet({
   const formatMoney = useFormatMoney();
   const { status, availability, isLocked, cardForm, submitPayment } = checkout;
   const isUnanswered = status.name === 'unanswered';
+
+  function getButtonLabel(): string {
+    if (isUnanswered) return t('common.retry');
+    if (isLocked) return t('booking.payment.processing');
+    return t('booking.payment.pay', { amount: formatMoney(total) });
+  }
+
   return (
     <Sheet
       isVisible={isVisible}
@@ -39,11 +46,7 @@ export function PaymentSheet({
       <CardFields control={cardForm.control} isReadOnly={isLocked} />
       <Button
         icon={isUnanswered ? 'refresh' : 'lock-closed'}
-        label={
-          isUnanswered
-            ? t('common.retry')
-            : t('booking.payment.pay', { amount: formatMoney(total) })
-        }
+        label={getButtonLabel()}
         isLoading={isLocked && !isUnanswered}
         isDisabled={availability !== 'available'}
         onPress={() => {

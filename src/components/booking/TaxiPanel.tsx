@@ -13,6 +13,7 @@ import { BookingOfflineNotice, PriceChangedNotice } from './BookingNotices';
 import { OfferCard } from './OfferCard';
 import { OffersPlaceholder } from './OffersPlaceholder';
 import { TaxiFields, type TaxiFieldErrors } from './TaxiFields';
+import { TaxiIntroduction } from './TaxiIntroduction';
 
 /** The server checks the time, since only it knows the zone of every pickup. */
 function getFieldErrors(t: TFunction, error: unknown): TaxiFieldErrors {
@@ -44,16 +45,12 @@ export function TaxiPanel({ isVisible = true, request }: TaxiPanelProps): ReactN
   return (
     <ScrollView contentContainerStyle={contentStyle}>
       <BookingOfflineNotice />
-      {search && <PriceChangedNotice search={search} />}
       {search && isOnline && <RoutePreviewMap from={search.pickup} to={search.dropOff} />}
+      {!search && isOnline && <TaxiIntroduction />}
       <TaxiFields form={form} errors={errors} />
-      {!search && isOnline && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('booking.form.taxiHint')}
-        </Text>
-      )}
       {search && isOnline && !errors.dropOff && !errors.time && (
         <>
+          <PriceChangedNotice search={search} />
           <SectionHeader
             variant="subheading"
             title={t('booking.chooseRide')}

@@ -7,7 +7,9 @@ import {
   getEarliestPickup,
   suggestRide,
   toTaxiStop,
+  type TaxiRide,
 } from '../../domain/booking/taxiRide';
+import type { Trip } from '../../domain/models';
 import type { AddressSelection } from '../../domain/search/selections';
 import {
   getDeviceTimeZone,
@@ -22,6 +24,7 @@ import {
 } from '../../domain/time';
 import { useSegment, useTrip, useTripSegments } from '../useItinerary';
 import { useNow } from '../useNow';
+import { useTimeZoneAt } from '../useTimeZoneAt';
 
 const DEFAULT_PICKUP_TIME = '12:00';
 
@@ -50,40 +53,49 @@ export interface TaxiForm {
   search: TaxiSearch | null;
 }
 
-function useDefaultValues(request: TaxiRequest, tripId: string | undefined): TaxiValues {
+function useSuggestedRide(request: TaxiRequest, tripId: string | undefined): Partial<TaxiRide> {
   const now = useNow();
-  const trip = useTrip(tripId);
   const segments = useTripSegments(tripId);
   const segment = useSegment(request.segmentId) ?? findRideSegment(segments, now);
-  const hasOwnStops = Boolean(request.pickup ?? request.dropOff);
-  const ride = segment && !hasOwnStops ? suggestRide(segments, segment, now) : undefined;
-  const pickup = request.pickup ? fromTaxiStop(request.pickup) : (ride?.pickup ?? null);
-  const dropOff = request.dropOff ? fromTaxiStop(request.dropOff) : (ride?.dropOff ?? null);
-
-  const earliestPickup = getEarliestPickup(now);
-  const timeZone = pickup?.timeZone ?? trip?.destinationTimeZone ?? getDeviceTimeZone();
-  const pickupMs = Math.max(ride?.pickupAt ?? 0, earliestPickup);
-  const pickupAt =
-    request.pickupAt && toEpochMs(request.pickupAt) >= earliestPickup
-      ? request.pickupAt
-      : (toZonedTimestamp(pickupMs, timeZone) ?? toDeviceTimestamp(pickupMs));
-  const isBeforeTrip =
-    trip && !ride && !request.pickupAt && getLocalDate(pickupAt) < trip.startDate;
-
+  const { pickup, dropOff, pickupAt } = request;
+  if (segment && !pickup && !dropOff) return suggestRide(segments, segment, now);
   return {
-    pickup,
-    dropOff,
-    date: isBeforeTrip ? trip.startDate : getLocalDate(pickupAt),
-    time: isBeforeTrip ? DEFAULT_PICKUP_TIME : getLocalTime(pickupAt),
-    passengerCount: 1,
+    pickup: pickup && fromTaxiStop(pickup),
+    dropOff: dropOff && fromTaxiStop(dropOff),
+    pickupAt: pickupAt ? toEpochMs(pickupAt) : undefined,
   };
 }
 
+/** Returns `suggestedAt`, or the earliest possible pickup, as the local time at `pickup`. */
+function useDefaultPickupTime(
+  pickup: AddressSelection | null,
+  suggestedAt: number | undefined,
+  trip: Trip | undefined,
+): Pick<TaxiValues, 'date' | 'time'> {
+  const pickupMs = Math.max(suggestedAt ?? 0, getEarliestPickup(useNow()));
+  const positionTimeZone = useTimeZoneAt(pickup && !pickup.timeZone ? pickup.coordinates : null);
+  const timeZone =
+    pickup?.timeZone ?? positionTimeZone ?? trip?.destinationTimeZone ?? getDeviceTimeZone();
+  const pickupAt = toZonedTimestamp(pickupMs, timeZone) ?? toDeviceTimestamp(pickupMs);
+  if (trip && suggestedAt === undefined && getLocalDate(pickupAt) < trip.startDate) {
+    return { date: trip.startDate, time: DEFAULT_PICKUP_TIME };
+  }
+  return { date: getLocalDate(pickupAt), time: getLocalTime(pickupAt) };
+}
+
+/** Each value follows the itinerary until the user edits it. */
 export function useTaxiForm(request: TaxiRequest): TaxiForm {
   const segmentTripId = useSegment(request.segmentId)?.tripId;
   const tripId = request.tripId ?? segmentTripId;
+  const ride = useSuggestedRide(request, tripId);
   const [edits, setEdits] = useState<Partial<TaxiValues>>({});
-  const values = { ...useDefaultValues(request, tripId), ...edits };
+  const stops = { pickup: ride.pickup ?? null, dropOff: ride.dropOff ?? null };
+  const pickupTime = useDefaultPickupTime(
+    { ...stops, ...edits }.pickup,
+    ride.pickupAt,
+    useTrip(tripId),
+  );
+  const values = { ...stops, ...pickupTime, passengerCount: 1, ...edits };
   const pickup = toTaxiStop(values.pickup);
   const dropOff = toTaxiStop(values.dropOff);
   return {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../services/api/ApiError';
 import {
@@ -67,6 +67,19 @@ test('a return search comes back on the last day of the trip', async () => {
 
   await screen.findByText('€148');
   expect(getLastQuery('GET /offers/flights')?.returnDate).toBe('2027-05-14');
+});
+
+test('a changed trip refills the form but keeps what the user edited', async () => {
+  await renderBookTab();
+  await screen.findByRole('button', { name: /^To, LIS/ });
+  fireEvent.press(screen.getByRole('button', { name: 'Swap airports' }));
+
+  await act(async () => server.publishChanges({ trips: [buildTrip({ startDate: '2027-05-09' })] }));
+
+  expect(
+    await screen.findByRole('button', { name: /^Departure date, Sun,? 9 May/ }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^From, LIS/ })).toBeOnTheScreen();
 });
 
 test('a chip changes the order of the results', async () => {
