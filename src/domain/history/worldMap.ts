@@ -7,7 +7,7 @@ import worldAtlas from 'world-atlas/countries-110m.json';
 import { toCoordinates, type Coordinates } from '../map/geometry';
 import { collectCountryCodes, type PastTrip } from './travelHistory';
 
-export const WORLD_MAP_SIZE = { width: 340, height: 164 };
+export const WORLD_MAP_SIZE = { width: 340, height: 155 };
 
 /** SVG path data in the coordinate system of WORLD_MAP_SIZE. */
 export interface WorldMapPaths {
@@ -19,11 +19,11 @@ export interface WorldMapPaths {
 
 const DESTINATION_RADIUS = 2.8;
 
-// The frame crops Antarctica and the empty Pacific; the rotation keeps Siberia in one piece.
+// The frame crops Antarctica; the rotation keeps Siberia in one piece.
 const projection = geoNaturalEarth1()
   .rotate([-11, 0])
-  .scale(66)
-  .translate([WORLD_MAP_SIZE.width / 2 - 3, 96])
+  .scale(62)
+  .translate([WORLD_MAP_SIZE.width / 2, 89])
   .clipExtent([
     [0, 0],
     [WORLD_MAP_SIZE.width, WORLD_MAP_SIZE.height],

@@ -16,7 +16,7 @@ const pragueTrip = buildTrip({
 });
 
 const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 function renderHistory() {
   return renderScreen('PastTrips', undefined, {

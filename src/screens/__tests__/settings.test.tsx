@@ -9,7 +9,7 @@ import { renderScreen } from '../../testing/renderWithApp';
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
 const pressControl = (role, name, scope = screen) =>
-  act(async () => fireEvent.press(scope.getByRole(role, { name })));
+  act(async () => void fireEvent.press(scope.getByRole(role, { name })));
 const getOpenSheet = () =>
   within(screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible));
 const renderMore = (options) => renderScreen('Tabs', { screen: 'More' }, options);

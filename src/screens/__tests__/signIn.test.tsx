@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../services/api/ApiError';
+import { freezeClock } from '../../testing/freezeClock';
 import { renderApp } from '../../testing/renderWithApp';
 
 const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 const enterCode = (text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText('6-digit code'), text));
 
@@ -25,8 +26,6 @@ async function openCodeScreen() {
   await screen.findByText('Check your inbox');
   return device;
 }
-
-afterEach(() => jest.useRealTimers());
 
 describe('the e-mail step', () => {
   test('sends the address trimmed and in lower case', async () => {
@@ -129,13 +128,18 @@ describe('the code step', () => {
   });
 
   test('a new code can be requested after the countdown', async () => {
-    jest.useFakeTimers();
+    freezeClock('2027-05-10T12:00:00Z');
     await openCodeScreen();
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    freezeClock('2027-05-10T12:00:30Z');
 
-    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+    const resendButton = screen.findByRole(
+      'button',
+      { name: 'Send a new code' },
+      { timeout: 20_000 },
+    );
+    expect(await resendButton).toBeOnTheScreen();
   });
 });
 
