@@ -77,7 +77,7 @@ test('trip detail with the demo itinerary', async ({ page, account, openApp, cap
   await account.sendFlightEvent(segments[0], { gate: 'C4', terminal: '1' });
   await openApp(`/trips/${trip.id}`);
   await expect(page.getByText('Gate C4', { exact: true })).toBeVisible();
-  await expect(page.getByText('Around Lisbon')).toBeAttached();
+  await expect(page.getByRole('button', { name: /Lisbon to Frankfurt/ })).toBeAttached();
   await capture('trip-detail', FULL_HEIGHT);
 
   await page.getByText('Around Lisbon').scrollIntoViewIfNeeded();

@@ -8,6 +8,7 @@ import { createStyles } from '../../theme';
 import { PendingEditBadge } from '../sync/PendingEditBadge';
 import { Card, Text, Touchable } from '../ui';
 import { CoverCaption } from './CoverCaption';
+import { DetailLine } from './DetailLine';
 import { NextEventPanel } from './NextEventPanel';
 import { TripCover } from './TripCover';
 import { TripProgressBadge } from './TripProgressBadge';
@@ -27,9 +28,7 @@ export const FeaturedTripCard = memo(function FeaturedTripCard({ trip }: { trip:
             <Text variant="title" color="onImage" numberOfLines={2}>
               {trip.title}
             </Text>
-            <Text variant="caption" color="onImage">
-              {summary}
-            </Text>
+            <DetailLine details={summary} color="onImage" />
           </CoverCaption>
           <View style={styles.badges}>
             <TripProgressBadge trip={trip} />

@@ -8,11 +8,11 @@ import { getMinutesAheadOfDevice } from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockSelector } from '../../hooks/useNow';
 import { useTripSummary } from '../../hooks/useTripSummary';
-import { joinDetails, preventWrapping } from '../../i18n/format/joinDetails';
 import { createStyles } from '../../theme';
 import { PendingEditBadge } from '../sync/PendingEditBadge';
 import { Text } from '../ui';
 import { CoverCaption } from './CoverCaption';
+import { DetailLine } from './DetailLine';
 import { TripCover } from './TripCover';
 import { TripProgressBadge } from './TripProgressBadge';
 
@@ -58,9 +58,10 @@ export function TripCoverHeader({ trip, isPast }: { trip: Trip; isPast: boolean 
         <Text role="heading" variant="title" color="onImage">
           {trip.title}
         </Text>
-        <Text variant="caption" color="onImage">
-          {joinDetails(summary, !isPast && timeDifference && preventWrapping(timeDifference))}
-        </Text>
+        <DetailLine
+          details={timeDifference && !isPast ? [...summary, timeDifference] : summary}
+          color="onImage"
+        />
         <View style={styles.sheetEdge} />
       </CoverCaption>
     </TripCover>

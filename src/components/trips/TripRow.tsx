@@ -7,6 +7,7 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTripSummary } from '../../hooks/useTripSummary';
 import { createStyles } from '../../theme';
 import { Card, Icon, Text } from '../ui';
+import { DetailLine } from './DetailLine';
 import { TripCover } from './TripCover';
 
 export const THUMBNAIL_SIZE = 76;
@@ -37,9 +38,7 @@ export function TripRow({ trip, includeYear, children }: TripRowProps): ReactNod
         <Text variant="subheading" numberOfLines={2}>
           {trip.title}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {summary}
-        </Text>
+        <DetailLine details={summary} color="textSecondary" />
         <View style={styles.footer}>{children}</View>
       </View>
       {!isCompact && <Icon name="chevron-forward" size={16} color="textSecondary" />}

@@ -31,7 +31,9 @@ function renderSavedTripEditor() {
   );
 }
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-05-01T12:00:00Z') }));
+beforeEach(() =>
+  jest.useFakeTimers({ advanceTimers: true, now: Date.parse('2027-05-01T12:00:00Z') }),
+);
 
 it('names each missing field of a new trip', async () => {
   await renderScreen('TripEditor');
