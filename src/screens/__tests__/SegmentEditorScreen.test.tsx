@@ -41,7 +41,9 @@ function movePin(coordinates) {
   fireEvent(screen.getByTestId('map'), 'cameraSettle', coordinates);
 }
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-05-01T12:00:00Z') }));
+beforeEach(() =>
+  jest.useFakeTimers({ advanceTimers: true, now: Date.parse('2027-05-01T12:00:00Z') }),
+);
 afterEach(() => jest.useRealTimers());
 
 describe('the segment editor', () => {

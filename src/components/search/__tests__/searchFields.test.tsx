@@ -44,7 +44,7 @@ async function pressButton(name: string | RegExp) {
   await act(async () => fireEvent.press(button));
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
 
 describe('AirportField', () => {
