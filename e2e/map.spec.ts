@@ -42,6 +42,16 @@ test.describe('in Lisbon', () => {
     await expect(page.getByTestId('route-line')).toBeVisible();
   });
 
+  test('the trip map scrolls back to its first card', async ({ page, account, openApp }) => {
+    await openHotel({ account, openApp });
+    await getButton(page, 'Open full-screen map').click();
+    await getButton(page, 'Show all places').click();
+
+    await getButton(page, /^Frankfurt.*Airport$/).click();
+
+    await expect(getButton(page, /^Directions to Frankfurt/)).toBeInViewport({ ratio: 1 });
+  });
+
   test('pins and cards of the trip map select each other', async ({ page, account, openApp }) => {
     await openHotel({ account, openApp });
     await getButton(page, 'Open full-screen map').click();

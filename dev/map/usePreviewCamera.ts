@@ -36,7 +36,9 @@ export function usePreviewCamera(props: MapViewProps): PreviewCamera {
     setWorldCamera(toWorldCamera(camera));
   }
 
-  const reportSettle = useEffectEvent(() => onCameraSettle?.(unprojectFromWorld(worldCamera)));
+  const reportSettle = useEffectEvent(() =>
+    onCameraSettle?.(unprojectFromWorld(worldCamera), worldCamera.zoom),
+  );
   useEffect(() => {
     if (isDragging) return;
     const timer = setTimeout(() => reportSettle(), WHEEL_SETTLE_MS);

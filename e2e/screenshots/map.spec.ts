@@ -22,14 +22,37 @@ test.describe('in Lisbon', () => {
   test.use({ geolocation: IN_LISBON, permissions: ['geolocation'] });
 
   test('the trip map', async ({ page, account, openApp, capture }) => {
-    const { segments } = await account.loadDemoData();
-    await openApp(`/segments/${segments.find(({ type }) => type === 'hotel').id}`);
+    const trip = await account.createTrip();
+    await account.createFlight(trip.id);
+    await account.createSegment(trip.id, {
+      type: 'car',
+      title: 'Castilho Car Hire',
+      startAt: getTimestamp(11, '10:00', 'Europe/Lisbon'),
+      address: 'Rua Castilho 40, 1250-071 Lisboa, Portugal',
+      lat: 38.7228,
+      lng: -9.1517,
+    });
+    await account.createSegment(trip.id, {
+      type: 'taxi',
+      title: 'Taxi to the hotel',
+      startAt: getTimestamp(10, '16:20', 'Europe/Lisbon'),
+      endAt: null,
+      endTimeZone: null,
+      address: 'Lisbon Airport, Terminal 1',
+      lat: 38.7696,
+      lng: -9.1283,
+      endAddress: 'Rua de São Tomé 52, Lisboa',
+      endLat: 38.7133,
+      endLng: -9.1303,
+    });
+    const hotel = await account.createSegment(trip.id);
+    await openApp(`/segments/${hotel.id}`);
     await getButton(page, 'Open full-screen map').click();
     await expect(page.getByRole('img', { name: 'Your location' })).toBeVisible();
     await capture('trip-map');
 
     await getButton(page, 'Show all places').click();
-    await getButton(page, /^Frankfurt.*2 items/).click();
+    await expect(getButton(page, /^Lisbon.*5 items/)).toBeVisible();
     await capture('trip-map-all');
 
     await page.getByRole('radio').nth(1).click();
@@ -141,6 +164,16 @@ test('location denied', async ({ page, context, account, openApp, capture }) => 
   await capture('route-denied');
 });
 
+test('the map of a trip without items', async ({ page, account, openApp, capture }) => {
+  const trip = await account.createTrip();
+  const hotel = await account.createSegment(trip.id);
+  await openApp(`/segments/${hotel.id}`);
+  await getButton(page, 'Open full-screen map').click();
+  await account.call('DELETE', `/segments/${hotel.id}`);
+  await expect(page.getByText('No places yet')).toBeVisible();
+  await capture('trip-map-empty');
+});
+
 test('the address card', async ({ page, account, openApp, capture }) => {
   await openHotel({ account, openApp });
   await getButton(page, 'Address card').click();
@@ -178,5 +211,29 @@ test.describe('without a Maps key', () => {
     await openHotel({ account, openApp });
     await expect(getButton(page, 'Open in Maps')).toBeVisible();
     await capture('segment-map-unavailable');
+  });
+});
+
+test.describe('in German', () => {
+  test.use({
+    locale: 'de-DE',
+    geolocation: IN_BERLIN,
+    permissions: ['geolocation'],
+    viewport: { width: 320, height: 568 },
+  });
+
+  test('a small screen', async ({ page, account, openApp, capture }) => {
+    await openHotel({ account, openApp });
+    await getButton(page, 'Adresskarte').click();
+    await capture('address-card-german');
+
+    await getButton(page, 'Schließen').click();
+    await getButton(page, 'Karte im Vollbild öffnen').click();
+    await expect(getButton(page, 'Route zu Casa do Miradouro')).toBeInViewport({ ratio: 1 });
+    await capture('trip-map-german');
+
+    await getButton(page, 'Route zu Casa do Miradouro').click();
+    await expect(page.getByRole('radio', { name: /^Zu Fuß, / })).toBeVisible();
+    await capture('route-german');
   });
 });

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import type { Coordinates } from '../domain/map/geometry';
+import { calculateDistanceMeters, type Coordinates } from '../domain/map/geometry';
 import {
   chooseDefaultOrigin,
   createPositionOrigin,
@@ -12,8 +12,8 @@ import { useCurrentPosition, type PositionState } from './useCurrentPosition';
 export interface RouteOriginState {
   /** Null while the position is pending or cannot be read, until the user chooses a start. */
   origin: RouteOrigin | null;
-  /** True if the route starts from `previous` only because the user is far away. */
-  isDefaultRemote: boolean;
+  /** The user's distance, if the route starts from `previous` only because of it. */
+  remoteDistanceMeters: number | null;
   position: PositionState;
   chooseOrigin: (origin: RouteOrigin) => void;
   /** Starts from the device's position. Resolves to false if that cannot be read. */
@@ -42,9 +42,11 @@ export function useRouteOrigin(
     return isAvailable;
   }
 
+  const isDefaultRemote = choice === null && origin?.kind === 'previous';
   return {
     origin,
-    isDefaultRemote: choice === null && origin?.kind === 'previous',
+    remoteDistanceMeters:
+      coordinates && isDefaultRemote ? calculateDistanceMeters(coordinates, destination) : null,
     position,
     chooseOrigin: setChoice,
     choosePosition,

@@ -32,10 +32,11 @@ export interface TripMapState {
   selectDate: (date: LocalDate | null) => void;
   /** Selects a card and moves the camera to its pin. */
   selectCard: (id: string) => void;
-  /** Selects the marker's location, or its next one, and leaves the camera where it is. */
+  /** Selects the marker's location, or its next one. Moves the camera only if it is zoomed out. */
   selectMarker: (markerId: string) => void;
   showAll: () => void;
   showPosition: (position: Coordinates) => void;
+  updateZoom: (zoom: number) => void;
 }
 
 /** The day filter, selection and camera of a trip's full-screen map. */
@@ -49,6 +50,7 @@ export function useTripMap(trip: Trip, target: TripMapTarget): TripMapState {
   const [chosenId, setChosenId] = useState(openingView.selectedId);
   const [chosenViewport, setViewport] = useState(openingView.viewport);
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
+  const [isZoomedOut, setIsZoomedOut] = useState(false);
 
   // An edit can remove the chosen day or location while the map is open.
   const date = chosenDate !== null && dates.includes(chosenDate) ? chosenDate : null;
@@ -57,15 +59,19 @@ export function useTripMap(trip: Trip, target: TripMapTarget): TripMapState {
   const selectedId = chosenId === SUGGESTION_ID ? chosenId : (selectedLocation?.id ?? null);
   const selectedPosition = getPosition(selectedId);
 
-  const groups = useMemo(() => groupLocations(locations), [locations]);
+  const groups = useMemo(
+    () => groupLocations(locations, { isZoomedOut }),
+    [locations, isZoomedOut],
+  );
   const groupsByLocationId = useMemo(
     () => new Map(groups.flatMap((group) => group.locations.map(({ id }) => [id, group] as const))),
     [groups],
   );
   const fullViewport = useMemo(() => {
-    const points = [...groups.map((group) => group.position), ...(suggestion ? [suggestion] : [])];
+    const points = locations.filter(isPinned).map((location) => location.coordinates);
+    if (suggestion) points.push(suggestion);
     return points.length > 0 ? { points, maxZoom: ZOOM.district } : null;
-  }, [groups, suggestion]);
+  }, [locations, suggestion]);
 
   function getPosition(id: string | null): Coordinates | null {
     if (id === SUGGESTION_ID) return suggestion ?? null;
@@ -94,8 +100,9 @@ export function useTripMap(trip: Trip, target: TripMapTarget): TripMapState {
       const group = groupsByLocationId.get(markerId);
       if (group) setChosenId((currentId) => getNextInGroup(group, currentId).id);
       else if (markerId === SUGGESTION_ID) setChosenId(markerId);
+      if (group && isZoomedOut) setViewport(createAreaViewport(group.position, group.locations));
     },
-    [groupsByLocationId],
+    [groupsByLocationId, isZoomedOut],
   );
 
   function showPosition(position: Coordinates): void {
@@ -116,6 +123,7 @@ export function useTripMap(trip: Trip, target: TripMapTarget): TripMapState {
     selectMarker,
     showAll: () => fullViewport && setViewport({ ...fullViewport }),
     showPosition,
+    updateZoom: (zoom) => setIsZoomedOut(zoom < ZOOM.region),
   };
 }
 

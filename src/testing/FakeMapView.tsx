@@ -5,7 +5,7 @@ import type { MapViewProps } from '../platform/map/mapView';
 
 /**
  * A map that loads at once and shows each marker as a button. Tests read its props from the
- * element with the test id "map", and move it with `fireEvent(map, 'cameraSettle', center)`.
+ * element with the test id "map", and move it with `fireEvent(map, 'cameraSettle', center, zoom)`.
  */
 export function FakeMapView(props: MapViewProps) {
   const { markers, selectedMarkerId, onLoad, onMarkerPress } = props;

@@ -38,7 +38,8 @@ export function DriverAddressCard({
     const name = segment.type === 'taxi' ? null : segment.title;
     if (!location.address) return { name, headline: address, detail: null };
     const { firstLine, secondLine } = splitAddress(address);
-    return { name, headline: firstLine, detail: secondLine };
+    // A non-breaking space keeps the house number from wrapping alone.
+    return { name, headline: firstLine.replace(/ (?=\d\S*$)/, '\u00A0'), detail: secondLine };
   }
   const { name, headline, detail } = getLines();
 

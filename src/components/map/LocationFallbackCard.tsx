@@ -60,8 +60,8 @@ export function LocationFallbackCard({ location, failure }: LocationFallbackCard
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.md },
+const useStyles = createStyles(({ spacing, elevation }) => ({
+  card: { gap: spacing.md, ...elevation.floating },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: spacing.xxs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -55,7 +55,7 @@ export function SegmentMap({ segment }: { segment: Segment }): ReactNode {
     markers.length === 1 ? markers[0] : locations.find(({ endpoint }) => endpoint === focus);
   const bottom = SHEET_OVERLAP + (locations.length > 1 ? CONTROLS_HEIGHT : 0);
   // A pin stands above its position, so a single one needs a lower centre to look centred.
-  const paddingTop = top + (focusedMarker ? HEADER_HEIGHT : spacing.sm);
+  const paddingTop = top + (focusedMarker ? HEADER_HEIGHT : 0);
 
   function openTripMap(): void {
     navigation.navigate('TripMap', {

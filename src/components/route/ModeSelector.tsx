@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TravelMode } from '../../domain/map/mapsLinks';
 import { getRouteMinutes } from '../../domain/map/routePlanning';
+import { MINUTES_PER_HOUR } from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
 import type { RouteOptions } from '../../hooks/useRouteOptions';
 import { SegmentedControl, type IconName, type SegmentedOption } from '../ui';
@@ -24,6 +25,14 @@ export function ModeSelector({ options, value, onChange }: ModeSelectorProps): R
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
 
+  /** "1 h 28": three full durations do not fit side by side. */
+  function formatCompactDuration(totalMinutes: number): string {
+    const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+    const minutes = totalMinutes % MINUTES_PER_HOUR;
+    if (hours === 0 || minutes === 0) return formatDuration(totalMinutes);
+    return t('route.compactDuration', { hours, minutes: String(minutes).padStart(2, '0') });
+  }
+
   const segments = MODES.map(({ mode, icon }): SegmentedOption<TravelMode> => {
     const option = options[mode];
     const name = t(`route.mode.${mode}`);
@@ -35,11 +44,12 @@ export function ModeSelector({ options, value, onChange }: ModeSelectorProps): R
         'aria-label': name,
       };
     }
-    const duration = formatDuration(getRouteMinutes(option.route));
+    const totalMinutes = getRouteMinutes(option.route);
+    const duration = formatDuration(totalMinutes);
     return {
       value: mode,
       icon,
-      label: duration,
+      label: formatCompactDuration(totalMinutes),
       'aria-label': t('route.modeDuration', { mode: name, duration }),
     };
   });

@@ -40,6 +40,7 @@ export function RouteMap({ origin, destination, route, padding }: RouteMapProps)
     <MapSurface
       {...content}
       isInteractive
+      selectedMarkerId="destination"
       padding={padding}
       renderFallback={(failure) => (
         <MapFailureNotice

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +14,7 @@ const HANDLE_HEIGHT = spacing.xl;
 const MIN_EXPANSION = spacing.xl;
 
 interface RoutePanelProps {
-  /** The collapsed height: the latest value of `onContentHeight`. */
+  /** The collapsed height, at most the latest value of `onContentHeight`. */
   height: number;
   maxHeight: number;
   onContentHeight: (height: number) => void;
@@ -36,9 +36,13 @@ export function RoutePanel({
   const sheetRef = useRef<BottomSheet>(null);
   const [snapIndex, setSnapIndex] = useState(0);
   const hasSteps = steps.length > 0;
-  const isExpanded = hasSteps && snapIndex > 0;
-  const collapsedHeight = Math.min(height, maxHeight - (hasSteps ? MIN_EXPANSION : 0));
+  const isExpanded = snapIndex > 0;
+
   const bottomPadding = Math.max(insets.bottom, hasSteps ? spacing.xs : spacing.lg);
+
+  useEffect(() => {
+    if (!hasSteps) sheetRef.current?.collapse();
+  }, [hasSteps]);
 
   return (
     <BottomSheet
@@ -49,7 +53,7 @@ export function RoutePanel({
       animateOnMount={false}
       animationConfigs={{ duration: durations.medium }}
       enableDynamicSizing={false}
-      snapPoints={hasSteps ? [collapsedHeight, maxHeight] : [collapsedHeight]}
+      snapPoints={[Math.min(height, maxHeight - MIN_EXPANSION), maxHeight]}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
       backgroundStyle={styles.background}

@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { calculateDistanceMeters } from '../../domain/map/geometry';
 import type { TravelMode } from '../../domain/map/mapsLinks';
 import type { PinnedDestination } from '../../domain/map/routePlanning';
-import { useFormat } from '../../hooks/useFormat';
 import { useRouteOptions } from '../../hooks/useRouteOptions';
 import { useRouteOrigin } from '../../hooks/useRouteOrigin';
 import { useIsOnline } from '../../hooks/useSyncStatus';
 import { createStyles, spacing } from '../../theme';
-import { BackButton, Banner, Screen } from '../ui';
+import { BackButton, Screen } from '../ui';
 import { OriginChooser } from './OriginChooser';
 import { RouteEndpointsCard } from './RouteEndpointsCard';
 import { RouteMap } from './RouteMap';
@@ -20,6 +18,8 @@ import { RouteResult } from './RouteResult';
 
 const HEADER_HEIGHT = 104;
 const ESTIMATED_PANEL_HEIGHT = 260;
+/** On a small screen, the rest of the panel is pulled up rather than covering the route. */
+const MAX_PANEL_FRACTION = 0.5;
 
 interface RoutePlannerProps {
   tripId: string;
@@ -34,15 +34,14 @@ export function RoutePlanner({
 }: RoutePlannerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDistance } = useFormat();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const isOnline = useIsOnline();
-  const [panelHeight, setPanelHeight] = useState(ESTIMATED_PANEL_HEIGHT);
+  const [contentHeight, setContentHeight] = useState(ESTIMATED_PANEL_HEIGHT);
   const [mode, setMode] = useState<TravelMode>('driving');
   const [isChangingOrigin, setIsChangingOrigin] = useState(false);
 
-  const { origin, isDefaultRemote, position, chooseOrigin, choosePosition } = useRouteOrigin(
+  const { origin, remoteDistanceMeters, position, chooseOrigin, choosePosition } = useRouteOrigin(
     destination.coordinates,
     destination.previous,
   );
@@ -53,6 +52,10 @@ export function RoutePlanner({
   const isLocating = position.status === 'locating';
   const isChoosingOrigin = isOnline && (isChangingOrigin || (!origin && !isLocating));
   const headerBottom = insets.top + HEADER_HEIGHT;
+  const panelHeight =
+    route && !isChoosingOrigin
+      ? Math.min(contentHeight, windowHeight * MAX_PANEL_FRACTION)
+      : contentHeight;
 
   function getOriginName(): string {
     if (origin) return origin.name ?? t('map.yourLocation');
@@ -80,7 +83,7 @@ export function RoutePlanner({
       <RoutePanel
         height={panelHeight}
         maxHeight={windowHeight - headerBottom - spacing.sm}
-        onContentHeight={setPanelHeight}
+        onContentHeight={setContentHeight}
         steps={route && !isChoosingOrigin ? route.steps : []}
       >
         {isChoosingOrigin ? (
@@ -96,27 +99,15 @@ export function RoutePlanner({
             onCancel={origin ? () => setIsChangingOrigin(false) : undefined}
           />
         ) : (
-          <>
-            {isDefaultRemote && position.status === 'available' && (
-              <Banner
-                size="compact"
-                icon="information-circle-outline"
-                title={t('route.origin.remote', {
-                  distance: formatDistance(
-                    calculateDistanceMeters(position.coordinates, destination.coordinates),
-                  ),
-                })}
-              />
-            )}
-            <RouteResult
-              tripId={tripId}
-              origin={origin}
-              destination={destination}
-              options={options}
-              mode={mode}
-              onModeChange={setMode}
-            />
-          </>
+          <RouteResult
+            tripId={tripId}
+            origin={origin}
+            destination={destination}
+            options={options}
+            mode={mode}
+            onModeChange={setMode}
+            remoteDistanceMeters={remoteDistanceMeters}
+          />
         )}
       </RoutePanel>
     </Screen>

@@ -32,25 +32,23 @@ const NOTICES = {
 interface RouteResultProps {
   tripId: string;
   origin: RouteOrigin | null;
+  remoteDistanceMeters: number | null;
   destination: PinnedDestination;
   options: RouteOptions;
   mode: TravelMode;
   onModeChange: (mode: TravelMode) => void;
 }
 
-function toTaxiStop(stop: {
-  name: string | null;
-  address: string | null;
-  coordinates: Coordinates;
-}) {
+function toTaxiStop(stop: { name: string; address: string | null; coordinates: Coordinates }) {
   const address = stop.address ?? formatCoordinates(stop.coordinates);
-  return { name: stop.name ?? address, address, ...stop.coordinates };
+  return { name: stop.name, address, ...stop.coordinates };
 }
 
 /** The chosen mode's route, or the reason that there is none, and the ways to continue. */
 export function RouteResult({
   tripId,
   origin,
+  remoteDistanceMeters,
   destination,
   options,
   mode,
@@ -73,7 +71,13 @@ export function RouteResult({
   function renderStatus(): ReactNode {
     switch (option.status) {
       case 'ready':
-        return <RouteSummary route={option.route} plan={getPlan(option)} />;
+        return (
+          <RouteSummary
+            route={option.route}
+            plan={getPlan(option)}
+            remoteDistanceMeters={remoteDistanceMeters}
+          />
+        );
       case 'loading':
         return <RouteSummarySkeleton />;
       case 'error':
@@ -106,7 +110,7 @@ export function RouteResult({
     const plan = getPlan(options.driving);
     navigation.navigate('TaxiBooking', {
       tripId,
-      pickup: toTaxiStop(pickup),
+      pickup: toTaxiStop({ ...pickup, name: pickup.name ?? t('map.yourLocation') }),
       dropOff: toTaxiStop(destination),
       pickupAt: plan && !plan.isOverdue ? plan.leaveAt : undefined,
     });

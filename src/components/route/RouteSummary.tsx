@@ -14,10 +14,11 @@ import { Badge, Skeleton, SkeletonGroup, Text } from '../ui';
 interface RouteSummaryProps {
   route: Route;
   plan: DeparturePlan | null;
+  remoteDistanceMeters: number | null;
 }
 
 /** The duration and distance, and when to leave. */
-export function RouteSummary({ route, plan }: RouteSummaryProps): ReactNode {
+export function RouteSummary({ route, plan, remoteDistanceMeters }: RouteSummaryProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
@@ -53,6 +54,11 @@ export function RouteSummary({ route, plan }: RouteSummaryProps): ReactNode {
           route.isEstimate && t('route.estimate'),
         )}
       </Text>
+      {remoteDistanceMeters !== null && (
+        <Text variant="caption" color="textSecondary">
+          {t('route.origin.remote', { distance: formatDistance(remoteDistanceMeters) })}
+        </Text>
+      )}
       {plan && plan.bufferMinutes > 0 && (
         <Text variant="caption" color="textSecondary">
           {t('route.airportBuffer', {

@@ -32,9 +32,9 @@ export function CardCarousel<Item extends { id: string }>({
     0,
     items.findIndex(({ id }) => id === selectedId),
   );
-  const [initialIndex] = useState(selectedIndex);
+  const [contentWidth, setContentWidth] = useState(0);
   const listRef = useRef<FlatList<Item>>(null);
-  const visibleIndexRef = useRef(initialIndex);
+  const visibleIndexRef = useRef(0);
   const isDraggingRef = useRef(false);
 
   const selectVisibleCard = useDebouncedCallback(() => {
@@ -42,6 +42,7 @@ export function CardCarousel<Item extends { id: string }>({
     if (item && item.id !== selectedId && !isDraggingRef.current) onSelect(item.id);
   }, SCROLL_SETTLE_MS);
 
+  // Also runs when `contentWidth` changes: a list cannot scroll before its content is laid out.
   useEffect(() => {
     const cardDistance = Math.abs(selectedIndex - visibleIndexRef.current);
     selectVisibleCard.cancel();
@@ -49,7 +50,7 @@ export function CardCarousel<Item extends { id: string }>({
       offset: selectedIndex * interval,
       animated: !isMotionReduced && cardDistance <= MAX_ANIMATED_CARD_COUNT,
     });
-  }, [selectedIndex, interval, isMotionReduced, selectVisibleCard]);
+  }, [selectedIndex, contentWidth, interval, isMotionReduced, selectVisibleCard]);
 
   return (
     <FlatList
@@ -62,7 +63,7 @@ export function CardCarousel<Item extends { id: string }>({
         <View style={{ width: interval, paddingHorizontal: CARD_GAP / 2 }}>{renderCard(item)}</View>
       )}
       getItemLayout={(_items, index) => ({ index, length: interval, offset: index * interval })}
-      initialScrollIndex={initialIndex}
+      onContentSizeChange={setContentWidth}
       initialNumToRender={2}
       windowSize={5}
       snapToInterval={interval}

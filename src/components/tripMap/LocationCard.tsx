@@ -44,9 +44,11 @@ export const LocationCard = memo(function LocationCard({
   const { segment, endpoint, name, address, coordinates } = location;
   const distanceText = useDistanceText(userPosition, coordinates);
   const segmentId = segment.id;
+  // Only a hotel's subtitle is short enough to share its line with the distance.
+  const isHotel = segment.type === 'hotel';
 
   function getSubtitle(): string {
-    if (segment.type === 'hotel' && segment.endAt) {
+    if (isHotel && segment.endAt) {
       return formatDateRange(getLocalDate(segment.startAt), getLocalDate(segment.endAt));
     }
     const expectedAt = getExpectedAt(location);
@@ -84,8 +86,8 @@ export const LocationCard = memo(function LocationCard({
     <MapCard
       leading={<SegmentTypeIcon type={segment.type} />}
       title={name}
-      subtitle={getSubtitle()}
-      detail={joinDetails(distanceText, getDescription())}
+      subtitle={joinDetails(getSubtitle(), isHotel && distanceText)}
+      detail={joinDetails(!isHotel && distanceText, getDescription())}
       trailing={
         groupPosition &&
         groupPosition.total > 1 && (
@@ -94,7 +96,7 @@ export const LocationCard = memo(function LocationCard({
             onPress={() => onNextInGroup(group.id)}
             style={styles.groupButton}
           >
-            <Badge icon="copy-outline" label={t('map.trip.groupPosition', groupPosition)} />
+            <Badge icon="albums-outline" label={t('map.trip.groupPosition', groupPosition)} />
           </Touchable>
         )
       }

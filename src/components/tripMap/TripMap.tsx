@@ -82,6 +82,7 @@ export function TripMap({ trip, target }: { trip: Trip; target: TripMapTarget })
           left: spacing.lg,
         }}
         onMarkerPress={map.selectMarker}
+        onCameraSettle={(_center, zoom) => map.updateZoom(zoom)}
         renderFallback={(failure) => (
           <View style={[styles.fallback, { paddingTop: headerBottom }]}>
             <FlatList

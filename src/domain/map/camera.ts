@@ -33,6 +33,7 @@ export interface Viewport {
 
 export const ZOOM = {
   world: 0,
+  region: 7,
   city: 12,
   airport: 13,
   district: 14.5,
@@ -47,7 +48,10 @@ const MAX_MERCATOR_LATITUDE = 85;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A pin is drawn above its position, so the fitted points need the most room at the top. */
-const MARKER_MARGIN: Padding = { top: 60, right: 36, bottom: 16, left: 36 };
+const MARKER_MARGIN: Padding = { top: 68, right: 36, bottom: 28, left: 36 };
+
+/** Keeps the zoom useful when controls cover nearly all of a small map. */
+const MIN_FIT_SIZE = 48;
 
 export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
@@ -85,8 +89,8 @@ export function fitCamera(viewport: Viewport, size: Size, padding: Padding): Cam
   const height =
     size.height - padding.top - padding.bottom - MARKER_MARGIN.top - MARKER_MARGIN.bottom;
   const fittedWorldSize = Math.min(
-    Math.max(width, 1) / (southEast.x - northWest.x),
-    Math.max(height, 1) / (southEast.y - northWest.y),
+    Math.max(width, MIN_FIT_SIZE) / (southEast.x - northWest.x),
+    Math.max(height, MIN_FIT_SIZE) / (southEast.y - northWest.y),
   );
   const zoom = Math.max(ZOOM.world, Math.min(maxZoom, Math.log2(fittedWorldSize / TILE_SIZE)));
 

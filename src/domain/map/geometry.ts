@@ -15,7 +15,7 @@ export interface Bounds {
 
 const EARTH_RADIUS_METERS = 6_371_009;
 const ARC_STEP_COUNT = 64;
-const SAME_POSITION_METERS = 150;
+export const SAME_POSITION_METERS = 150;
 const LOCAL_AREA_METERS = 100_000;
 
 /** Returns null unless both values are present. Zero is a valid latitude and longitude. */

@@ -1,7 +1,12 @@
 import type { Segment, Trip } from '../models';
 import { addDays, getLocalDate, toEpochMs, type LocalDate, type Timestamp } from '../time';
 import { ZOOM, type Viewport } from './camera';
-import { isInLocalArea, isSamePosition, type Coordinates } from './geometry';
+import {
+  calculateDistanceMeters,
+  isInLocalArea,
+  SAME_POSITION_METERS,
+  type Coordinates,
+} from './geometry';
 import {
   isPinned,
   listSegmentLocations,
@@ -26,8 +31,9 @@ export interface LocationGroup {
 
 const TYPE_PRIORITY: Record<Segment['type'], number> = { flight: 3, hotel: 2, car: 1, taxi: 0 };
 
-/** About 1 km: skips the exact distance for most pairs of a large trip. */
-const GROUP_SEARCH_DEGREES = 0.01;
+/** Below `ZOOM.region`, pins that are this close would cover each other. */
+const ZOOMED_OUT_GROUP_METERS = 40_000;
+const METERS_PER_LATITUDE_DEGREE = 111_000;
 
 export function listTripLocations(segments: readonly Segment[]): SegmentLocation[] {
   return segments
@@ -35,14 +41,19 @@ export function listTripLocations(segments: readonly Segment[]): SegmentLocation
     .sort((first, second) => toEpochMs(first.dueAt) - toEpochMs(second.dueAt));
 }
 
-export function groupLocations(locations: readonly SegmentLocation[]): LocationGroup[] {
+export function groupLocations(
+  locations: readonly SegmentLocation[],
+  { isZoomedOut = false } = {},
+): LocationGroup[] {
+  const radiusMeters = isZoomedOut ? ZOOMED_OUT_GROUP_METERS : SAME_POSITION_METERS;
   const groups: LocationGroup[] = [];
   for (const location of locations.filter(isPinned)) {
     const position = location.coordinates;
     const group = groups.find(
       (candidate) =>
-        Math.abs(candidate.position.lat - position.lat) < GROUP_SEARCH_DEGREES &&
-        isSamePosition(candidate.position, position),
+        // The cheap comparison of latitudes rules out most pairs of a large trip.
+        Math.abs(candidate.position.lat - position.lat) * METERS_PER_LATITUDE_DEGREE <=
+          radiusMeters && calculateDistanceMeters(candidate.position, position) <= radiusMeters,
     );
     if (!group) {
       groups.push({ id: location.id, position, locations: [location], primary: location });

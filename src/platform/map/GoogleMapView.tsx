@@ -80,7 +80,7 @@ function ThemedGoogleMapView({
           const settledCamera = await mapRef.current?.getCamera();
           if (!settledCamera) return;
           const { latitude, longitude } = settledCamera.center;
-          onCameraSettle({ lat: latitude, lng: longitude });
+          onCameraSettle({ lat: latitude, lng: longitude }, settledCamera.zoom ?? camera.zoom);
         })
       }
     >

@@ -20,7 +20,7 @@ export interface MapViewProps {
   /** Called when the user starts to pan or zoom. */
   onGestureStart?: (() => void) | undefined;
   /** Called when the camera stops, after a gesture or after a change of `camera`. */
-  onCameraSettle?: ((center: Camera['center']) => void) | undefined;
+  onCameraSettle?: ((center: Camera['center'], zoom: number) => void) | undefined;
 }
 
 /** A map that fills its parent. Screens use it through `components/map/MapSurface`. */

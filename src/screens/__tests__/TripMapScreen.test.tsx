@@ -81,6 +81,17 @@ test('pressing a pin leaves the camera where it is', async () => {
   expect(getMapProps().camera).toBe(camera);
 });
 
+test("zoomed out, a city's locations share a marker that zooms in on them", async () => {
+  await renderTripMap([arrival, hotel]);
+  fireEvent(screen.getByTestId('map'), 'cameraSettle', AT_AIRPORT, 4);
+  const { camera } = getMapProps();
+
+  pressButton('Lisbon Airport, 2 items');
+
+  expect(getMapProps().camera).not.toBe(camera);
+  expect(getMapProps().camera.zoom).toBeGreaterThan(10);
+});
+
 test("a day chip leaves only that day's pins", async () => {
   await renderTripMap([arrival, hotel]);
 
@@ -101,7 +112,7 @@ test('"Show my location" adds the distance to the card', async () => {
 
   pressButton('Show my location');
 
-  expect(await screen.findByText(/^900\sm from you/)).toBeVisible();
+  expect(await screen.findByText(/May · 900\sm from you$/)).toBeVisible();
 });
 
 test('"Show my location" explains a denied permission', async () => {

@@ -50,7 +50,10 @@ test('without a Maps key, no map is mounted', async () => {
 });
 
 test('offline, "Open in Maps" hands the position to the maps app', async () => {
-  await renderWithApp(<SegmentMap segment={hotel} />, { isOnline: false });
+  await renderWithApp(<SegmentMap segment={hotel} />, {
+    isOnline: false,
+    platform: { MapView: PendingMapView },
+  });
 
   fireEvent.press(screen.getByRole('button', { name: 'Open in Maps' }));
 

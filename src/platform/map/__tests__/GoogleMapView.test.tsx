@@ -114,12 +114,12 @@ test('a marker press reports the id', () => {
 
 test("a settled map reports the camera's centre, not the region's", async () => {
   const onCameraSettle = jest.fn();
-  mapCommands.getCamera.mockResolvedValue({ center: { latitude: 1, longitude: 2 } });
+  mapCommands.getCamera.mockResolvedValue({ center: { latitude: 1, longitude: 2 }, zoom: 3 });
   render(createMap({ onCameraSettle }));
 
   fireEvent(getMap(), 'regionChangeComplete', { latitude: 9, longitude: 9 }, {});
 
-  await waitFor(() => expect(onCameraSettle).toHaveBeenCalledWith({ lat: 1, lng: 2 }));
+  await waitFor(() => expect(onCameraSettle).toHaveBeenCalledWith({ lat: 1, lng: 2 }, 3));
 });
 
 test('a programmatic move is not a gesture', () => {
