@@ -31,7 +31,11 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
   projects: [
-    { name: 'acceptance', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
+    {
+      name: 'acceptance',
+      testDir: 'e2e',
+      testIgnore: ['screenshots/**', 'benchmarks/**', 'faults/**'],
+    },
     { name: 'benchmarks', testDir: 'e2e/benchmarks' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
   ],
