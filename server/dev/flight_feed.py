@@ -68,9 +68,11 @@ class ScriptedFlightFeed:
     def publish_report(self, key: FlightKey, report: FlightReport) -> None:
         fields = report.model_dump(mode="json", exclude_none=True)
         redis_key = f"{REDIS_KEY_PREFIX}{key}"
-        self._redis.hsetnx(redis_key, "status", FlightStatus.SCHEDULED)
-        if fields:
-            self._redis.hset(redis_key, mapping={**fields})
+        with self._redis.pipeline() as transaction:
+            transaction.hsetnx(redis_key, "status", FlightStatus.SCHEDULED)
+            for name, value in fields.items():
+                transaction.hset(redis_key, name, value)
+            transaction.execute()
 
     def clear_reports(self) -> None:
         for redis_key in self._redis.scan_iter(f"{REDIS_KEY_PREFIX}*"):

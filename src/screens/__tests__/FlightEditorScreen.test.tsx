@@ -55,7 +55,9 @@ async function saveAndGetRequest(server: FakeServer, route: string) {
   return server.findRequests(route)[0]!.body;
 }
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-04-01T12:00:00Z') }));
+beforeEach(() =>
+  jest.useFakeTimers({ now: Date.parse('2027-04-01T12:00:00Z'), advanceTimers: true }),
+);
 afterEach(() => jest.useRealTimers());
 
 describe('adding a flight', () => {
