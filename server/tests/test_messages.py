@@ -7,6 +7,7 @@ import gatefold
 from gatefold.messages import DEFAULT_LANGUAGE, load_catalogs
 
 FEATURES = sorted(path.parent.name for path in Path(gatefold.__file__).parent.glob("*/messages"))
+LANGUAGES = {"en", "de", "fr", "es", "it", "pt", "nl", "pl", "tr", "ja", "ko", "zh"}
 
 
 def get_placeholders(catalog):
@@ -14,6 +15,11 @@ def get_placeholders(catalog):
         key: {name for _text, name, *_format in Formatter().parse(template) if name}
         for key, template in catalog.items()
     }
+
+
+@pytest.mark.parametrize("feature", FEATURES)
+def test_every_language_has_a_catalog(feature):
+    assert set(load_catalogs(feature)) == LANGUAGES
 
 
 @pytest.mark.parametrize("feature", FEATURES)
