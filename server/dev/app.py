@@ -13,6 +13,7 @@ from dev.weather import ArcticFailureWeatherProvider
 from gatefold.app import create_app
 from gatefold.logging_config import configure_logging
 from gatefold.providers import Providers
+from gatefold.settings import Settings
 
 PREVIEW_ORIGIN_PATTERN = r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"
 
@@ -24,10 +25,8 @@ DEVELOPMENT_BLUEPRINTS = [
 ]
 
 
-def create_development_app() -> Flask:
-    configure_logging(logging.WARNING)
-    settings = load_development_settings()
-    providers = Providers(
+def create_development_providers(settings: Settings) -> Providers:
+    return Providers(
         mailer=outbox.OutboxMailer(),
         generate_sign_in_code=lambda: SIGN_IN_CODE,
         flight_feed=ScriptedFlightFeed(settings.redis_url),
@@ -37,7 +36,12 @@ def create_development_app() -> Flask:
         offer_provider=bookings.FakeOfferProvider(settings.redis_url),
         payment_gateway=bookings.FakePaymentGateway(settings.redis_url),
     )
-    app = create_app(settings, providers)
+
+
+def create_development_app() -> Flask:
+    configure_logging(logging.WARNING)
+    settings = load_development_settings()
+    app = create_app(settings, create_development_providers(settings))
     for blueprint in DEVELOPMENT_BLUEPRINTS:
         app.register_blueprint(blueprint)
     CORS(app, origins=PREVIEW_ORIGIN_PATTERN, expose_headers=["Retry-After"], max_age=3600)
