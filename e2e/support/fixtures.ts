@@ -7,7 +7,7 @@ import { captureScreenshot, type CaptureOptions } from './captureScreenshot';
 import { API_URL } from './environment';
 
 /** The key under which dev/previewTokenStorage.ts keeps the session token. */
-const TOKEN_KEY = 'preview:sessionToken';
+export const TOKEN_KEY = 'preview:sessionToken';
 /** Chromium logs these for every refused or aborted request, which tests cause on purpose. */
 const NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
 
