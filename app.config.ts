@@ -8,6 +8,15 @@ const APPLICATION_ID = 'app.gatefold';
 const BRAND_COLOR = '#C4714A';
 const STORAGE_LIMIT_MB = 100;
 
+/** The project template and libraries declare these, and the app uses none of them. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_NOTIFICATION_POLICY',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SCHEDULE_EXACT_ALARM',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
@@ -40,6 +49,7 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // A restored backup would bring back the cache and edit queue without their session token.
     allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       monochromeImage: './assets/brand/adaptive-icon.png',
@@ -73,7 +83,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: locationPermissionTexts.en,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. expo-location links CoreMotion, so the App Store rejects a build without it.
+        motionUsagePermission: 'Gatefold does not read your motion or fitness activity.',
       },
     ],
     [
