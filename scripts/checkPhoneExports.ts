@@ -4,6 +4,8 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'output/phone';
+/** Without an address the entry point throws, and the minifier removes the code after the throw. */
+const API_URL = 'https://api.gatefold.example';
 const SIZE_LIMIT_BYTES = 9_000_000;
 const PLATFORMS = ['android', 'ios'] as const;
 const FORBIDDEN_SOURCE = /^\/(dev|e2e|src\/testing)\/|__tests__|node_modules\/react-native-web\//;
@@ -27,8 +29,12 @@ function listSources(platform: Platform): string[] {
     );
 }
 
+function readFileMetadata(platform: Platform): ExportMetadata['fileMetadata'][Platform] {
+  return readJson<ExportMetadata>('metadata.json').fileMetadata[platform];
+}
+
 function measureBytes(platform: Platform): number {
-  const { bundle, assets } = readJson<ExportMetadata>('metadata.json').fileMetadata[platform];
+  const { bundle, assets } = readFileMetadata(platform);
   const filePaths = new Set([bundle, ...assets.map((asset) => asset.path)]);
   return [...filePaths]
     .map((filePath) => statSync(path.join(OUTPUT_DIRECTORY, filePath)).size)
@@ -39,6 +45,10 @@ function checkExport(platform: Platform): void {
   const sources = listSources(platform);
   if (!sources.includes('/App.tsx')) {
     throw new Error(`The ${platform} source map lacks /App.tsx, so its paths cannot be checked.`);
+  }
+  const bundle = readFileSync(path.join(OUTPUT_DIRECTORY, readFileMetadata(platform).bundle));
+  if (!bundle.includes(API_URL)) {
+    throw new Error(`The ${platform} bundle lacks EXPO_PUBLIC_API_URL=${API_URL}.`);
   }
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
   if (forbiddenSources.length > 0) {
@@ -55,7 +65,9 @@ function checkExport(platform: Platform): void {
   );
 }
 
-execFileSync('expo', ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
+// --clear: Metro's cache keeps the EXPO_PUBLIC_ values of an earlier export.
+execFileSync('expo', ['export', '--clear', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
+  env: { ...process.env, EXPO_PUBLIC_API_URL: API_URL },
   stdio: 'inherit',
 });
 PLATFORMS.forEach(checkExport);
