@@ -29,6 +29,14 @@ const environmentBranches = [
   { selector: "Property[key.name='web']", message: 'Production code has no web branch.' },
 ];
 
+/** TypeScript, Node and Chromium accept these, so only a phone would fail on them. */
+const methodsMissingInHermes = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+].map((method) => ({ ...method, message: 'Hermes does not have it.' }));
+
 const styleLiterals = [
   {
     selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
@@ -80,6 +88,7 @@ module.exports = defineConfig([
           ],
         },
       ],
+      'no-restricted-properties': ['error', ...methodsMissingInHermes],
       'no-restricted-syntax': ['error', ...environmentBranches, ...styleLiterals],
     },
   },
