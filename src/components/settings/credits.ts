@@ -34,7 +34,7 @@ export const DATA_CREDITS = {
 export const SOFTWARE_CREDITS: Credit[] = [
   { name: 'Sora', license: 'SIL OFL 1.1', url: 'https://github.com/sora-xor/sora-font' },
   { name: 'Ionicons', license: 'MIT', url: 'https://github.com/ionic-team/ionicons' },
-  { name: 'React Native', license: 'MIT', url: 'https://github.com/facebook/react-native' },
+  { name: 'React Native', license: 'MIT', url: 'https://github.com/react/react-native' },
   { name: 'Expo', license: 'MIT', url: 'https://github.com/expo/expo' },
   {
     name: 'React Navigation',
