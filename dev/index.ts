@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../App';
 import type { PlatformServices } from '../src/platform/services';
@@ -10,6 +11,7 @@ import { browserLocationService } from './browserLocationService';
 import { browserNetworkMonitor } from './browserNetworkMonitor';
 import { createFakePush, type FakePush } from './fakePush';
 import { PreviewMapView } from './map/PreviewMapView';
+import { createPreviewControls } from './previewControls';
 import { previewSettings } from './previewSettings';
 import { PreviewTimePicker } from './PreviewTimePicker';
 import { previewTokenStorage } from './previewTokenStorage';
@@ -19,7 +21,11 @@ declare global {
   var fakePush: FakePush;
 }
 
+// As on the phone, this detaches inactive tabs, whose controls would otherwise keep the focus.
+enableScreens();
+
 globalThis.fakePush = createFakePush(previewSettings);
+globalThis.previewControls = createPreviewControls();
 
 const platform: PlatformServices = {
   apiUrl: previewSettings.apiUrl,

@@ -24,7 +24,7 @@ export function createFlightNumber(): string {
 
 /** A new user, arranged through the API. */
 export class Account {
-  readonly email = `${randomUUID().slice(0, 8)}@example.com`;
+  readonly email = `mia.${randomUUID().slice(0, 8)}@example.com`;
   token = '';
   user = null;
 
@@ -37,7 +37,7 @@ export class Account {
       code: SIGN_IN_CODE,
     });
     this.token = session.token;
-    this.user = session.user;
+    this.user = await this.call('PATCH', '/me', { displayName: 'Mia Keller' });
   }
 
   /** Returns the JSON body, and fails the test on an error status. */

@@ -5,6 +5,9 @@ export const PREVIEW_PORT = apiPort + 1;
 export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 export const OUTPUT_DIRECTORY = `output/e2e-${apiPort}`;
 
+/** Each is `language-width` or `language-width-textPercent`, such as "de-320" or "en-390-130". */
+export const SCREENSHOT_VARIANTS = process.env.E2E_VARIANTS?.split(',') ?? [];
+
 export const SERVER_ENVIRONMENT = {
   API_HOST: '127.0.0.1',
   API_PORT: String(apiPort),
