@@ -74,7 +74,7 @@ export async function readCollection<Value>(
     if (value === null) invalidKeys.push(key);
     else values.push(value);
   }
-  await removeKeys(storage, invalidKeys);
+  await attemptWrite(removeKeys(storage, invalidKeys));
   return { values, unreadableCount: keys.length - values.length };
 }
 
@@ -92,8 +92,14 @@ export async function writeValues(
   }
 }
 
+/** Rejects with StorageFullError: SQLite needs free space for its journal to delete a row. */
 export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
-  if (keys.length > 0) await storage.multiRemove(keys);
+  if (keys.length === 0) return;
+  try {
+    await storage.multiRemove(keys);
+  } catch (cause) {
+    throw new StorageFullError(`Removing ${keys.length} keys failed.`, { cause });
+  }
 }
 
 /** Removes the data of every user but `keptUserId`. */

@@ -56,7 +56,7 @@ const DEFAULT_IO: RuntimeIo = {
   getDeviceTime: () => Date.now(),
 };
 
-/** Create one runtime per processAlerts: the app and the background task share one edit queue. */
+/** Create one runtime per process: the app and the background task share one edit queue. */
 export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): AppRuntime {
   const { apiUrl, tokenStorage, network, pushGateway } = services;
   const { storage, getDeviceTime } = io;

@@ -70,12 +70,12 @@ export function createItinerary(options: ItineraryOptions): Itinerary {
 
   const actions: ItineraryActions = {
     async saveTrip(draft) {
-      const id = resolveRecordId(store.getState().rejectedEdits, draft.id);
+      const id = resolveRecordId(store.getState(), draft.id);
       await updateEdits((context) => queueTripSave(context, id, draft));
       return id;
     },
     async saveSegment(draft) {
-      const id = resolveRecordId(store.getState().rejectedEdits, draft.id);
+      const id = resolveRecordId(store.getState(), draft.id);
       await updateEdits((context) => queueSegmentSave(context, id, draft));
       return id;
     },

@@ -45,7 +45,7 @@ export function FlightDetails({ segment }: { segment: FlightSegment }): ReactNod
         />
         {!!notes && <DetailRow label={t('segmentDetail.notes')} value={notes} isMultiline />}
       </RowGroup>
-      <FlightUpdateList segmentId={segment.id} />
+      <FlightUpdateList segment={segment} />
       <SectionHeader variant="subheading" title={t('segmentDetail.airports')} />
       <AddressList locations={listSegmentLocations(segment)} />
     </>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isAboutCurrentFlight } from '../../domain/alerts/notifications';
+import type { FlightSegment } from '../../domain/models';
 import { getLocalDate, toDeviceTimestamp } from '../../domain/time';
 import { useAlertText } from '../../hooks/useAlerts';
 import { useFormat } from '../../hooks/useFormat';
@@ -10,12 +12,14 @@ import { getAlertAppearance } from '../alerts/alertAppearance';
 import { ListRow, RowGroup, SectionHeader } from '../ui';
 
 /** What has changed on one flight, newest first, whether or not it raised an alert. */
-export function FlightUpdateList({ segmentId }: { segmentId: string }): ReactNode {
+export function FlightUpdateList({ segment }: { segment: FlightSegment }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
   const getAlertText = useAlertText();
   const today = useToday();
-  const updates = useNotifications().filter((notification) => notification.segmentId === segmentId);
+  const updates = useNotifications().filter((notification) =>
+    isAboutCurrentFlight(notification, segment),
+  );
   if (updates.length === 0) return null;
 
   return (

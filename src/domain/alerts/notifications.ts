@@ -1,6 +1,8 @@
+import { getFlightKey, isSameFlight } from '../flights/flightKey';
 import type { Notification, Segment } from '../models';
 import type { Records } from '../sync/records';
 import { DAY_MS, toEpochMs } from '../time';
+import { getCheckinKey } from './checkinReminders';
 
 export function findNotification(records: Records, key: string): Notification | undefined {
   return Object.values(records.notifications).find((notification) => notification.key === key);
@@ -10,6 +12,14 @@ export function isUnread(notification: Notification): boolean {
   return notification.shouldDisplay && notification.readAt === null;
 }
 
+/** False once the user has replaced the segment's flight with another. */
+export function isAboutCurrentFlight(notification: Notification, segment: Segment): boolean {
+  return (
+    notification.segmentId === segment.id &&
+    isSameFlight(notification.flight, getFlightKey(segment))
+  );
+}
+
 /** Whether `notification` still deserves an alert, as opposed to only a row in the inbox. */
 export function isAlertRelevant(
   notification: Notification,
@@ -17,8 +27,11 @@ export function isAlertRelevant(
   now: number,
 ): boolean {
   if (!segment || !isUnread(notification)) return false;
+  if (!isAboutCurrentFlight(notification, segment)) return false;
+  // Any other alert would suggest that a cancelled flight operates.
+  if (segment.flight?.status === 'cancelled' && notification.kind !== 'cancellation') return false;
   if (notification.kind === 'checkin_open') {
-    return segment.flight?.status !== 'cancelled' && toEpochMs(segment.startAt) > now;
+    return notification.key === getCheckinKey(segment) && toEpochMs(segment.startAt) > now;
   }
   return now - toEpochMs(segment.endAt ?? segment.startAt) < DAY_MS;
 }

@@ -1,5 +1,6 @@
+import { getFlightKey, isSameFlight } from '../flights/flightKey';
 import type { FlightObservation, Segment, SegmentDraft } from '../models';
-import { getLocalDate } from '../time';
+import { MINUTE_MS, toEpochMs, toZonedTimestamp, type Timestamp } from '../time';
 
 const NO_OBSERVATION: FlightObservation = {
   status: 'scheduled',
@@ -13,25 +14,44 @@ const NO_OBSERVATION: FlightObservation = {
   statusUpdatedAt: null,
 };
 
-type EditedSegment = Pick<SegmentDraft, 'startAt' | 'flight'>;
+type EditedSegment = Pick<
+  SegmentDraft,
+  'startAt' | 'startTimeZone' | 'endAt' | 'endTimeZone' | 'flight'
+>;
 
-function getFlightKey({ flight, startAt }: EditedSegment): string {
-  return [flight?.carrierCode, flight?.flightNumber, flight?.depIata, getLocalDate(startAt)].join(
-    ':',
+function addDelay(scheduledAt: Timestamp, timeZone: string, delayMinutes: number) {
+  return toZonedTimestamp(toEpochMs(scheduledAt) + delayMinutes * MINUTE_MS, timeZone);
+}
+
+function hasSameTimes(first: EditedSegment, second: EditedSegment): boolean {
+  return (
+    toEpochMs(first.startAt) === toEpochMs(second.startAt) &&
+    toEpochMs(first.endAt ?? first.startAt) === toEpochMs(second.endAt ?? second.startAt)
   );
 }
 
-/**
- * Returns the flight of `edited` with the server's status, gate and delay from `stored`.
- * They are reset, as the server will reset them, if the edit names another flight.
- */
+/** Mirrors the server: another flight has no observation, and new times move the estimates. */
+function resolveObservation(edited: EditedSegment, stored: Segment | undefined): FlightObservation {
+  if (!stored?.flight || !isSameFlight(getFlightKey(edited), getFlightKey(stored))) {
+    return NO_OBSERVATION;
+  }
+  const { delayMinutes, estimatedDepartureAt } = stored.flight;
+  if (estimatedDepartureAt === null || hasSameTimes(edited, stored)) return stored.flight;
+  const { startAt, startTimeZone, endAt, endTimeZone } = edited;
+  return {
+    ...stored.flight,
+    estimatedDepartureAt: addDelay(startAt, startTimeZone, delayMinutes),
+    estimatedArrivalAt: endAt && addDelay(endAt, endTimeZone ?? startTimeZone, delayMinutes),
+  };
+}
+
+/** Returns the flight of `edited` with the server's status, gate and delay from `stored`. */
 export function mergeFlightObservation(
   edited: EditedSegment,
   stored: Segment | undefined,
 ): Segment['flight'] {
   if (!edited.flight) return null;
-  const isSameFlight = stored && getFlightKey(stored) === getFlightKey(edited);
-  const observation = (isSameFlight && stored.flight) || NO_OBSERVATION;
+  const observation = resolveObservation(edited, stored);
   return {
     ...edited.flight,
     status: observation.status,

@@ -30,6 +30,14 @@ export function rejectEdit(edits: Edit[], refusedEdit: Edit, rejection: Rejectio
   });
 }
 
+/** Removes `acceptedEdit`, and the earlier rejected versions of its record, which it replaces. */
+export function removeAcceptedEdit(edits: Edit[], acceptedEdit: Edit): Edit[] {
+  return edits.filter(
+    ({ record, sequence }) =>
+      record.id !== acceptedEdit.record.id || sequence > acceptedEdit.sequence,
+  );
+}
+
 function isDroppedWithTrip(edit: Edit, tripId: string): boolean {
   return edit.rejection?.reason === 'tripRejected' && isEditInTrip(edit, tripId);
 }

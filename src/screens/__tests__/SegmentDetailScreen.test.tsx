@@ -4,6 +4,7 @@ import { openURL } from 'expo-linking';
 
 import { buildFlight, buildSegment, buildTrip } from '../../testing/factories';
 import { freezeClock } from '../../testing/freezeClock';
+import { buildNotification } from '../../testing/notificationFactories';
 import { renderScreen } from '../../testing/renderWithApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -57,6 +58,23 @@ test('a gate change appears with the previous gate', async () => {
   );
 
   expect(await screen.findByLabelText('Gate C4, was B12')).toBeOnTheScreen();
+});
+
+test('Updates lists what changed on the flight', async () => {
+  const flight = buildFlight();
+
+  await openSegment(flight, { notifications: [buildNotification(flight)] });
+
+  expect(screen.getByText('Gate changed to C4 (was B12)')).toBeOnTheScreen();
+});
+
+test('Updates omits the changes of a flight that the user has replaced', async () => {
+  const flight = buildFlight();
+  const replacement = buildFlight({ id: flight.id, flight: { flightNumber: '575' } });
+
+  await openSegment(replacement, { notifications: [buildNotification(flight)] });
+
+  expect(screen.queryByText('Gate changed to C4 (was B12)')).not.toBeOnTheScreen();
 });
 
 test('a hotel shows its number of nights', async () => {

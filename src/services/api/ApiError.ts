@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 const NO_RESPONSE_STATUS = 0;
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
+const MISSING_RESOURCE_STATUSES = [404, 410];
+const NON_API_ERROR_CODE = 'unexpected_response';
 
 const errorBodySchema = z
   .object({
@@ -10,7 +12,7 @@ const errorBodySchema = z
     fields: z.record(z.string(), z.string()).catch({}),
   })
   // A proxy in front of the API answers in a format of its own.
-  .catch({ code: 'unexpected_response', message: 'The body is not an API error.', fields: {} });
+  .catch({ code: NON_API_ERROR_CODE, message: 'The body is not an API error.', fields: {} });
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';
@@ -38,11 +40,19 @@ export class ApiError extends Error {
     return this.status === NO_RESPONSE_STATUS;
   }
 
+  /** The API failed or was not reached. A proxy that has no route to it answers 404 itself. */
+  get isOutage(): boolean {
+    const isUnrouted = this.isMissingResource && this.code === NON_API_ERROR_CODE;
+    return this.isNetworkError || this.status >= 500 || isUnrouted;
+  }
+
+  get isMissingResource(): boolean {
+    return MISSING_RESOURCE_STATUSES.includes(this.status);
+  }
+
   /** The server refused this request's content, so sending it again cannot succeed. */
   get isRefusal(): boolean {
-    return (
-      this.status >= 400 && this.status < 500 && !TRANSIENT_CLIENT_STATUSES.includes(this.status)
-    );
+    return this.status >= 400 && !this.isOutage && !TRANSIENT_CLIENT_STATUSES.includes(this.status);
   }
 }
 

@@ -9,7 +9,7 @@ import {
   type RecordChanges,
   type Records,
 } from '../../domain/sync/records';
-import { rejectEdit } from '../../domain/sync/rejections';
+import { rejectEdit, removeAcceptedEdit } from '../../domain/sync/rejections';
 import { attemptWrite, type KeyValueStorage } from '../storage';
 import { EditQueue } from './EditQueue';
 import { deriveState, type ItineraryState } from './itineraryState';
@@ -101,7 +101,7 @@ export class Replica {
   confirmEdit(edit: Edit, changes: RecordChanges): Promise<void> {
     return this.runChange(async () => {
       this.serverRecords = applyChanges(this.serverRecords, changes);
-      this.edits = this.edits.filter(({ id }) => id !== edit.id);
+      this.edits = removeAcceptedEdit(this.edits, edit);
       this.publishState();
       await this.persistState();
     });

@@ -37,8 +37,7 @@ export const EMPTY_USER_STATE: Omit<ItineraryState, 'isNetworkConnected'> = {
 };
 
 export function selectIsOnline({ isNetworkConnected, syncError }: ItineraryState): boolean {
-  const isServerUnreachable = !!syncError && (syncError.isNetworkError || syncError.status >= 500);
-  return isNetworkConnected && !isServerUnreachable;
+  return isNetworkConnected && !syncError?.isOutage;
 }
 
 function reuseEqualList<Value>(previous: Value[] | undefined, next: Value[]): Value[] {

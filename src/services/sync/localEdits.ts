@@ -4,6 +4,7 @@ import type { SegmentDraft, TripDraft } from '../../domain/models';
 import { getEditTimestamp, type Edit, type EditTarget } from '../../domain/sync/edits';
 import { mergeFlightObservation } from '../../domain/sync/flightObservation';
 import { findDroppedSegments, removeRejectedEdits } from '../../domain/sync/rejections';
+import type { ItineraryState } from './itineraryState';
 import type { EditContext } from './Replica';
 
 function appendEdit(edits: Edit[], operation: Edit['operation'], target: EditTarget): Edit[] {
@@ -12,11 +13,17 @@ function appendEdit(edits: Edit[], operation: Edit['operation'], target: EditTar
 }
 
 /** The server never accepts a deleted record's id again, so its reopened draft gets a new one. */
-export function resolveRecordId(rejectedEdits: Edit[], draftId: string | undefined): string {
+export function resolveRecordId(
+  { rejectedEdits, records }: ItineraryState,
+  draftId: string | undefined,
+): string {
+  if (!draftId) return randomUUID();
+  const isStored = draftId in records.trips || draftId in records.segments;
   const isDeleted = rejectedEdits.some(
-    ({ record, rejection }) => record.id === draftId && rejection?.reason === 'deleted',
+    ({ record, rejection }) =>
+      record.id === draftId && (rejection.reason === 'deleted' || !isStored),
   );
-  return draftId && !isDeleted ? draftId : randomUUID();
+  return isDeleted ? randomUUID() : draftId;
 }
 
 /** Saving a trip that the server refused also queues the segments that were dropped with it. */

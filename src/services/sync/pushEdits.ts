@@ -9,7 +9,7 @@ async function sendDeletion(api: ApiClient, edit: Edit): Promise<RecordChanges> 
   const params = { path: { id }, query: { updatedAt } };
   const path = edit.recordType === 'trip' ? '/trips/{id}' : '/segments/{id}';
   await unwrapResponse(api.DELETE(path, { params })).catch((error: unknown) => {
-    const isAlreadyDeleted = isApiError(error) && getRejection(error).reason === 'deleted';
+    const isAlreadyDeleted = isApiError(error) && error.isRefusal && error.isMissingResource;
     if (!isAlreadyDeleted) throw error;
   });
   return edit.recordType === 'trip' ? { deletedTripIds: [id] } : { deletedSegmentIds: [id] };
@@ -32,10 +32,10 @@ async function sendEdit(api: ApiClient, edit: Edit): Promise<RecordChanges> {
   return { segments: [await unwrapResponse(request)] };
 }
 
-function getRejection({ status, code: errorCode, fields }: ApiError): Rejection {
-  const code = Object.values(fields)[0] ?? errorCode;
-  if (status === 404 || status === 410) return { reason: 'deleted', code };
-  return { reason: status === 409 ? 'conflict' : 'invalid', code };
+function getRejection(error: ApiError): Rejection {
+  const code = Object.values(error.fields)[0] ?? error.code;
+  if (error.isMissingResource) return { reason: 'deleted', code };
+  return { reason: error.status === 409 ? 'conflict' : 'invalid', code };
 }
 
 /** Sends the pending edits in order, one in flight. Rejects at the first that needs a retry. */

@@ -101,6 +101,58 @@ describe('delivery', () => {
     expect(push.sent).toEqual([]);
   });
 
+  test('an alert about a flight that the user has replaced is not displayed', async () => {
+    const { device, push } = await createDevice();
+    const replacement = buildFlight({ id: flight.id, flight: { flightNumber: '575' } });
+
+    await deliverChanges(device, {
+      segments: [replacement],
+      notifications: [buildNotification(flight)],
+    });
+
+    expect(push.sent).toEqual([]);
+  });
+
+  test('a cancellation supersedes a gate change that was not displayed yet', async () => {
+    const { device, push } = await createDevice();
+    const cancellation = buildNotification(flight, {
+      kind: 'cancellation',
+      changes: { status: { previous: 'scheduled', current: 'cancelled' } },
+    });
+
+    await deliverChanges(device, {
+      segments: [buildFlight({ id: flight.id, flight: { status: 'cancelled' } })],
+      notifications: [buildNotification(flight), cancellation],
+    });
+
+    expect(push.sent).toMatchObject([{ payload: { body: 'Flight cancelled' } }]);
+  });
+
+  test("the server's check-in reminder is not displayed after the departure has moved", async () => {
+    const { device, push } = await createDevice();
+    now = CHECKIN_OPENS_AT + 1000;
+
+    await deliverChanges(device, {
+      segments: [{ ...flight, startAt: '2027-05-10T15:00:00+02:00' }],
+      notifications: [buildCheckinNotification(flight)],
+    });
+
+    expect(push.sent).toEqual([]);
+  });
+
+  test('a flight added offline 5 hours before departure gets one reminder once synced', async () => {
+    now = Date.parse('2027-05-10T08:35:00+02:00');
+    const { device, push } = await createDevice({ segments: [], isOnline: false });
+    await device.actions.saveSegment(flight);
+    await device.runtime.alerts.processAlerts();
+    device.setOnline(true);
+
+    await deliverChanges(device, { notifications: [buildCheckinNotification(flight)] });
+    push.fireDueTriggers(Infinity);
+
+    expect(push.sent).toMatchObject([{ payload: { body: 'Check-in is open' } }]);
+  });
+
   test('without permission, the background task leaves the alert to e-mail', async () => {
     const pushGateway = createFakePush({ notificationPermission: 'denied' });
     const { device, server } = await createDevice({ pushGateway });

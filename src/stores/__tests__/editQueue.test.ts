@@ -67,6 +67,41 @@ describe('saving', () => {
       status: 'scheduled',
     });
   });
+
+  test("changing a delayed flight's times offline moves its estimates", async () => {
+    const flight = buildFlight({
+      flight: {
+        delayMinutes: 20,
+        estimatedDepartureAt: '2027-05-10T13:55:00+02:00',
+        estimatedArrivalAt: '2027-05-10T16:10:00+01:00',
+      },
+    });
+    const device = await createTestRuntime({ trips: [trip], segments: [flight], isOnline: false });
+
+    await device.actions.saveSegment({
+      ...flight,
+      startAt: '2027-05-10T18:00:00+02:00',
+      endAt: '2027-05-10T20:15:00+01:00',
+    });
+
+    expect(device.state.records.segments[flight.id].flight).toMatchObject({
+      estimatedDepartureAt: '2027-05-10T18:20:00+02:00',
+      estimatedArrivalAt: '2027-05-10T20:35:00+01:00',
+    });
+  });
+
+  test("changing a flight's notes keeps the estimate that the feed reported", async () => {
+    const estimates = {
+      estimatedDepartureAt: '2027-05-10T13:35:00+02:00',
+      estimatedArrivalAt: '2027-05-10T15:30:00+01:00',
+    };
+    const flight = buildFlight({ flight: estimates });
+    const device = await createTestRuntime({ trips: [trip], segments: [flight], isOnline: false });
+
+    await device.actions.saveSegment({ ...flight, notes: 'Lounge' });
+
+    expect(device.state.records.segments[flight.id].flight).toMatchObject(estimates);
+  });
 });
 
 describe('replay', () => {
@@ -100,6 +135,19 @@ describe('replay', () => {
     const device = await createTestRuntime();
     await device.actions.saveTrip(trip);
     device.server.faults.push(createError(status));
+
+    await device.actions.synchronize();
+
+    expect(device.state.pendingEdits).toHaveLength(1);
+  });
+
+  test.each([
+    ['an update', (actions) => actions.saveTrip({ ...trip, title: 'Renamed' })],
+    ['a delete', (actions) => actions.deleteTrip(trip.id)],
+  ])("keeps %s that gets a proxy's 404", async (_name, makeEdit) => {
+    const device = await createTestRuntime({ trips: [trip] });
+    await makeEdit(device.actions);
+    device.server.faults.push(ApiError.fromResponse(404, '404 page not found'));
 
     await device.actions.synchronize();
 
@@ -156,6 +204,31 @@ describe('refusals', () => {
 
     expect(device.state.records.trips[trip.id].title).toBe(trip.title);
     expect(device.server.database.listRecords('segments')).toHaveLength(1);
+  });
+
+  test('a refused update is not reported once a later edit of its record is accepted', async () => {
+    const device = await createTestRuntime({ trips: [trip] });
+    await device.actions.saveTrip({ ...trip, title: 'Refused' });
+    await device.actions.saveTrip({ ...trip, title: 'Accepted' });
+    device.server.faults.push(createError(409));
+
+    await device.actions.synchronize();
+
+    expect(device.state.records.trips[trip.id].title).toBe('Accepted');
+    expect(device.state.rejectedEdits).toEqual([]);
+  });
+
+  test('an edit that lost a conflict can be saved after its record is deleted', async () => {
+    const device = await createTestRuntime({ trips: [trip], segments: [hotel] });
+    await device.actions.saveSegment({ ...hotel, title: 'Renamed' });
+    device.server.faults.push(createError(409));
+    device.server.publishChanges({ deletedSegmentIds: [hotel.id] });
+    await device.actions.synchronize();
+
+    await device.actions.saveSegment(device.state.rejectedEdits[0].record);
+    await device.actions.synchronize();
+
+    expect(device.server.database.listRecords('segments')).toMatchObject([{ title: 'Renamed' }]);
   });
 
   test('a refused create takes its dependent edits and keeps what was typed last', async () => {

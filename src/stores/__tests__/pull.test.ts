@@ -1,3 +1,4 @@
+import { ApiError } from '../../services/api/ApiError';
 import { selectIsOnline } from '../../services/sync/itineraryState';
 import { createTestRuntime } from '../../testing/createTestRuntime';
 import { buildFlight, buildSegment, buildTrip } from '../../testing/factories';
@@ -87,4 +88,13 @@ test('an unreachable server counts as offline until a sync succeeds', async () =
 
   await device.actions.synchronize();
   expect(selectIsOnline(device.state)).toBe(true);
+});
+
+test("a proxy's 404 counts as offline", async () => {
+  const device = await createTestRuntime();
+  device.server.faults.push(ApiError.fromResponse(404, '404 page not found'));
+
+  await device.actions.synchronize();
+
+  expect(selectIsOnline(device.state)).toBe(false);
 });

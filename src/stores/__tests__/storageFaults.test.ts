@@ -122,6 +122,18 @@ describe('full storage', () => {
     expect(device.state.pendingEdits).toMatchObject([{ record: { title: 'Unsent' } }]);
   });
 
+  test('goes on to pull when a sent edit cannot be removed from storage', async () => {
+    const device = await createTestRuntime({ trips: [trip] });
+    await device.actions.saveTrip({ ...trip, title: 'Renamed' });
+    jest.spyOn(device.storage, 'multiRemove').mockRejectedValue(new Error('SQLITE_FULL'));
+    device.server.publishChanges({ segments: [hotel] });
+
+    await device.actions.synchronize();
+
+    expect(device.state.storageFault).toBe('storageFull');
+    expect(device.state.records.segments[hotel.id]).toEqual(hotel);
+  });
+
   test('shows pulled records that it cannot store, and pulls them again after a restart', async () => {
     const device = await createTestRuntime({ trips: [trip] });
     device.storage.capacity = device.storage.size;
