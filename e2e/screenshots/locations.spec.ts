@@ -86,7 +86,7 @@ test('the car and taxi editors', async ({ page, account, openApp, capture }) => 
   await searchField(page, /^Pick-up address/, '');
   await capture('address-search-saved');
 
-  await chooseOption(page, /^Lisbon Portela Airport/);
+  await chooseOption(page, /^Lisbon Airport/);
   await page.getByRole('button', { name: 'Save taxi' }).click();
   await expect(page.getByText('Choose a time')).toBeVisible();
   await capture('taxi-editor', FULL_HEIGHT);

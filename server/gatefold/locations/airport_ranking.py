@@ -14,6 +14,8 @@ SCHEDULED_SERVICE_WEIGHT = 3.0
 TYPE_WEIGHTS = {"large_airport": 2.0, "medium_airport": 0.7}
 RUNWAY_FEET_PER_WEIGHT = 40_000
 MAX_RUNWAY_WEIGHT = 1.0
+# The data still lists scheduled service at these airports, which no longer take passengers.
+CLOSED_AIRPORTS = {"ISL"}
 
 
 class AirportRanking(NamedTuple):
@@ -37,7 +39,7 @@ def load_airport_rankings() -> dict[str, AirportRanking]:
             keywords=[row["municipality"], *row["keywords"].split(",")],
         )
         for row in read_rows("airports.csv.gz")
-        if row["iata_code"] and row["type"] != "closed"
+        if row["iata_code"] and row["type"] != "closed" and row["iata_code"] not in CLOSED_AIRPORTS
     }
 
 

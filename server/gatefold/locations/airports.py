@@ -4,20 +4,8 @@ from functools import cache
 
 import airportsdata
 
+from gatefold.locations.common_names import get_airport_names
 from gatefold.locations.schemas import Airport
-
-# Where the list names a suburb or uses a spelling other than the usual English one.
-CITY_NAME_OVERRIDES = {
-    "DPS": "Denpasar",
-    "EZE": "Buenos Aires",
-    "FLR": "Florence",
-    "FRA": "Frankfurt",
-    "IST": "Istanbul",
-    "NAP": "Naples",
-    "TFN": "Tenerife",
-    "TFS": "Tenerife",
-    "VCE": "Venice",
-}
 
 
 def find_airport(iata: str) -> Airport | None:
@@ -29,8 +17,8 @@ def load_airports() -> dict[str, Airport]:
     return {
         iata: Airport(
             iata=iata,
-            name=" ".join(row["name"].split()),
-            city=CITY_NAME_OVERRIDES.get(iata) or row["city"] or row["name"],
+            name=get_airport_names(iata).name or shorten_airport_name(row["name"]),
+            city=get_airport_names(iata).city or shorten_city_name(row["city"] or row["name"]),
             country_code=row["country"],
             lat=row["lat"],
             lng=row["lon"],
@@ -38,3 +26,12 @@ def load_airports() -> dict[str, Airport]:
         )
         for iata, row in airportsdata.load("IATA").items()
     }
+
+
+def shorten_airport_name(name: str) -> str:
+    return " ".join(name.split()).replace(" International Airport", " Airport")
+
+
+def shorten_city_name(name: str) -> str:
+    """Return "Lille" for "Lille/Lesquin", and "Kiruna" for "Kiruna Airport"."""
+    return shorten_airport_name(name.partition("/")[0]).removesuffix(" Airport")

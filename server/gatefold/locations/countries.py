@@ -4,15 +4,39 @@ from functools import cache
 
 from babel import Locale
 
+from gatefold.locations.search_index import create_search_key
+
 ENGLISH_COUNTRY_NAMES = Locale("en").territories
-COMMON_ALIASES = {"US": "USA", "GB": "UK England Scotland Wales", "AE": "UAE"}
+COMMON_ALIASES = {"US": ["USA"], "GB": ["UK", "England", "Scotland", "Wales"], "AE": ["UAE"]}
+SEARCH_LOCALES = [
+    Locale(language)
+    for language in ("en", "de", "es", "fr", "it", "ja", "ko", "nl", "pl", "pt", "tr", "zh")
+]
 
 
 def get_country_name(country_code: str) -> str:
     return str(ENGLISH_COUNTRY_NAMES.get(country_code, country_code))
 
 
+def list_country_names(country_code: str) -> set[str]:
+    names = {str(locale.territories.get(country_code, country_code)) for locale in SEARCH_LOCALES}
+    return names.union(COMMON_ALIASES.get(country_code, []))
+
+
 @cache
 def get_country_search_text(country_code: str) -> str:
     """Return the words by which a query may name the country."""
-    return f"{country_code} {get_country_name(country_code)} {COMMON_ALIASES.get(country_code, '')}"
+    return " ".join([country_code, *sorted(list_country_names(country_code))])
+
+
+def is_country_name(text: str) -> bool:
+    return create_search_key(text) in load_country_keys()
+
+
+@cache
+def load_country_keys() -> set[str]:
+    return {
+        create_search_key(name)
+        for country_code in ENGLISH_COUNTRY_NAMES
+        for name in list_country_names(country_code)
+    }

@@ -67,7 +67,7 @@ class SearchIndex(Generic[Record]):
         entries: list[tuple[str, int, float]] = []
         for record_index, document in enumerate(documents):
             self.records.append(document.record)
-            self._qualifiers.append(document.qualifiers)
+            self._qualifiers.append(sys.intern(document.qualifiers))
             entries.extend(
                 (key, record_index, score) for key, score in score_keys(document).items()
             )

@@ -46,7 +46,7 @@ def test_invalid_position_is_refused(client, position):
 def test_without_a_geocoder_an_airport_is_an_exact_address(client):
     first_item = search_addresses(client, "Lisbon airport").json["items"][0]
 
-    assert (first_item["name"], first_item["isApproximate"]) == ("Lisbon Portela Airport", False)
+    assert (first_item["name"], first_item["isApproximate"]) == ("Lisbon Airport", False)
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,7 @@
 import pytest
 
 from gatefold.locations.airports import find_airport, load_airports
+from gatefold.locations.common_names import load_common_names
 from gatefold.locations.search_index import RESULT_LIMIT
 from gatefold.schemas import TIME_ZONE_NAMES
 
@@ -35,6 +36,15 @@ def search_codes(client, query):
         ("Lisbon (LIS)", "LIS"),
         ("Lisbon airport", "LIS"),
         ("Portland, Maine", "PWM"),
+        ("Barcelona, Spanien", "BCN"),
+        ("aeropuerto de madrid", "MAD"),
+        ("Aéroport d'Orly", "ORY"),
+        ("London Heathrow Terminal 5", "LHR"),
+        ("羽田空港", "HND"),
+        ("인천국제공항", "ICN"),
+        ("basel", "BSL"),
+        ("maldives", "MLE"),
+        ("Leonardo da Vinci", "FCO"),
     ],
 )
 def test_best_match_is_first(client, query, expected_code):
@@ -43,7 +53,12 @@ def test_best_match_is_first(client, query, expected_code):
 
 @pytest.mark.parametrize(
     ("query", "expected_codes"),
-    [("sao paulo", {"GRU", "CGH"}), ("São-Paulo", {"GRU", "CGH"}), ("東京", {"HND", "NRT"})],
+    [
+        ("sao paulo", {"GRU", "CGH"}),
+        ("São-Paulo", {"GRU", "CGH"}),
+        ("東京", {"HND", "NRT"}),
+        ("istanbul", {"IST", "SAW"}),
+    ],
 )
 def test_city_name_finds_its_main_airports(client, query, expected_codes):
     assert set(search_codes(client, query)[:2]) == expected_codes
@@ -70,6 +85,26 @@ def test_overlong_query_is_refused(client):
 
 def test_lookup_ignores_case():
     assert find_airport("lis").time_zone == "Europe/Lisbon"
+
+
+@pytest.mark.parametrize(
+    ("iata", "expected_name", "expected_city"),
+    [
+        ("YYZ", "Toronto Pearson Airport", "Toronto"),
+        ("HND", "Tokyo Haneda Airport", "Tokyo"),
+        ("MUC", "Munich Airport", "Munich"),
+        ("LIL", "Lille-Lesquin Airport", "Lille"),
+        ("KRN", "Kiruna Airport", "Kiruna"),
+    ],
+)
+def test_airport_has_the_names_that_travellers_use(iata, expected_name, expected_city):
+    airport = find_airport(iata)
+
+    assert (airport.name, airport.city) == (expected_name, expected_city)
+
+
+def test_every_common_name_belongs_to_a_listed_airport():
+    assert load_common_names("airport_names.csv").keys() <= load_airports().keys()
 
 
 def test_lookup_of_an_unknown_code_returns_none():
