@@ -1,4 +1,5 @@
 export * from './arrivalDate';
+export * from './deviceTime';
 export * from './localDates';
 export * from './timestamps';
 export * from './timeZones';

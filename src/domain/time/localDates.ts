@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import type { LocalDate } from './types';
 import { DAY_MS } from './units';
 
@@ -19,9 +17,4 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
-}
-
-/** Returns the date in the device's time zone at `epochMs`. */
-export function getDeviceDate(epochMs: number): LocalDate {
-  return dayjs(epochMs).format('YYYY-MM-DD');
 }

@@ -33,17 +33,22 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat | null {
   return formattersByTimeZone.get(timeZone) ?? null;
 }
 
-// Reads only the digits of the output. dayjs's timezone plugin parses zone names, which Hermes on
-// iOS tokenizes differently (facebook/hermes#1601).
-function readOffsetMinutes(formatter: Intl.DateTimeFormat, epochMs: number): number {
-  const digitGroups = formatter.format(epochMs).match(/\d+/g) ?? [];
-  const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = digitGroups.map(Number);
-  const wallClockMs = Date.UTC(year, month - 1, day, hour, minute);
-  return wallClockMs / MINUTE_MS - Math.floor(epochMs / MINUTE_MS);
+// Hermes does not enforce `hourCycle`: on Android it asks ICU for hours from 1 to 24, and on iOS
+// the device's clock setting can take precedence (facebook/hermes#1192).
+function normalizeHour(hour: number, text: string): number {
+  if (text.includes('AM')) return hour % 12;
+  if (text.includes('PM')) return (hour % 12) + 12;
+  return hour % 24;
 }
 
-export function getDeviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+// Reads no zone name. dayjs's timezone plugin does, and Hermes on iOS tokenizes zone names
+// differently (facebook/hermes#1601).
+function readOffsetMinutes(formatter: Intl.DateTimeFormat, epochMs: number): number {
+  const text = formatter.format(epochMs);
+  const digitGroups = text.match(/\d+/g) ?? [];
+  const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = digitGroups.map(Number);
+  const wallClockMs = Date.UTC(year, month - 1, day, normalizeHour(hour, text), minute);
+  return wallClockMs / MINUTE_MS - Math.floor(epochMs / MINUTE_MS);
 }
 
 /** Returns the UTC offset of `timeZone` at `instant`, or null if the OS lacks the zone. */
@@ -73,10 +78,4 @@ export function resolveWallTime({ date, time, timeZone }: WallTime): WallTimeRes
     }
   }
   return { timestamp: null, error: 'skippedTime' };
-}
-
-/** Returns how many minutes `timeZone` is ahead of the device, or null if the OS lacks the zone. */
-export function getMinutesAheadOfDevice(epochMs: number, timeZone: string): number | null {
-  const offsetMinutes = getOffsetMinutes(epochMs, timeZone);
-  return offsetMinutes === null ? null : offsetMinutes + new Date(epochMs).getTimezoneOffset();
 }

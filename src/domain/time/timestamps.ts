@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import { countDaysBetween } from './localDates';
 import type { Instant, LocalDate, LocalTime, Timestamp } from './types';
 import { MINUTE_MS, MINUTES_PER_HOUR } from './units';
@@ -35,9 +33,4 @@ export function createTimestamp(epochMs: number, offsetMinutes: number): Timesta
   const hours = String(Math.floor(Math.abs(offsetMinutes) / MINUTES_PER_HOUR)).padStart(2, '0');
   const minutes = String(Math.abs(offsetMinutes) % MINUTES_PER_HOUR).padStart(2, '0');
   return `${wallClock}${sign}${hours}:${minutes}`;
-}
-
-/** Writes `instant` with the device's UTC offset, for events such as the last sync. */
-export function toDeviceTimestamp(instant: Instant): Timestamp {
-  return dayjs(toEpochMs(instant)).format();
 }

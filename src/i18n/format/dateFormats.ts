@@ -61,7 +61,8 @@ export function createDateFormats({ formatLocale, uses24HourClock }: Locale): Da
 
   const formatTime: DateFormats['formatTime'] = (value) => {
     const time = value.includes('T') ? getLocalTime(value) : value;
-    return timeFormatter.format(Date.parse(`2000-01-01T${time}:00Z`));
+    // For `h23`, Hermes on Android asks ICU for hours from 1 to 24.
+    return timeFormatter.format(Date.parse(`2000-01-01T${time}:00Z`)).replace(/^24/, '00');
   };
 
   const formatDate: DateFormats['formatDate'] = (value, style = 'medium') => {

@@ -1,25 +1,24 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
-import type { LocalTime } from '../../domain/time';
+import { getLocalTime, type LocalTime } from '../../domain/time';
 import { useLocale } from '../../i18n/useLocale';
 import { useTheme } from '../../theme';
 import type { TimePickerProps } from './TimePicker';
 
-/** The pickers work on a Date in the device's zone. No zone changes its clocks on this day. */
-const REFERENCE_DATE = '2020-01-15';
+/** Not the device's zone: after a flight, Hermes and the system disagree about its offset. */
+const PICKER_TIME_ZONE = 'UTC';
 
 function toPickerDate(time: LocalTime): Date {
-  return dayjs(`${REFERENCE_DATE}T${time}`).toDate();
+  return new Date(`2020-01-15T${time}:00Z`);
 }
 
 function toLocalTime(pickerDate: Date): LocalTime {
-  return dayjs(pickerDate).format('HH:mm');
+  return getLocalTime(pickerDate.toISOString());
 }
 
 function AndroidTimeDialog({ initialTime, onConfirm, onCancel }: TimePickerProps): ReactNode {
@@ -30,7 +29,14 @@ function AndroidTimeDialog({ initialTime, onConfirm, onCancel }: TimePickerProps
     onValueChange: (_event: unknown, date: Date) => onConfirm(toLocalTime(date)),
     onDismiss: onCancel,
   }));
-  return <DateTimePicker mode="time" is24Hour={uses24HourClock} {...pickerProps} />;
+  return (
+    <DateTimePicker
+      mode="time"
+      timeZoneName={PICKER_TIME_ZONE}
+      is24Hour={uses24HourClock}
+      {...pickerProps}
+    />
+  );
 }
 
 function IosTimeSheet({ title, initialTime, onConfirm, onCancel }: TimePickerProps): ReactNode {
@@ -43,6 +49,7 @@ function IosTimeSheet({ title, initialTime, onConfirm, onCancel }: TimePickerPro
       <DateTimePicker
         mode="time"
         display="spinner"
+        timeZoneName={PICKER_TIME_ZONE}
         locale={`${formatLocale}-u-hc-${uses24HourClock ? 'h23' : 'h12'}`}
         themeVariant={scheme}
         value={toPickerDate(time)}

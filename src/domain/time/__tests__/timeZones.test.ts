@@ -8,6 +8,7 @@ import {
   toEpochMs,
   toZonedTimestamp,
 } from '..';
+import { forceHourCycle } from '../../../testing/intlOverrides';
 
 describe('resolveWallTime', () => {
   it.each([
@@ -88,4 +89,18 @@ describe('toZonedTimestamp', () => {
       '2027-05-10T20:00:00-10:00',
     );
   });
+});
+
+// Formatters are cached by zone, so each case has a zone of its own.
+test.each([
+  ['h24', 'Africa/Accra', '00:30'],
+  ['h12', 'Africa/Bamako', '00:30'],
+  ['h12', 'Africa/Dakar', '12:30'],
+  ['h12', 'Africa/Lome', '18:30'],
+])('an engine that formats in %s resolves %s %s', (hourCycle, timeZone, time) => {
+  forceHourCycle(hourCycle);
+
+  const { timestamp } = resolveWallTime({ date: '2027-05-10', time, timeZone });
+
+  expect(timestamp).toBe(`2027-05-10T${time}:00+00:00`);
 });

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../../domain/time';
+import { forceHourCycle } from '../../../testing/intlOverrides';
 import { applyLanguage } from '../../i18n';
 import { getFormatter } from '../formatter';
 
@@ -28,6 +29,12 @@ beforeAll(() => {
 });
 
 describe('formatTime', () => {
+  it('writes the first hour as 00 where the engine writes 24', () => {
+    forceHourCycle('h24');
+
+    expect(getFormatter({ ...BRITISH, formatLocale: 'en-IE' }).formatTime('00:30')).toBe('00:30');
+  });
+
   it('shows the local time of the timestamp', () => {
     expect(british.formatTime('2027-05-11T08:00:00+07:00')).toBe('08:00');
   });

@@ -6,7 +6,7 @@ import { NativeTimePicker } from '../NativeTimePicker';
 
 const getNativePicker = () => screen.UNSAFE_getByType(DateTimePicker);
 const pickTime = (hour, minute) =>
-  fireEvent(getNativePicker(), 'valueChange', {}, new Date(2020, 0, 15, hour, minute));
+  fireEvent(getNativePicker(), 'valueChange', {}, new Date(Date.UTC(2020, 0, 15, hour, minute)));
 
 function renderPicker(os) {
   jest.replaceProperty(Platform, 'OS', os);
@@ -18,9 +18,9 @@ function renderPicker(os) {
 test.each(['ios', 'android'])('the %s picker opens on the initial time', (os) => {
   renderPicker(os);
 
-  const { value } = getNativePicker().props;
+  const { value, timeZoneName } = getNativePicker().props;
 
-  expect([value.getHours(), value.getMinutes()]).toEqual([2, 30]);
+  expect([value.getUTCHours(), value.getUTCMinutes(), timeZoneName]).toEqual([2, 30, 'UTC']);
 });
 
 test('on iOS the time is confirmed by Done and not by the wheels', () => {
