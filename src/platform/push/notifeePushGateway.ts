@@ -8,9 +8,10 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import * as Notifications from 'expo-notifications';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { i18n } from '../../i18n/i18n';
+import { lightTheme } from '../../theme/theme';
 import type {
   DeviceToken,
   NotificationPermission,
@@ -41,7 +42,9 @@ function createChannels(): Promise<void> {
 }
 
 function toNotification(userId: string, payload: PushPayload, channelId: string): Notification {
-  const { key, segmentId, title, body } = payload;
+  const { key, segmentId, title } = payload;
+  // On Android, Notifee renders the text as HTML, in which a newline is a space.
+  const body = Platform.OS === 'android' ? payload.body.replaceAll('\n', '<br>') : payload.body;
   return {
     id: key,
     title,
@@ -50,6 +53,7 @@ function toNotification(userId: string, payload: PushPayload, channelId: string)
     android: {
       channelId,
       smallIcon: 'notification_icon',
+      color: lightTheme.colors.accent,
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: body },
       showTimestamp: true,

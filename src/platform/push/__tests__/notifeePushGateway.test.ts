@@ -2,7 +2,7 @@ import notifee, { AlarmType, EventType } from '@notifee/react-native';
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
 import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
 import * as Notifications from 'expo-notifications';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createNotifeePushGateway } from '../notifeePushGateway';
 
@@ -46,6 +46,17 @@ test.each([
 
   expect(notifee.displayNotification.mock.lastCall[0].android.channelId).toBe(channelId);
   expect(notifee.createChannels.mock.lastCall[0].map(({ id }) => id)).toContain(channelId);
+});
+
+test.each([
+  ['android', 'Now boarding<br>Gate C4'],
+  ['ios', 'Now boarding\nGate C4'],
+])('send keeps the lines of an alert apart on %s', async (os, expectedBody) => {
+  jest.replaceProperty(Platform, 'OS', os);
+
+  await createNotifeePushGateway().send('user-1', { ...payload, body: 'Now boarding\nGate C4' });
+
+  expect(notifee.displayNotification.mock.lastCall[0].body).toBe(expectedBody);
 });
 
 test('schedule uses an inexact alarm that fires while the phone is idle', async () => {
