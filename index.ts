@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from './App';
+import { bindNativeAppearance } from './src/platform/appearance/nativeAppearance';
 import { registerBackgroundSync } from './src/platform/background/backgroundSync';
 import { expoLocationService } from './src/platform/location/expoLocationService';
 import { GoogleMapView, hasGoogleMapsKey } from './src/platform/map/GoogleMapView';
@@ -28,6 +29,7 @@ const platform: PlatformServices = {
 };
 const runtime = createAppRuntime(platform);
 
+bindNativeAppearance(runtime.settingsStore);
 void preventAutoHideAsync();
 void registerBackgroundSync(runtime.synchronizeInBackground);
 registerRootComponent(() => createElement(App, { runtime, platform }));
