@@ -30,7 +30,9 @@ def trusted_authority(certificate_authority, monkeypatch):
 
 @pytest.fixture
 def send_message(create_configured_app, smtp_server):
-    def send_over_smtp(subject="Gate change", body="Gate C4", **overrides):
+    def send_over_smtp(
+        subject="Gate change", body="Gate C4", recipient="name@example.com", **overrides
+    ):
         values = {
             "smtp_host": "127.0.0.1",
             "smtp_port": smtp_server.port,
@@ -39,7 +41,7 @@ def send_message(create_configured_app, smtp_server):
             **overrides,
         }
         with create_configured_app().app_context():
-            SmtpMailer(SmtpSettings(**values)).send(MailMessage("name@example.com", subject, body))
+            SmtpMailer(SmtpSettings(**values)).send(MailMessage(recipient, subject, body))
 
     return send_over_smtp
 
@@ -60,6 +62,32 @@ def test_line_break_in_the_subject_adds_no_header(send_message, smtp_server):
 
     [message] = smtp_server.messages
     assert (message["Subject"], message["Bcc"]) == ("Trip Bcc: other@example.com", None)
+
+
+def test_international_domain_is_encoded_by_idna_2008(send_message, smtp_server):
+    send_message(recipient="name@straße.example.com")
+
+    assert smtp_server.envelopes[0].rcpt_tos == ["name@xn--strae-oqa.example.com"]
+
+
+def test_8_bit_body_is_declared(send_message, smtp_server):
+    send_message(body="東京")
+
+    assert "BODY=8BITMIME" in smtp_server.envelopes[0].mail_options
+
+
+def test_message_id_has_the_domain_of_the_sender(send_message, smtp_server):
+    send_message()
+
+    assert smtp_server.messages[0]["Message-ID"].endswith("@example.com>")
+
+
+def test_connection_lost_after_delivery_is_no_error(send_message, smtp_server):
+    smtp_server.drops_connection_on_quit = True
+
+    send_message()
+
+    assert len(smtp_server.messages) == 1
 
 
 def test_unreachable_server_raises_a_delivery_error(send_message, closed_port):

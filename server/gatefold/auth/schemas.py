@@ -14,7 +14,16 @@ def remove_whitespace(value: object) -> object:
     return "".join(value.split()) if isinstance(value, str) else value
 
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+def require_ascii_local_part(address: str) -> str:
+    """Flask-Mail cannot send to an address that needs SMTPUTF8."""
+    if not address.rpartition("@")[0].isascii():
+        raise ValueError("The part before the @ must be ASCII")
+    return address
+
+
+EmailAddress = Annotated[
+    EmailStr, AfterValidator(require_ascii_local_part), AfterValidator(str.lower)
+]
 Code = Annotated[
     str, Field(pattern=rf"^[0-9]{{{CODE_LENGTH}}}$"), BeforeValidator(remove_whitespace)
 ]

@@ -63,7 +63,9 @@ def test_address_in_another_case_opens_the_same_account(guest_client):
     assert response.json["user"]["id"] == str(user.id)
 
 
-@pytest.mark.parametrize("email", ["name", "name@example", "a@example.com\nBcc: b@example.com"])
+@pytest.mark.parametrize(
+    "email", ["name", "name@example", "jörg@example.com", "a@example.com\nBcc: b@example.com"]
+)
 def test_malformed_address_is_a_field_error(guest_client, email):
     assert list(request_code(guest_client, email).json["fields"]) == ["email"]
 
