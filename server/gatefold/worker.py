@@ -1,6 +1,7 @@
 """The Celery application and task submission."""
 
 import logging
+import ssl
 from collections.abc import Mapping
 from functools import partial
 from typing import Any, Protocol
@@ -29,6 +30,8 @@ def create_celery(app: Flask, redis_url: str, beat_schedule: Mapping[str, Any]) 
     celery: Celery[Any] = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
         broker_url=redis_url,
+        # With no options, Kombu accepts any certificate on a rediss:// URL.
+        broker_use_ssl=redis_url.startswith("rediss://") and {"ssl_cert_reqs": ssl.CERT_REQUIRED},
         broker_connection_max_retries=None,
         broker_transport_options={
             # A request must not wait for the broker. Workers reconnect under the setting above.

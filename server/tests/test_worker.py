@@ -1,0 +1,15 @@
+import ssl
+
+
+def get_broker_tls_options(app):
+    return app.extensions["celery"].connection_for_write().ssl
+
+
+def test_broker_certificate_is_verified(create_configured_app):
+    app = create_configured_app(redis_url="rediss://127.0.0.1:6380/0")
+
+    assert get_broker_tls_options(app) == {"ssl_cert_reqs": ssl.CERT_REQUIRED}
+
+
+def test_plain_broker_url_uses_no_tls(app):
+    assert not get_broker_tls_options(app)
