@@ -15,8 +15,9 @@ export interface RenderOptions extends TestRuntimeOptions {
   platform?: Partial<PlatformServices>;
 }
 
-/** The tab navigator sets state this long after it mounts, which must happen inside act(). */
-const TAB_TRANSITION_MS = 40;
+// Navigators and lists set state from timers. A fake timer fires only when a test or a `findBy`
+// query advances it, which happens inside act().
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 
 const TEST_PLATFORM: Partial<PlatformServices> = {
   MapView: FakeMapView,
@@ -39,7 +40,6 @@ async function renderInProviders(element: ReactNode, options: RenderOptions): Pr
     </AppProviders>,
   );
   await act(async () => {});
-  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
   return device;
 }
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getCalendars, getLocales } from 'expo-localization';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 import { applyLanguage } from '../i18n/i18n';
 
@@ -25,6 +26,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// The preset reports version 1000, for which React Navigation loads the deprecated InteractionManager.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 beforeEach(async () => {
   jest.mocked(getLocales).mockReturnValue([

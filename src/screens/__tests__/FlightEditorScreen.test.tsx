@@ -55,10 +55,7 @@ async function saveAndGetRequest(server: FakeServer, route: string) {
   return server.findRequests(route)[0]!.body;
 }
 
-beforeEach(() =>
-  jest.useFakeTimers({ now: Date.parse('2027-04-01T12:00:00Z'), advanceTimers: true }),
-);
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(Date.parse('2027-04-01T12:00:00Z')));
 
 describe('adding a flight', () => {
   it('splits a pasted code across both fields', async () => {

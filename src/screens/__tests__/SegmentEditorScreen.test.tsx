@@ -41,10 +41,7 @@ function movePin(coordinates) {
   fireEvent(screen.getByTestId('map'), 'cameraSettle', coordinates);
 }
 
-beforeEach(() =>
-  jest.useFakeTimers({ advanceTimers: true, now: Date.parse('2027-05-01T12:00:00Z') }),
-);
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(Date.parse('2027-05-01T12:00:00Z')));
 
 describe('the segment editor', () => {
   it('takes the name, pin and time zone from the chosen hotel', async () => {

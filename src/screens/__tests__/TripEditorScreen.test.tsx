@@ -31,9 +31,7 @@ function renderSavedTripEditor() {
   );
 }
 
-beforeEach(() =>
-  jest.useFakeTimers({ advanceTimers: true, now: Date.parse('2027-05-01T12:00:00Z') }),
-);
+beforeEach(() => jest.setSystemTime(Date.parse('2027-05-01T12:00:00Z')));
 
 it('names each missing field of a new trip', async () => {
   await renderScreen('TripEditor');

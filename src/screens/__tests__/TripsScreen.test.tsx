@@ -33,7 +33,7 @@ function listRenderedSegmentIds(): string[] {
   return [...new Set(jest.mocked(useEventCountdown).mock.calls.map(([event]) => event.segment.id))];
 }
 
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true, now: Date.parse(NOW) }));
+beforeEach(() => jest.setSystemTime(Date.parse(NOW)));
 
 describe('with trips', () => {
   it('features the current trip with its destination, dates and day', async () => {

@@ -14,8 +14,6 @@ const hotel = buildSegment();
 const queryMap = () => screen.queryByTestId('map', { includeHiddenElements: true });
 const PendingMapView = (props) => <View testID="map" {...props} />;
 
-afterEach(() => jest.useRealTimers());
-
 test('a hotel on the prime meridian has a pin', async () => {
   await renderWithApp(<SegmentMap segment={buildSegment({ lat: 51.48, lng: 0 })} />);
 
@@ -70,7 +68,6 @@ test('a map that has loaded stays when the connection drops', async () => {
 
 describe('a map that does not load in time', () => {
   beforeEach(async () => {
-    jest.useFakeTimers({ advanceTimers: true });
     await renderWithApp(<SegmentMap segment={hotel} />, { platform: { MapView: PendingMapView } });
     await act(() => jest.advanceTimersByTimeAsync(MAP_LOAD_TIMEOUT_MS));
   });

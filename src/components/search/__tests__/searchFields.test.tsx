@@ -44,9 +44,6 @@ async function pressButton(name: string | RegExp) {
   await act(async () => fireEvent.press(button));
 }
 
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
-
 describe('AirportField', () => {
   it('reports the chosen airport', async () => {
     const { server, onChange } = await openField(AirportField);
