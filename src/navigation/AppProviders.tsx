@@ -1,10 +1,12 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
 
 import { UiProvider } from '../components/ui';
 import { CrashScreen } from '../components/ui/CrashScreen';
 import { useSettings } from '../hooks/useSettings';
+import { i18n } from '../i18n/i18n';
 import { PlatformContext } from '../platform/PlatformContext';
 import type { PlatformServices } from '../platform/services';
 import type { AppRuntime } from '../stores/appRuntime';
@@ -37,7 +39,9 @@ export function AppProviders({
   return (
     <PlatformContext value={platform}>
       <AppRuntimeProvider runtime={runtime}>
-        <ThemedUi>{children}</ThemedUi>
+        <I18nextProvider i18n={i18n}>
+          <ThemedUi>{children}</ThemedUi>
+        </I18nextProvider>
       </AppRuntimeProvider>
     </PlatformContext>
   );
