@@ -10,7 +10,7 @@ from gatefold.auth.schemas import (
     UserSchema,
     UserUpdate,
 )
-from gatefold.auth.sessions import get_current_session, get_current_user, revoke_session
+from gatefold.auth.sessions import get_current_session, get_current_user, get_current_user_id
 
 blueprint = Blueprint("auth", __name__)
 
@@ -36,7 +36,7 @@ def verify_code(json: CodeVerification) -> SignInResult:
 @declare_endpoint()
 def sign_out() -> None:
     """Revoke the session and remove its device token."""
-    revoke_session(get_current_session().id)
+    service.revoke_session(get_current_session().id)
 
 
 @blueprint.get("/me")
@@ -57,4 +57,4 @@ def update_account(json: UserUpdate) -> UserSchema:
 @declare_endpoint(errors=(409,))
 def delete_account() -> None:
     """Delete the account and all of its data; 409 while a payment is in progress."""
-    service.delete_user(get_current_user())
+    service.delete_user(get_current_user_id())

@@ -2,11 +2,12 @@
 
 import logging
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import delete, select
 
 from gatefold.auth.codes import CODE_LIFETIME, consume_code, issue_code
-from gatefold.auth.models import User
+from gatefold.auth.models import User, UserSession
 from gatefold.auth.schemas import (
     MAX_DISPLAY_NAME_LENGTH,
     CodeRequest,
@@ -24,6 +25,7 @@ from gatefold.mail import MailDeliveryError, MailMessage
 from gatefold.messages import DEFAULT_LANGUAGE, format_message
 from gatefold.providers import get_providers
 from gatefold.sync.revisions import increment_revision
+from gatefold.sync.socket import disconnect_sockets
 
 logger = logging.getLogger(__name__)
 
@@ -61,6 +63,12 @@ def sign_in(verification: CodeVerification) -> SignInResult:
     return result
 
 
+def revoke_session(session_id: UUID) -> None:
+    db.session.execute(delete(UserSession).where(UserSession.id == session_id))
+    db.session.commit()
+    disconnect_sockets(session_id)
+
+
 def find_user(email: str) -> User | None:
     return db.session.scalar(select(User).where(User.email == email))
 
@@ -85,9 +93,10 @@ def update_user(user: User, changes: UserUpdate) -> UserSchema:
     return updated_user
 
 
-def delete_user(user: User) -> None:
+def delete_user(user_id: UUID) -> None:
     """Foreign keys cascade to the user's sessions, itinerary, alerts and bookings."""
-    increment_revision(user.id)
-    reject_unsettled_bookings(user.id)
-    db.session.execute(delete(User).where(User.id == user.id))
+    increment_revision(user_id)
+    reject_unsettled_bookings(user_id)
+    db.session.execute(delete(User).where(User.id == user_id))
     db.session.commit()
+    disconnect_sockets(user_id)

@@ -10,7 +10,7 @@ from uuid import UUID, uuid4
 import jwt
 from flask import g, request
 from pydantic import SecretStr
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import bindparam, select, update
 
 from gatefold.auth.models import User, UserSession
 from gatefold.clock import get_current_time
@@ -79,11 +79,6 @@ def authenticate_token(token: str) -> AuthenticatedSession:
         )
         db.session.commit()
     return AuthenticatedSession(session_id, row.user_id, row.revision)
-
-
-def revoke_session(session_id: UUID) -> None:
-    db.session.execute(delete(UserSession).where(UserSession.id == session_id))
-    db.session.commit()
 
 
 def require_session(view: Callable[P, R]) -> Callable[P, R]:

@@ -18,12 +18,20 @@ REDIS_TIMEOUT_SECONDS = 0.5
 MAX_PACKET_BYTES = 4096
 
 
+class DisconnectingRedisManager(RedisManager):  # type: ignore[misc]
+    """Closing a room disconnects its sockets, whichever process holds them."""
+
+    def basic_close_room(self, room: str, namespace: str) -> None:
+        for socket_id, _ in self.get_participants(namespace, room):
+            self.server.disconnect(socket_id, namespace=namespace, ignore_queue=True)
+
+
 def create_socket_server(app: Flask, settings: Settings) -> SocketIO:
     # Redis channels are shared by all of a server's numbered databases, so the name is scoped.
     channel = f"gatefold:{parse_database_url(settings.database_url).database}"
     options: dict[str, Any] = {
         "async_mode": "gevent",
-        "client_manager": RedisManager(
+        "client_manager": DisconnectingRedisManager(
             settings.redis_url,
             channel=channel,
             redis_options={
@@ -51,9 +59,19 @@ def join_user_room(auth: object = None) -> None:
         # An unhandled exception would leave the client connected to no room, with no reply.
         raise SocketRefusedError("service_unavailable") from None
     join_room(str(session.user_id))
+    join_room(str(session.id))
 
 
 def signal_change(user_id: UUID) -> None:
     """Best effort: with Redis down, the Redis manager logs the failure and returns."""
+    _get_socket_server().emit(CHANGED_EVENT, to=str(user_id))
+
+
+def disconnect_sockets(user_or_session_id: UUID) -> None:
+    """Best effort, like `signal_change`. A socket that remains learns only when data changes."""
+    _get_socket_server().close_room(str(user_or_session_id))
+
+
+def _get_socket_server() -> SocketIO:
     socket_server: SocketIO = current_app.extensions["socketio"]
-    socket_server.emit(CHANGED_EVENT, to=str(user_id))
+    return socket_server

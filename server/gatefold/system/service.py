@@ -19,7 +19,7 @@ def get_capabilities() -> Capabilities:
         has_flight_feed=providers.flight_feed is not None,
         has_geocoder=providers.geocoder is not None,
         route_modes=list(get_router().modes),
-        has_sample_offers=providers.offer_provider is None or providers.offer_provider.is_sample,
+        has_sample_offers=providers.offer_provider.is_sample,
         payment_tokenization_url=payment_gateway.tokenization_url if payment_gateway else None,
     )
 

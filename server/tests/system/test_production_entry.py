@@ -86,6 +86,7 @@ def connect_socket(deployment):
         events = Queue()
         clients.append(socketio.Client(reconnection=False))
         clients[-1].on("*", events.put)
+        clients[-1].on("disconnect", lambda _reason: events.put("disconnect"))
         clients[-1].connect(
             deployment.url,
             auth={"token": token},
@@ -97,6 +98,10 @@ def connect_socket(deployment):
     yield connect_with_token
     for client in clients:
         client.disconnect()
+
+
+def get_token(client):
+    return client.environ_base["HTTP_AUTHORIZATION"].removeprefix("Bearer ")
 
 
 def call_api(deployment, account, method, path, **options):
@@ -151,6 +156,31 @@ def test_signal_reaches_only_its_user(app, sign_in, connect_socket, user, other_
     app.extensions["socketio"].emit("sentinel")
 
     assert events.get(timeout=TIMEOUT_SECONDS) == "sentinel"
+
+
+def test_sign_out_in_another_process_disconnects_the_socket(connect_socket, client):
+    events = connect_socket(get_token(client))
+
+    client.post("/auth/sign-out")
+
+    assert events.get(timeout=TIMEOUT_SECONDS) == "disconnect"
+
+
+def test_sign_out_keeps_the_socket_of_another_device(connect_socket, create_client, client, user):
+    events = connect_socket(get_token(create_client(user)))
+
+    client.post("/auth/sign-out")
+    signal_change(user.id)
+
+    assert events.get(timeout=TIMEOUT_SECONDS) == "changed"
+
+
+def test_account_deletion_disconnects_every_device(connect_socket, create_client, client, user):
+    events = connect_socket(get_token(create_client(user)))
+
+    client.delete("/me")
+
+    assert {events.get(timeout=TIMEOUT_SECONDS) for _ in range(2)} == {"changed", "disconnect"}
 
 
 @pytest.mark.parametrize("token", [None, "a.b.c"])
