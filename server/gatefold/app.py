@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from flask import Flask
+from flask import Flask, Response
 from flask_compress import Compress
 from flask_mail import Mail
 from flask_migrate import Migrate
@@ -49,6 +49,7 @@ def create_app(settings: Settings, providers: Providers) -> Flask:
     create_celery(app, settings.redis_url, BEAT_SCHEDULE)
     create_socket_server(app, settings)
 
+    app.after_request(forbid_caching)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
@@ -56,3 +57,9 @@ def create_app(settings: Settings, providers: Providers) -> Flask:
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app
+
+
+def forbid_caching(response: Response) -> Response:
+    """A phone's HTTP cache would otherwise keep a user's data after sign-out."""
+    response.headers["Cache-Control"] = "no-store"
+    return response

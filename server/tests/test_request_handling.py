@@ -73,3 +73,7 @@ def test_unhandled_exception_reveals_no_detail(app, client, monkeypatch):
 
     assert (response.status_code, response.json["code"]) == (500, "internal_server_error")
     assert "internal detail" not in response.text
+
+
+def test_responses_forbid_caching(client):
+    assert client.get("/sync").headers["Cache-Control"] == "no-store"
