@@ -1,5 +1,7 @@
 """gunicorn reads this file from the working directory. Command-line options override it."""
 
+import gc
+
 wsgi_app = "gatefold.wsgi:app"
 bind = "127.0.0.1:8000"
 worker_class = "gevent"
@@ -25,3 +27,5 @@ def post_worker_init(_worker: object) -> None:
 
     install_wait_callback()
     load_search_indexes()
+    # Otherwise every full garbage collection scans the indexes, and stalls a request.
+    gc.freeze()

@@ -14,6 +14,14 @@ from gatefold.flights.flight_key import FlightKey
 from gatefold.flights.models import FlightInfo, TrackedFlight
 from gatefold.flights.poll_schedule import PollSchedule
 
+INSERT_ENTRY = insert(TrackedFlight)
+UPSERT_ENTRY = INSERT_ENTRY.on_conflict_do_update(
+    index_elements=FlightKey._fields,
+    set_={
+        "next_poll_at": func.least(TrackedFlight.next_poll_at, INSERT_ENTRY.excluded.next_poll_at)
+    },
+)
+
 
 def select_subscribers(keys: Collection[FlightKey]) -> Select[FlightInfo]:
     """Select every FlightInfo that has one of `keys`, with its segment."""
@@ -43,14 +51,7 @@ def get_poll_schedule(flight: FlightInfo) -> PollSchedule:
 
 def enqueue_flight(key: FlightKey, poll_at: datetime) -> None:
     """Have `key` polled at `poll_at`, or earlier if another subscriber already needs that."""
-    db.session.connection().execute(
-        insert(TrackedFlight)
-        .values(**key._asdict(), next_poll_at=poll_at)
-        .on_conflict_do_update(
-            index_elements=FlightKey._fields,
-            set_={"next_poll_at": func.least(TrackedFlight.next_poll_at, poll_at)},
-        )
-    )
+    db.session.connection().execute(UPSERT_ENTRY, {**key._asdict(), "next_poll_at": poll_at})
 
 
 def claim_due_flights(limit: int) -> list[FlightKey]:

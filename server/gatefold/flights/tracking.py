@@ -50,7 +50,8 @@ def apply_flight_input(segment: Segment, flight_input: FlightInput) -> None:
     if has_new_times and flight.estimated_departure_at is not None:
         derive_estimates_from_delay(flight)
     _schedule_checkin_reminder(flight)
-    _schedule_poll(flight)
+    if has_new_times or flight.key != previous_key:
+        _schedule_poll(flight)
 
 
 def _has_new_times(segment: Segment) -> bool:

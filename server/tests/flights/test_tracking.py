@@ -1,8 +1,15 @@
 import pytest
 
+from gatefold.flights.tasks import poll_flights
 from gatefold.locations.airports import load_airports
 from tests.factories import build_flight, create_flight, create_trip
-from tests.flights.support import FLIGHT_KEY, list_notifications, poll_next_tick, update_flight
+from tests.flights.support import (
+    FLIGHT_KEY,
+    list_notifications,
+    poll_next_tick,
+    run_task,
+    update_flight,
+)
 
 
 def post_flight(client, **flight):
@@ -108,3 +115,12 @@ def test_key_has_the_local_departure_date(feed, client):
     poll_next_tick(feed)
 
     assert feed.polled_keys == [FLIGHT_KEY]
+
+
+def test_editing_the_notes_causes_no_poll(feed, client, clock, observed_segment):
+    feed.polled_keys.clear()
+
+    update_flight(client, clock, observed_segment, notes="Seat 12A")
+    run_task(poll_flights)
+
+    assert feed.polled_keys == []

@@ -49,6 +49,14 @@ def test_other_text_finds_no_city(name):
     assert find_city(name) is None
 
 
+def test_nearest_city_is_the_closest_of_several_nearby():
+    assert find_nearest_city(Position(lat=38.697, lng=-9.42)).name == "Cascais"
+
+
+def test_nearest_city_is_found_far_from_any():
+    assert find_nearest_city(Position(lat=-60, lng=-68)).name == "Ushuaia"
+
+
 def test_nearest_city_is_found_across_the_antimeridian():
     assert find_nearest_city(Position(lat=-16.5, lng=-179.9)).country_code == "FJ"
 
