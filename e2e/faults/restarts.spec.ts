@@ -43,7 +43,7 @@ async function listCancellationMail(account) {
 async function openTripWithFlight({ page, account, openApp }) {
   const flight = await createTrackedFlight(account);
   await openApp(`/trips/${flight.tripId}`);
-  await expect(page.getByText('Gate B12')).toBeVisible();
+  await expect(page.getByText('Gate B12', { exact: true })).toBeVisible();
   return flight;
 }
 
