@@ -7,6 +7,7 @@ import {
   Banner,
   EmptyState,
   ErrorState,
+  RowGroupSkeleton,
   ScreenHeader,
   ScrollScreen,
   Skeleton,
@@ -66,9 +67,9 @@ function SettingsContent(): ReactNode {
   return (
     <SkeletonGroup>
       <Skeleton width={120} height={22} />
-      <Skeleton height={280} radius="card" />
+      <RowGroupSkeleton rowCount={4} />
       <Skeleton width={90} height={22} />
-      <Skeleton height={92} radius="card" />
+      <RowGroupSkeleton rowCount={1} />
     </SkeletonGroup>
   );
 }

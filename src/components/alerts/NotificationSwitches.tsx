@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { NotificationSettings } from '../../domain/models';
 import type { Tone } from '../../theme';
-import { RowGroup, SectionHeader, SwitchRow, Text, type IconName } from '../ui';
+import { FieldMessage, RowGroup, SectionHeader, SwitchRow, type IconName } from '../ui';
 
 interface SwitchDefinition {
   name: keyof NotificationSettings;
@@ -50,9 +50,7 @@ export function NotificationSwitches({
       <RowGroup>{KIND_SWITCHES.map(renderSwitch)}</RowGroup>
       <SectionHeader variant="overline" title={t('alerts.settings.emailSection')} />
       <RowGroup>{renderSwitch(EMAIL_SWITCH)}</RowGroup>
-      <Text variant="caption" color="textSecondary">
-        {t('alerts.settings.deliveryNote')}
-      </Text>
+      <FieldMessage hint={t('alerts.settings.deliveryNote')} />
     </>
   );
 }

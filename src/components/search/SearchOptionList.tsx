@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { createStyles, sizes } from '../../theme';
-import { ListRow, RowGroup, Skeleton, SkeletonGroup } from '../ui';
-
-const SKELETON_TITLE_WIDTHS = ['70%', '55%', '80%'] as const;
+import { ListRow, RowGroup, RowGroupSkeleton, SkeletonGroup } from '../ui';
 
 export interface SearchOption {
   title: string;
@@ -26,30 +22,9 @@ export function SearchOptionList({ options }: { options: readonly SearchOption[]
 }
 
 export function SearchOptionSkeleton(): ReactNode {
-  const styles = useStyles();
   return (
     <SkeletonGroup>
-      <RowGroup>
-        {SKELETON_TITLE_WIDTHS.map((width) => (
-          <View key={width} style={styles.row}>
-            <Skeleton width={sizes.iconTile} height={sizes.iconTile} radius="field" />
-            <View style={styles.text}>
-              <Skeleton width={width} height={14} />
-              <Skeleton width="40%" height={11} />
-            </View>
-          </View>
-        ))}
-      </RowGroup>
+      <RowGroupSkeleton rowCount={3} />
     </SkeletonGroup>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm + spacing.xxs,
-  },
-  text: { flex: 1, gap: spacing.sm },
-}));

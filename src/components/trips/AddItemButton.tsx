@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { SegmentType } from '../../domain/models';
-import { createStyles } from '../../theme';
 import { SegmentTypeIcon } from '../segments/SegmentTypeIcon';
-import { Button, ListRow, Sheet, useBottomInset } from '../ui';
+import { Button, ListRow, ScreenFooter, Sheet } from '../ui';
 
 const SEGMENT_TYPES: SegmentType[] = ['flight', 'hotel', 'car', 'taxi'];
 
@@ -18,9 +17,7 @@ interface AddItemButtonProps {
 /** The "Add item" button and its picker, which opens the editor of the chosen type. */
 export function AddItemButton({ tripId, isInitiallyOpen = false }: AddItemButtonProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
-  const bottomInset = useBottomInset();
   const [isPickerVisible, setIsPickerVisible] = useState(isInitiallyOpen);
 
   const openEditor = (type: SegmentType) => {
@@ -31,13 +28,13 @@ export function AddItemButton({ tripId, isInitiallyOpen = false }: AddItemButton
 
   return (
     <>
-      <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+      <ScreenFooter>
         <Button
           icon="add"
           label={t('trips.addItem.title')}
           onPress={() => setIsPickerVisible(true)}
         />
-      </View>
+      </ScreenFooter>
       <Sheet
         isVisible={isPickerVisible}
         title={t('trips.addItem.title')}
@@ -58,7 +55,3 @@ export function AddItemButton({ tripId, isInitiallyOpen = false }: AddItemButton
     </>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
-}));

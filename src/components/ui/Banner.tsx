@@ -39,7 +39,7 @@ export function Banner({
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
-  useAnnouncement(isAlert ? title : undefined);
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('\n') : undefined);
   return (
     <View style={[styles.banner, styles[size], { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={size === 'prominent' ? 24 : 20} color={foreground} />}

@@ -1,17 +1,18 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { TabParamList } from '../../navigation/params';
-import { createStyles, sizes, useTheme } from '../../theme';
+import { createStyles, sizes } from '../../theme';
+import { BottomFade } from './BottomFade';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTabBarOffset } from './useBottomInset';
 
 const TAB_ICONS = { Trips: 'airplane', Book: 'ticket', More: 'grid' } as const;
+const FADE_HEIGHT = 24;
 
 interface TabButtonProps {
   name: keyof TabParamList;
@@ -49,7 +50,6 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactNode {
 
 export function BottomNavigationBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const bottom = useTabBarOffset();
 
   function selectTab({ key, name, params }: (typeof state.routes)[number]): void {
@@ -59,11 +59,7 @@ export function BottomNavigationBar({ state, navigation }: BottomTabBarProps): R
 
   return (
     <>
-      <LinearGradient
-        colors={[colors.backgroundClear, colors.background]}
-        locations={[0, 0.6]}
-        style={[styles.fade, { height: bottom + sizes.tabBar }]}
-      />
+      <BottomFade fadeHeight={FADE_HEIGHT} solidHeight={bottom + sizes.tabBar - FADE_HEIGHT / 3} />
       <View role="tablist" style={[styles.bar, { bottom }]}>
         {state.routes.map((route, index) => (
           <TabButton
@@ -79,8 +75,6 @@ export function BottomNavigationBar({ state, navigation }: BottomTabBarProps): R
 }
 
 const useStyles = createStyles(({ colors, spacing, radii, elevation }) => ({
-  // Hides the content that scrolls through the gap below the bar.
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.gutter,

@@ -1,13 +1,14 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-import { createStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Screen, useContentStyle } from './Screen';
+import { ScreenFooter } from './ScreenFooter';
 import { useBottomInset } from './useBottomInset';
 
 interface FormScreenProps {
@@ -28,7 +29,6 @@ export function FormScreen({
   scrollRef,
   children,
 }: FormScreenProps): ReactNode {
-  const styles = useStyles();
   const contentStyle = useContentStyle();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -44,24 +44,13 @@ export function FormScreen({
       </KeyboardAwareScrollView>
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottomInset - spacing.md }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: bottomInset }]}
-          >
+          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
-          </View>
+          </ScreenFooter>
         </KeyboardStickyView>
       )}
     </Screen>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  contentAboveFooter: { paddingBottom: spacing.lg },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    backgroundColor: colors.background,
-  },
-}));
+const styles = StyleSheet.create({ contentAboveFooter: { paddingBottom: spacing.lg } });

@@ -7,7 +7,7 @@ import { FieldFrame, useFieldStyles } from './FieldFrame';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { DISABLED_OPACITY, Touchable } from './Touchable';
 
 const TRACK_WIDTH = 50;
 const THUMB_SIZE = 26;
@@ -52,7 +52,7 @@ export function SwitchRow({
       accessibilityHint={description}
       isDisabled={isDisabled}
       onPress={() => onChange(!value)}
-      style={variant === 'field' ? fieldStyles.content : styles.row}
+      style={[variant === 'field' ? fieldStyles.content : styles.row, styles.opaque]}
     >
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={fieldStyles.text}>
@@ -63,7 +63,7 @@ export function SwitchRow({
           </Text>
         )}
       </View>
-      <View style={[styles.track, value && styles.trackOn]}>
+      <View style={[styles.track, value && styles.trackOn, isDisabled && styles.trackDisabled]}>
         <Animated.View style={[styles.thumb, thumbPosition]} />
       </View>
     </Touchable>
@@ -79,6 +79,8 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes, elevation }) =>
     gap: spacing.md,
     paddingVertical: spacing.sm + spacing.xxs,
   },
+  // A disabled row dims only its switch, so that the setting can still be read.
+  opaque: { opacity: 1 },
   track: {
     width: TRACK_WIDTH,
     padding: THUMB_INSET,
@@ -86,6 +88,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes, elevation }) =>
     backgroundColor: colors.border,
   },
   trackOn: { backgroundColor: colors.accent },
+  trackDisabled: { opacity: DISABLED_OPACITY },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

@@ -7,6 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+export const DISABLED_OPACITY = 0.45;
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
   isDisabled?: boolean;
   /** Ignores presses without dimming the control. */
@@ -26,7 +28,7 @@ export function Touchable({
       role="button"
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [isDisabled && styles.disabled, style, pressed && styles.pressed]}
       {...pressableProps}
     />
   );
@@ -34,5 +36,5 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.7 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });
