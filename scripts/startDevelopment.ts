@@ -15,6 +15,7 @@ if (!existsSync('server/.venv')) {
   process.exit(1);
 }
 
+console.log('Preparing the database…');
 const preparation = spawnSync(`${SERVER_COMMAND} prepare`, { shell: true, stdio: 'inherit' });
 if (preparation.status !== 0) process.exit(1);
 

@@ -7,6 +7,7 @@ from urllib.parse import urlsplit
 
 import click
 from flask_migrate import upgrade
+from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from dev.app import create_development_app
@@ -31,7 +32,11 @@ def cli() -> None:
 @click.option("--reset", is_flag=True, help="Drop the database first.")
 def prepare_database(reset: bool) -> None:
     """Create and migrate the database, and load the demo account once."""
-    settings = load_development_settings()
+    try:
+        settings = load_development_settings()
+    except ValidationError as error:
+        problem = error.errors()[0]
+        sys.exit(f"{str(problem['loc'][0]).upper()} is invalid: {problem['msg']}")
     if not is_redis_reachable(settings.redis_url):
         address = urlsplit(settings.redis_url).netloc.rpartition("@")[2]
         sys.exit(f"Cannot reach Redis at {address}: start it, or set REDIS_URL=redis://HOST:PORT/0")

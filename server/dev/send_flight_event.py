@@ -1,7 +1,6 @@
 """Changes a saved flight in the scripted feed of a running dev server."""
 
 import argparse
-import os
 import sys
 import time
 from datetime import date
@@ -9,6 +8,7 @@ from typing import Any
 
 import requests
 
+from dev.settings import DevelopmentEnvironment
 from gatefold.flights.status import FlightStatus
 
 DEMO_FLIGHT_CODE = "TP573"
@@ -71,7 +71,7 @@ def matches_arguments(flight: dict[str, str], arguments: argparse.Namespace) -> 
 
 
 def call_api(method: str, path: str, body: dict[str, Any] | None = None) -> requests.Response:
-    url = f"http://127.0.0.1:{os.environ.get('API_PORT', '8000')}{path}"
+    url = f"http://127.0.0.1:{DevelopmentEnvironment().api_port}{path}"
     try:
         response = requests.request(method, url, json=body, timeout=REQUEST_TIMEOUT_SECONDS)
     except requests.RequestException:
