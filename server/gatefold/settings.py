@@ -49,6 +49,8 @@ class Settings(BaseSettings):
             raise ValueError(
                 "PAYMENT_GATEWAY_URL requires OFFER_PROVIDER_URL; sample offers cannot be sold"
             )
+        if self.payment_gateway_url and not self.payment_gateway_url.startswith("https://"):
+            raise ValueError("PAYMENT_GATEWAY_URL must use https; the app sends card details to it")
         if self.offer_provider_url and not self.offer_provider_api_key:
             raise ValueError("OFFER_PROVIDER_URL requires OFFER_PROVIDER_API_KEY")
         if self.payment_gateway_url and not self.payment_gateway_api_key:

@@ -6,7 +6,10 @@ import { BookingOfflineNotice } from '../components/booking/BookingNotices';
 import { OfferHeading } from '../components/booking/OfferHeading';
 import { OfferItinerary } from '../components/booking/OfferItinerary';
 import { PaymentSheet } from '../components/booking/PaymentSheet';
-import { PaymentStatusBanner } from '../components/booking/PaymentStatusBanner';
+import {
+  DuplicateBookingBanner,
+  PaymentStatusBanner,
+} from '../components/booking/PaymentStatusBanner';
 import { TotalRow } from '../components/booking/TotalRow';
 import { TravellerFields } from '../components/booking/TravellerFields';
 import { TripPickerRow } from '../components/booking/TripPickerRow';
@@ -67,17 +70,14 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
         <Banner
           icon="information-circle"
           title={t('booking.checkout.unsupported.title')}
-          message={t('booking.checkout.unsupported.message')}
+          message={
+            isSample
+              ? t('booking.checkout.unsupported.sampleMessage')
+              : t('booking.checkout.unsupported.message')
+          }
         />
       )}
-      {checkout.isDuplicate && (
-        <Banner
-          tone="warning"
-          icon="warning"
-          title={t('booking.checkout.duplicate.title')}
-          message={t('booking.checkout.duplicate.message')}
-        />
-      )}
+      {checkout.isDuplicate && <DuplicateBookingBanner />}
       <RowGroup>
         <OfferHeading details={details} />
         <OfferItinerary details={details} />

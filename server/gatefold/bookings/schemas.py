@@ -86,6 +86,10 @@ class BookingInput(InputSchema):
         max_length=MAX_TRAVELLER_COUNT,
         description="Every passenger of a flight; the lead traveller of a hotel or taxi",
     )
+    allows_duplicate: bool = Field(
+        default=False,
+        description="Book even if a pending or paid booking has the same details",
+    )
 
 
 class BookingSchema(Schema):

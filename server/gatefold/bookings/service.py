@@ -2,7 +2,7 @@ import logging
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from gatefold.bookings.errors import (
     BookingFailureCode,
@@ -43,12 +43,12 @@ def get_booking(user_id: UUID, booking_id: UUID) -> Booking:
 
 def book_offer(user_id: UUID, booking_input: BookingInput) -> Booking:
     """Pay for an offer. A repeated idempotency key returns the first booking as it now stands."""
-    get_payment_gateway()
     revision = increment_revision(user_id)
     if repeated_booking := find_repeated_booking(user_id, booking_input):
         db.session.rollback()
         return repeated_booking
 
+    get_payment_gateway()
     # The booking commits before any provider call, so that the worker can finish it after a crash.
     booking = create_pending_booking(user_id, booking_input, revision)
     db.session.add(booking)
@@ -91,6 +91,18 @@ def find_repeated_booking(user_id: UUID, booking_input: BookingInput) -> Booking
     return booking
 
 
+def reject_duplicate_booking(offer: Offer) -> None:
+    """Raise 409 if the user has already booked the offer's details, under any idempotency key."""
+    is_duplicate = exists().where(
+        Booking.user_id == offer.user_id,
+        Booking.state.in_([BookingState.PENDING, BookingState.PAID]),
+        Booking.details == offer.details,
+    )
+    if db.session.scalar(select(is_duplicate)):
+        message = f"A pending or paid booking has the details of offer {offer.id}"
+        raise ApiError(409, "duplicate_booking", message)
+
+
 def create_pending_booking(user_id: UUID, booking_input: BookingInput, revision: int) -> Booking:
     offer = db.session.get(Offer, booking_input.offer_id)
     if offer is None or offer.user_id != user_id:
@@ -103,6 +115,8 @@ def create_pending_booking(user_id: UUID, booking_input: BookingInput, revision:
     name_count = details.passenger_count if isinstance(details, FlightDetails) else 1
     if len(booking_input.traveller_names) != name_count:
         raise FieldError("travellerNames", "wrong_count", f"must have {name_count} item(s)")
+    if not booking_input.allows_duplicate:
+        reject_duplicate_booking(offer)
 
     now = get_current_time()
     return Booking(

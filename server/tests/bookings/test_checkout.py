@@ -3,7 +3,11 @@ from threading import Barrier
 
 import pytest
 
-from gatefold.bookings.errors import BookingFailureCode, BookingRefusedError
+from gatefold.bookings.errors import (
+    BookingFailureCode,
+    BookingRefusedError,
+    ProviderUnavailableError,
+)
 from gatefold.bookings.models import Booking
 from gatefold.database import db
 from gatefold.flights.models import TrackedFlight
@@ -111,6 +115,44 @@ def test_concurrent_requests_with_one_key_make_one_charge(app, client, gateway):
     assert len(booking_ids) == 1
     assert (len(gateway.authorizations), gateway.capture_count) == (1, 1)
     assert len(list_segments(client)) == 1
+
+
+def test_paid_flight_is_not_charged_again_from_a_new_search(client, gateway):
+    create_booking(client)
+
+    response = client.post("/bookings", json=build_booking(client))
+
+    assert (response.status_code, response.json["code"]) == (409, "duplicate_booking")
+    assert len(gateway.authorizations) == 1
+
+
+def test_pending_flight_is_not_charged_again_from_a_new_search(client, hooks):
+    hooks.add_failure("after", "authorize", ProviderUnavailableError())
+    create_booking(client)
+
+    response = client.post("/bookings", json=build_booking(client))
+
+    assert response.json["code"] == "duplicate_booking"
+
+
+def test_duplicate_is_booked_when_allowed(client):
+    create_booking(client)
+
+    assert create_booking(client, allowsDuplicate=True)["state"] == "paid"
+
+
+def test_another_users_booking_is_not_a_duplicate(client, other_client):
+    create_booking(other_client)
+
+    assert create_booking(client)["state"] == "paid"
+
+
+def test_repeated_request_is_answered_without_a_gateway(client, providers):
+    body = build_booking(client)
+    client.post("/bookings", json=body)
+    providers.payment_gateway = None
+
+    assert client.post("/bookings", json=body).json["state"] == "paid"
 
 
 def test_key_cannot_be_reused_for_another_offer(client):

@@ -35,3 +35,10 @@ def test_gateway_requires_every_other_setting(base_settings, name):
 
     with pytest.raises(ValidationError, match=name.upper()):
         build_settings(base_settings, **other_settings)
+
+
+def test_gateway_must_use_https(base_settings):
+    settings = {**BOOKING_SETTINGS, "payment_gateway_url": "http://gateway.test"}
+
+    with pytest.raises(ValidationError, match="must use https"):
+        build_settings(base_settings, **settings)

@@ -21,7 +21,9 @@ export function BookingSummary({ booking }: { booking: Booking }): ReactNode {
         label={t('booking.travellers', { count: travellerNames.length })}
         value={travellerNames.join(', ')}
       />
-      {trip && <DetailRow label={t('booking.trip')} value={trip.title} />}
+      {trip && booking.state !== 'failed' && (
+        <DetailRow label={t('booking.trip')} value={trip.title} />
+      )}
       <TotalRow total={booking} />
     </RowGroup>
   );

@@ -4,9 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import hotelArtwork from '../../../assets/activities/hotel.webp';
-import parkArtwork from '../../../assets/activities/park.webp';
-import hillTownArtwork from '../../../assets/covers/mediterranean.webp';
-import oldTownArtwork from '../../../assets/covers/old-town.webp';
 import type { HotelDetails } from '../../domain/booking/offers';
 import { calculateDistanceMeters, type Coordinates } from '../../domain/map/geometry';
 import type { Money } from '../../domain/money';
@@ -17,13 +14,13 @@ import { createStyles } from '../../theme';
 import { Card, Icon, Text } from '../ui';
 import { OfferPrice } from './OfferPrice';
 
-const ARTWORK = [hotelArtwork, oldTownArtwork, parkArtwork, hillTownArtwork];
+const ARTWORK_POSITIONS = ['center', 'right', 'left'] as const;
 
 interface HotelOfferCardProps {
   hotel: HotelDetails;
   price: Money;
   cityCenter: Coordinates;
-  /** Offers have no photographs, so neighbouring cards take different illustrations. */
+  /** Offers have no photographs, so neighbouring cards show different parts of one illustration. */
   artworkIndex: number;
   onPress: () => void;
 }
@@ -44,7 +41,8 @@ export function HotelOfferCard({
     <Card padding="compact" onPress={onPress} style={styles.card}>
       <View style={styles.artwork}>
         <Image
-          source={ARTWORK[artworkIndex % ARTWORK.length]}
+          source={hotelArtwork}
+          contentPosition={ARTWORK_POSITIONS[artworkIndex % ARTWORK_POSITIONS.length]}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

@@ -20,6 +20,19 @@ export function PendingPaymentBanner(): ReactNode {
   );
 }
 
+export function DuplicateBookingBanner(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      isAlert
+      tone="warning"
+      icon="warning"
+      title={t('booking.checkout.duplicate.title')}
+      message={t('booking.checkout.duplicate.message')}
+    />
+  );
+}
+
 export function FailedPaymentBanner({ failureCode }: Pick<Booking, 'failureCode'>): ReactNode {
   const { t } = useTranslation();
   const code = failureCode ?? 'provider_unavailable';
@@ -39,6 +52,8 @@ export function PaymentStatusBanner({ status }: { status: PaymentStatus }): Reac
   switch (status.name) {
     case 'pending':
       return <PendingPaymentBanner />;
+    case 'duplicate':
+      return <DuplicateBookingBanner />;
     case 'failed':
       return <FailedPaymentBanner failureCode={status.failureCode} />;
     case 'unanswered':

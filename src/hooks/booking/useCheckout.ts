@@ -6,14 +6,15 @@ import type { City, Trip } from '../../domain/models';
 import { collapseWhitespace } from '../../domain/search/selections';
 import { listActiveTrips } from '../../domain/trips/activeTrips';
 import { useCapabilities } from '../useCapabilities';
-import { useBookings, useItineraryActions, useTrip, useTrips } from '../useItinerary';
+import { useBookings, useTrip, useTrips } from '../useItinerary';
 import { useToday } from '../useNow';
 import { useIsOnline } from '../useSyncStatus';
 import { useCardForm, type CardForm } from './useCardForm';
 import { usePayment, type PaymentStatus } from './usePayment';
+import { useProvisionalTrip } from './useProvisionalTrip';
 import { useTravellerForm, type TravellerForm } from './useTravellerForm';
 
-const EDITABLE_STATUSES: PaymentStatus['name'][] = ['idle', 'failed', 'error'];
+const EDITABLE_STATUSES: PaymentStatus['name'][] = ['idle', 'failed', 'error', 'duplicate'];
 
 /** An offer, with the search and the results that it was chosen from. */
 export interface OfferSelection {
@@ -33,6 +34,7 @@ export interface Checkout {
   /** Undefined for a new trip. */
   trip: Trip | undefined;
   selectTrip: (tripId: string | undefined) => void;
+  /** The device knew of a booking of the same details when Checkout opened. */
   isDuplicate: boolean;
   travellerForm: TravellerForm;
   cardForm: CardForm;
@@ -51,7 +53,6 @@ function usePaymentAvailability(): PaymentAvailability {
 
 export function useCheckout({ offer, destination, ...selection }: OfferSelection): Checkout {
   const tokenizationUrl = useCapabilities()?.paymentTokenizationUrl;
-  const { saveTrip } = useItineraryActions();
   const trips = listActiveTrips(useTrips(), useToday());
   const bookings = useBookings();
   const [isDuplicate] = useState(() => isAlreadyBooked(bookings, offer.details));
@@ -64,12 +65,10 @@ export function useCheckout({ offer, destination, ...selection }: OfferSelection
   const travellerForm = useTravellerForm(offer.details);
   const cardForm = useCardForm();
   const payment = usePayment();
+  const createTrip = useProvisionalTrip(payment.status);
 
-  // A new trip becomes the selected one, so that a retry after a decline does not create another.
   async function resolveTripId(): Promise<string> {
-    const id = trip?.id ?? (await saveTrip(createTripDraft(offer.details, destination)));
-    setTripId(id);
-    return id;
+    return trip?.id ?? createTrip(createTripDraft(offer.details, destination));
   }
 
   const submitPayment = cardForm.handleSubmit((card) => {
@@ -78,6 +77,7 @@ export function useCheckout({ offer, destination, ...selection }: OfferSelection
     payment.submitPayment({
       offerId: offer.id,
       travellerNames,
+      allowsDuplicate: isDuplicate || payment.status.name === 'duplicate',
       card,
       tokenizationUrl,
       resolveTripId,

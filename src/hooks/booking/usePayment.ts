@@ -13,11 +13,22 @@ import { useItineraryActions } from '../useItinerary';
 
 const POLL_INTERVAL_MS = 2000;
 
+/** The API answers with these only if the key has no booking. Any other error proves nothing. */
+const NO_BOOKING_ERROR_CODES = [
+  'booking_unavailable',
+  'duplicate_booking',
+  'not_found',
+  'offer_not_found',
+  'validation_failed',
+];
+
 type BookingInput = Schemas['BookingInput'];
 
 export interface PaymentOrder {
   offerId: string;
   travellerNames: string[];
+  /** The user has been told that the same details are already booked. */
+  allowsDuplicate: boolean;
   card: CardDetails;
   /** Absolute, or a path on the API. */
   tokenizationUrl: string;
@@ -32,6 +43,8 @@ export type PaymentStatus =
   /** The server is still waiting for the gateway. */
   | { name: 'pending' }
   | { name: 'offerExpired' }
+  /** The server has a pending or paid booking of the same details, and made no other. */
+  | { name: 'duplicate' }
   | { name: 'failed'; failureCode: Booking['failureCode'] }
   /** The attempt ended before a booking was made. */
   | { name: 'error'; error: unknown }
@@ -89,9 +102,7 @@ export function usePayment(): {
       return booking;
     },
     onError: (error) => {
-      const isRefused =
-        isApiError(error) && (error.isRefusal || error.code === 'booking_unavailable');
-      if (isRefused) setUnansweredInput(null);
+      if (NO_BOOKING_ERROR_CODES.some((code) => isApiError(error, code))) setUnansweredInput(null);
     },
     onSettled: () => {
       isInFlight.current = false;
@@ -105,6 +116,7 @@ export function usePayment(): {
     if (!mutation.isError) return { name: 'idle' };
     if (unansweredInput) return { name: 'unanswered' };
     if (isApiError(mutation.error, 'offer_not_found')) return { name: 'offerExpired' };
+    if (isApiError(mutation.error, 'duplicate_booking')) return { name: 'duplicate' };
     return { name: 'error', error: mutation.error };
   }
 
