@@ -1,12 +1,12 @@
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Coordinates } from '../domain/map/geometry';
-import type { Schemas, Trip } from '../domain/models';
+import type { Schemas, Segment, Trip } from '../domain/models';
+import { isEditInTrip } from '../domain/sync/edits';
 import { HOUR_MS } from '../domain/time';
 import { unwrapResponse } from '../services/api/apiClient';
 import { useApi } from './useApi';
-import { useTripSegments } from './useItinerary';
-import { useHasPendingEdit } from './useSyncStatus';
+import { useItinerary, useTripSegments } from './useItinerary';
 
 export function useForecast(position: Coordinates): UseQueryResult<Schemas['Forecast']> {
   const api = useApi();
@@ -33,17 +33,25 @@ export function useLocalCurrency(countryCode: string | null): string | null {
   return data?.currency ?? null;
 }
 
+/** Geocoding and flight polls change what a ride depends on, but not `updatedAt`. */
+function getSegmentVersion({ updatedAt, lat, flight }: Segment): unknown[] {
+  return [updatedAt, lat, flight?.status, flight?.estimatedDepartureAt, flight?.estimatedArrivalAt];
+}
+
 /** The server derives rides from the trip's segments, so the query waits until it has every edit. */
 export function useSuggestions(trip: Trip): UseQueryResult<Schemas['SuggestionList']> {
   const api = useApi();
-  const editTimes = [trip, ...useTripSegments(trip.id)].map((record) => record.updatedAt);
+  const segmentVersions = useTripSegments(trip.id).map(getSegmentVersion);
+  const hasUnsentEdit = useItinerary(({ pendingEdits }) =>
+    pendingEdits.some((edit) => isEditInTrip(edit, trip.id)),
+  );
   return useQuery({
-    queryKey: ['suggestions', trip.id, editTimes],
+    queryKey: ['suggestions', trip.id, trip.updatedAt, segmentVersions],
     queryFn: ({ signal }) =>
       unwrapResponse(
         api.GET('/trips/{id}/suggestions', { params: { path: { id: trip.id } }, signal }),
       ),
-    enabled: !useHasPendingEdit(trip.id),
+    enabled: !hasUnsentEdit,
     placeholderData: keepPreviousData,
   });
 }

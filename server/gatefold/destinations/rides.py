@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from gatefold.destinations.schemas import RideStop, SuggestedRide
+from gatefold.flights.status import FlightStatus
 from gatefold.locations.geometry import calculate_distance_meters, is_in_local_area
 from gatefold.trips.models import Segment, SegmentType
 
@@ -21,24 +22,28 @@ MIN_RIDE_METERS = 1000
 def list_rides(segments: Sequence[Segment]) -> Iterator[SuggestedRide]:
     """Yield rides between a hotel and an airport or rental agency, in the order of `segments`."""
     hotels = [segment for segment in segments if segment.type is SegmentType.HOTEL]
-    transports = [segment for segment in segments if segment.type is not SegmentType.HOTEL]
+    transports = [
+        segment
+        for segment in segments
+        if segment.type is not SegmentType.HOTEL and not _is_cancelled(segment)
+    ]
     for segment in transports:
         if segment.type is SegmentType.TAXI:
             continue
         others = [other for other in transports if other is not segment]
 
         start = get_start_stop(segment)
+        start_at = _get_expected_start(segment)
         lead_time = BEFORE_DEPARTURE if segment.type is SegmentType.FLIGHT else BEFORE_CAR_PICKUP
-        if start and (hotel := _find_hotel_stop(hotels, others, start, segment.start_at)):
-            pickup_at = (segment.start_at - lead_time).astimezone(ZoneInfo(segment.start_time_zone))
-            yield SuggestedRide(pickup=hotel, drop_off=start, pickup_at=pickup_at)
+        if start and (hotel := _find_hotel_stop(hotels, others, start, start_at)):
+            yield _create_ride(hotel, start, start_at - lead_time, segment.start_time_zone)
 
         airport = _get_arrival_stop(segment)
-        if not (airport and segment.end_at and segment.end_time_zone):
+        end_at = _get_expected_end(segment)
+        if not (airport and end_at and segment.end_time_zone):
             continue
-        if hotel := _find_hotel_stop(hotels, others, airport, segment.end_at):
-            pickup_at = (segment.end_at + AFTER_LANDING).astimezone(ZoneInfo(segment.end_time_zone))
-            yield SuggestedRide(pickup=airport, drop_off=hotel, pickup_at=pickup_at)
+        if hotel := _find_hotel_stop(hotels, others, airport, end_at):
+            yield _create_ride(airport, hotel, end_at + AFTER_LANDING, segment.end_time_zone)
 
 
 def get_start_stop(segment: Segment) -> RideStop | None:
@@ -47,6 +52,29 @@ def get_start_stop(segment: Segment) -> RideStop | None:
     address = segment.address or segment.title
     name = address if segment.type is SegmentType.FLIGHT else segment.title
     return RideStop(name=name, address=address, lat=segment.lat, lng=segment.lng)
+
+
+def _create_ride(
+    pickup: RideStop, drop_off: RideStop, pickup_at: datetime, time_zone: str
+) -> SuggestedRide:
+    return SuggestedRide(
+        pickup=pickup,
+        drop_off=drop_off,
+        pickup_at=pickup_at.astimezone(ZoneInfo(time_zone)),
+        pickup_time_zone=time_zone,
+    )
+
+
+def _is_cancelled(segment: Segment) -> bool:
+    return segment.flight is not None and segment.flight.status is FlightStatus.CANCELLED
+
+
+def _get_expected_start(segment: Segment) -> datetime:
+    return (segment.flight.estimated_departure_at if segment.flight else None) or segment.start_at
+
+
+def _get_expected_end(segment: Segment) -> datetime | None:
+    return (segment.flight.estimated_arrival_at if segment.flight else None) or segment.end_at
 
 
 def _get_arrival_stop(segment: Segment) -> RideStop | None:

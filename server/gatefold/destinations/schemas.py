@@ -68,6 +68,7 @@ class SuggestedRide(Schema):
     pickup: RideStop
     drop_off: RideStop
     pickup_at: datetime.datetime = Field(description="With the offset of the pickup's zone")
+    pickup_time_zone: str
 
 
 class Suggestion(Schema):

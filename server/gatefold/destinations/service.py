@@ -3,9 +3,10 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from gatefold.bookings.currency import get_country_currency
-from gatefold.bookings.samples.prices import convert_euros
+from gatefold.bookings.samples.prices import approximate_price, convert_euros
 from gatefold.bookings.samples.taxi_fares import estimate_taxi_fare
 from gatefold.clock import get_current_time
 from gatefold.database import db
@@ -55,7 +56,10 @@ def list_suggestions(user_id: UUID, trip_id: UUID) -> SuggestionList:
     """Return the nearest sight, the next rides, then the other sights."""
     trip = get_trip(user_id, trip_id)
     segments = db.session.scalars(
-        select(Segment).where(Segment.trip_id == trip_id).order_by(Segment.start_at)
+        select(Segment)
+        .options(joinedload(Segment.flight))
+        .where(Segment.trip_id == trip_id)
+        .order_by(Segment.start_at)
     ).all()
     now = get_current_time()
     rides = [ride for ride in list_rides(segments) if ride.pickup_at > now][:MAX_RIDE_COUNT]
@@ -100,6 +104,6 @@ def _describe_ride(ride: SuggestedRide) -> Suggestion:
         lat=ride.drop_off.lat,
         lng=ride.drop_off.lng,
         distance_meters=round(distance_meters),
-        price_hint=PriceHint.model_validate(fare),
+        price_hint=PriceHint.model_validate(approximate_price(fare)),
         ride=ride,
     )

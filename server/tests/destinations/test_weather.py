@@ -61,3 +61,7 @@ def test_provider_failure_is_reported_as_weather_unavailable(client, providers):
 
 def test_country_has_its_currency(client):
     assert client.get("/country?countryCode=jp").json["currency"] == "JPY"
+
+
+def test_national_currency_precedes_a_foreign_legal_tender(client):
+    assert client.get("/country?countryCode=NA").json["currency"] == "NAD"

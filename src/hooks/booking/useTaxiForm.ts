@@ -35,6 +35,7 @@ export interface TaxiRequest {
   pickup?: TaxiStop;
   dropOff?: TaxiStop;
   pickupAt?: Timestamp;
+  pickupTimeZone?: string;
 }
 
 export interface TaxiValues {
@@ -57,10 +58,10 @@ function useSuggestedRide(request: TaxiRequest, tripId: string | undefined): Par
   const now = useNow();
   const segments = useTripSegments(tripId);
   const segment = useSegment(request.segmentId) ?? findRideSegment(segments, now);
-  const { pickup, dropOff, pickupAt } = request;
+  const { pickup, dropOff, pickupAt, pickupTimeZone = null } = request;
   if (segment && !pickup && !dropOff) return suggestRide(segments, segment, now);
   return {
-    pickup: pickup && fromTaxiStop(pickup),
+    pickup: pickup && { ...fromTaxiStop(pickup), timeZone: pickupTimeZone },
     dropOff: dropOff && fromTaxiStop(dropOff),
     pickupAt: pickupAt ? toEpochMs(pickupAt) : undefined,
   };

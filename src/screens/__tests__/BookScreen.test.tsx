@@ -8,7 +8,7 @@ import {
   FRANKFURT_AIRPORT,
   LISBON_AIRPORT,
 } from '../../testing/bookingFactories';
-import { buildFlight, buildSegment, buildTrip } from '../../testing/factories';
+import { buildFlight, buildSegment, buildTrip, TRIP_ID } from '../../testing/factories';
 import { FakeServer } from '../../testing/FakeServer';
 import { freezeClock } from '../../testing/freezeClock';
 import { renderScreen, type RenderOptions } from '../../testing/renderWithApp';
@@ -150,6 +150,21 @@ test('prices a taxi from the airport to the hotel in local time', async () => {
     pickupDate: '2027-05-10',
     pickupTime: '16:30',
   });
+});
+
+test("a suggested ride keeps its pickup's local time outside the destination's zone", async () => {
+  const ride = {
+    tripId: TRIP_ID,
+    pickup: { name: 'Airport hotel', address: 'Frankfurt', lat: 50.05, lng: 8.59 },
+    dropOff: { ...FRANKFURT_AIRPORT, address: 'Frankfurt' },
+    pickupAt: '2027-05-10T10:35:00+02:00',
+    pickupTimeZone: 'Europe/Berlin',
+  };
+
+  await renderScreen('TaxiBooking', ride, { server, trips: [buildTrip()] });
+
+  await screen.findByText('No taxis for this ride');
+  expect(getLastQuery('GET /offers/taxis')?.pickupTime).toBe('10:35');
 });
 
 test('a pickup time that has passed is a field error', async () => {

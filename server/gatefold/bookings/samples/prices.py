@@ -47,3 +47,10 @@ def convert_euros(euros: float, country_code: str) -> SamplePrice:
     amount = float(f"{euros * UNITS_PER_EURO[currency]:.3g}")
     exponent = Currency(currency).exponent or 0
     return SamplePrice(amount_minor=round(amount * 10**exponent), currency=currency)
+
+
+def approximate_price(price: SamplePrice) -> SamplePrice:
+    """Round `price` to two significant digits and to at least one whole unit."""
+    minor_units_per_unit = 10 ** (Currency(price.currency).exponent or 0)
+    units = round(float(f"{price.amount_minor / minor_units_per_unit:.2g}"))
+    return SamplePrice(amount_minor=max(units, 1) * minor_units_per_unit, currency=price.currency)
