@@ -5,6 +5,7 @@ import { renameTrip } from '../support/tripEditor';
 import { APP_API_URL, runDeployment } from './deployment';
 
 const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   services: [
     ({}, provide) => runDeployment(provide),
     { scope: 'worker', auto: true, timeout: 300_000 },
