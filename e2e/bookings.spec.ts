@@ -155,6 +155,34 @@ test('a lost response makes one booking', async ({ page, account, openApp }) => 
   expect(await listBookings(account)).toHaveLength(1);
 });
 
+test('a restart after a lost response does not charge again unasked', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await createLisbonTrip(account);
+  await dropPaymentResponse(page);
+  await openApp('/book');
+  await searchPrefilledFlights(page);
+  await getOfferCards(page).first().click();
+  await openPaymentSheet(page);
+  // The device does not learn of the booking, so only the server can refuse the second payment.
+  await page.route('**/sync*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), bookings: [] } });
+  });
+  await submitCard(page, APPROVED_CARD);
+  await expect(page.getByText('We lost the connection')).toBeVisible();
+
+  await openApp('/book');
+  await searchPrefilledFlights(page);
+  await payForFirstOffer(page, APPROVED_CARD);
+
+  await expect(page.getByText("You've already booked this")).toBeVisible();
+  expect(await listBookings(account)).toHaveLength(1);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
 test('"Find another flight" searches the route of a cancelled flight', async ({
   page,
   account,

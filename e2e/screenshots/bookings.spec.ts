@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { getDateFromToday } from '../support/Account';
 import {
   APPROVED_CARD,
@@ -102,7 +104,7 @@ test('booking a taxi', async ({ page, account, openApp, capture }) => {
   await capture('booking-confirmation-taxi');
 });
 
-test('the booking list', async ({ page, account, openApp, capture }) => {
+test('the booking list', async ({ page, context, account, openApp, capture }) => {
   const { trip } = await createLisbonTrip(account);
   await openApp('/more');
   await page.getByRole('button', { name: /^Bookings/ }).click();
@@ -142,7 +144,51 @@ test('the booking list', async ({ page, account, openApp, capture }) => {
   await page.getByRole('button', { name: /Cancelled/ }).click();
   await expect(page.getByText('Cancelled by the provider')).toBeVisible();
   await capture('booking-cancelled');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /Failed/ }).click();
+  await expect(page.getByText('Your card was declined')).toBeVisible();
+  await capture('booking-failed');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /Confirming/ }).click();
+  await expect(page.getByText('Confirming your payment')).toBeVisible();
+  await capture('booking-pending');
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+
+  await context.setOffline(true);
+  await expect(page.getByText(/^Offline – last updated/).last()).toBeVisible();
+  await capture('bookings-offline');
+});
+
+test('the booking list before the first sync', async ({ page, context, openApp, capture }) => {
+  const failure = { status: 500, headers, json: { code: 'internal_error', message: '' } };
+  const heldSyncs: Route[] = [];
+  await page.route('**/sync*', (route) => void heldSyncs.push(route));
+  await openApp('/more');
+  await page.getByRole('button', { name: /^Bookings/ }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('bookings-loading');
+
+  await page.route('**/sync*', (route) => route.fulfill(failure));
+  await Promise.all(heldSyncs.map((route) => route.fulfill(failure)));
+  await expect(page.getByText("We couldn't load your bookings.")).toBeVisible();
+  await capture('bookings-error');
+
+  await context.setOffline(true);
+  await expect(page.getByText(/^Your bookings will appear/)).toBeVisible();
+  await capture('bookings-offline-empty');
+});
+
+test('a duplicate booking', async ({ page, account, openApp, capture }) => {
+  await createLisbonTrip(account);
+  await page.route('**/bookings', (route) =>
+    route.fulfill({ status: 409, headers, json: { code: 'duplicate_booking', message: '' } }),
+  );
+  await openApp('/book');
+  await searchPrefilledFlights(page);
+  await payForFirstOffer(page, APPROVED_CARD);
+  await expect(page.getByText("You've already booked this")).toBeVisible();
+  await capture('checkout-duplicate');
 });
 
 test('searches without results', async ({ page, context, account, openApp, capture }) => {

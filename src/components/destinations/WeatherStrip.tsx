@@ -6,6 +6,7 @@ import { toCoordinates, type Coordinates } from '../../domain/map/geometry';
 import type { Schemas, Trip } from '../../domain/models';
 import { useForecast, useLocalCurrency } from '../../hooks/useDestination';
 import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../i18n/format/joinDetails';
 import { createStyles } from '../../theme';
 import { Card, Divider, Icon, IconButton, Skeleton, SkeletonGroup, Text } from '../ui';
 import { WeatherIcon } from './WeatherIcon';
@@ -17,6 +18,7 @@ function WeatherDay({ day }: { day: Schemas['DailyWeather'] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate, formatTemperature } = useFormat();
+  const weekday = formatDate(day.date, 'weekdayShort');
   const high = formatTemperature(day.highCelsius);
   const low = formatTemperature(day.lowCelsius);
   const accessibleName = t('destinations.weather.day', {
@@ -28,7 +30,7 @@ function WeatherDay({ day }: { day: Schemas['DailyWeather'] }): ReactNode {
   return (
     <View accessible role="img" aria-label={accessibleName} style={styles.day}>
       <Text variant="footnote" color="textSecondary">
-        {formatDate(day.date, 'weekdayShort')}
+        {weekday}
       </Text>
       <WeatherIcon icon={day.icon} />
       <View style={styles.temperatures}>
@@ -38,6 +40,22 @@ function WeatherDay({ day }: { day: Schemas['DailyWeather'] }): ReactNode {
         </Text>
       </View>
     </View>
+  );
+}
+
+/** The dates keep the next five weekdays from being read as those of a later trip. */
+function ForecastCaption({ forecast }: { forecast: Schemas['Forecast'] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormat();
+  const firstDay = forecast.items[0];
+  const lastDay = forecast.items.at(-1);
+  return (
+    <Text variant="footnote" color="textSecondary">
+      {joinDetails(
+        firstDay && lastDay && formatDateRange(firstDay.date, lastDay.date),
+        forecast.isSample ? t('destinations.sampleData') : null,
+      )}
+    </Text>
   );
 }
 
@@ -51,11 +69,7 @@ function Forecast({ city, position }: { city: string; position: Coordinates }): 
         <Text role="heading" variant="label">
           {t('destinations.weather.title', { city })}
         </Text>
-        {forecast?.isSample && (
-          <Text variant="footnote" color="textSecondary">
-            {t('destinations.sampleData')}
-          </Text>
-        )}
+        {forecast && <ForecastCaption forecast={forecast} />}
       </View>
       {forecast && (
         <View style={styles.days}>

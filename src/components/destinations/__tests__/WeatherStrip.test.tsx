@@ -37,7 +37,13 @@ test('temperatures follow the unit of the device', async () => {
 test('sample weather is labelled', async () => {
   await renderStrip();
 
-  expect(await screen.findByText('Sample data')).toBeOnTheScreen();
+  expect(await screen.findByText(/Sample data$/)).toBeOnTheScreen();
+});
+
+test('the heading names the dates of the forecast', async () => {
+  await renderStrip();
+
+  expect(await screen.findByText(/^10\sMay/)).toBeOnTheScreen();
 });
 
 test('a failure shows "Weather unavailable"', async () => {
