@@ -25,7 +25,7 @@ export function SearchFormLayout({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
-    <ScrollView contentContainerStyle={useContentStyle()}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useContentStyle()}>
       <BookingOfflineNotice />
       {children}
       <Button icon="search" label={submitLabel} isDisabled={!isOnline} onPress={onSubmit} />

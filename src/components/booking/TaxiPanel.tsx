@@ -43,7 +43,7 @@ export function TaxiPanel({ isVisible = true, request }: TaxiPanelProps): ReactN
 
   if (!isVisible) return null;
   return (
-    <ScrollView contentContainerStyle={contentStyle}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
       <BookingOfflineNotice />
       {search && isOnline && <RoutePreviewMap from={search.pickup} to={search.dropOff} />}
       {!search && isOnline && <TaxiIntroduction />}

@@ -59,7 +59,7 @@ export function RoutePanel({
       backgroundStyle={styles.background}
       onChange={setSnapIndex}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View style={[styles.content, { paddingBottom: bottomPadding }]}>
           <View
             onLayout={({ nativeEvent: { layout } }) =>
