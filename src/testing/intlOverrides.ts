@@ -1,4 +1,7 @@
+import { freezeClock } from './freezeClock';
+
 const { DateTimeFormat } = Intl;
+let zoneChangeCount = 0;
 
 afterEach(() => {
   Intl.DateTimeFormat = DateTimeFormat;
@@ -17,7 +20,12 @@ export function forceHourCycle(hourCycle: 'h12' | 'h24'): void {
   overrideOptions((options) => ({ ...options, hourCycle }));
 }
 
-/** Changes the zone that Intl reports in this test. Date keeps its offset, as it does on Hermes. */
+/**
+ * Changes the zone that Intl reports in this test, and freezes the clock at a new minute, which
+ * expires the cached zone. Date keeps its offset, as it does on Hermes.
+ */
 export function setDeviceTimeZone(timeZone: string): void {
   overrideOptions((options) => ({ timeZone, ...options }));
+  zoneChangeCount += 1;
+  freezeClock(new Date(Date.UTC(2027, 4, 1, 0, zoneChangeCount)).toISOString());
 }

@@ -8,7 +8,10 @@ const LEDGER_FORMAT = z.object({
   /** When each alert was displayed or passed over, in epoch milliseconds. */
   handledAtByKey: z.record(z.string(), z.number()),
   /** The check-in reminders that the system was asked to display. */
-  remindersByKey: z.record(z.string(), z.object({ triggerAt: z.number(), title: z.string() })),
+  remindersByKey: z.record(
+    z.string(),
+    z.object({ triggerAt: z.number(), title: z.string(), timeZone: z.string().optional() }),
+  ),
   /** The server's setting, kept so that reminders follow it offline. */
   isReminderEnabled: z.boolean(),
   /** Notifications that were displayed, or read, and that the server may not know about. */

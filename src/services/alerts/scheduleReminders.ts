@@ -1,4 +1,5 @@
 import { listCheckinReminders } from '../../domain/alerts/checkinReminders';
+import { getDeviceTimeZone } from '../../domain/time';
 import { i18n } from '../../i18n/i18n';
 import type { LedgerData } from './AlertLedger';
 import { describeCheckinReminder } from './alertText';
@@ -16,6 +17,8 @@ export async function scheduleReminders(context: AlertContext): Promise<void> {
   const isEnabled = isPermissionGranted && ledger.data.isReminderEnabled;
   const reminders = listCheckinReminders(isEnabled ? Object.values(records.segments) : [], now);
   const scheduledKeys = await gateway.getScheduledKeys();
+  // On iOS, Notifee stores a trigger as a wall time, which moves when the device changes zone.
+  const timeZone = getDeviceTimeZone();
   const remindersByKey: LedgerData['remindersByKey'] = {};
 
   for (const { key, triggerAt, segment } of reminders) {
@@ -26,10 +29,11 @@ export async function scheduleReminders(context: AlertContext): Promise<void> {
       continue;
     }
     const { title, body } = describeCheckinReminder(i18n.t, segment);
-    if (!scheduledKeys.includes(key) || storedReminder?.title !== title) {
+    const isUnchanged = storedReminder?.title === title && storedReminder.timeZone === timeZone;
+    if (!scheduledKeys.includes(key) || !isUnchanged) {
       await gateway.schedule(ledger.userId, { key, segmentId: segment.id, title, body }, triggerAt);
     }
-    remindersByKey[key] = { triggerAt, title };
+    remindersByKey[key] = { triggerAt, title, timeZone };
   }
 
   for (const key of scheduledKeys) {

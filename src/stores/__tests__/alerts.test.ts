@@ -3,6 +3,7 @@ import { getCheckinKey } from '../../domain/alerts/checkinReminders';
 import { applyLanguage } from '../../i18n/i18n';
 import { createTestRuntime } from '../../testing/createTestRuntime';
 import { buildFlight, buildTrip } from '../../testing/factories';
+import { setDeviceTimeZone } from '../../testing/intlOverrides';
 import { TEST_USER } from '../../testing/FakeServer';
 import { buildCheckinNotification, buildNotification } from '../../testing/notificationFactories';
 
@@ -249,6 +250,16 @@ describe('the local check-in reminder', () => {
     await alerts.processAlerts();
 
     expect(push.scheduled.size).toBe(0);
+  });
+
+  test("is scheduled again when the device's zone changes", async () => {
+    const { device, push } = await createDevice();
+    const schedule = jest.spyOn(push, 'schedule');
+    setDeviceTimeZone('Asia/Tokyo');
+
+    await device.runtime.alerts.processAlerts();
+
+    expect(schedule).toHaveBeenCalledTimes(1);
   });
 
   test('follows a change of language', async () => {
