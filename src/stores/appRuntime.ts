@@ -41,7 +41,7 @@ export interface AppRuntime {
   itinerary: Itinerary;
   alerts: Alerts;
   settingsStore: StoreApi<SettingsState>;
-  /** Loads the settings, the session and the cache from storage, once, with no request. */
+  /** Loads the settings, the session and the cache from storage, with no request. */
   restore(): Promise<void>;
   /** Keeps the data in sync while the app is mounted. Returns the function that stops this. */
   start(): () => void;
@@ -123,6 +123,8 @@ export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): Ap
   }
 
   function restore(): Promise<void> {
+    // A launch before the device's first unlock cannot read storage, and so finds no session.
+    if (session.store.getState().status === 'signedOut') restoration = undefined;
     return (restoration ??= restoreState());
   }
 
@@ -135,6 +137,7 @@ export function createAppRuntime(services: RuntimeServices, io = DEFAULT_IO): Ap
   function handleAppStateChange(appState: string): void {
     focusManager.setFocused(appState === 'active');
     if (appState !== 'active') return;
+    void restore();
     applyLanguage(settingsStore.getState().language);
     void itinerary.actions.synchronize();
     void alerts.processAlerts();

@@ -74,9 +74,10 @@ export function createSession({ api, storage, tokenStorage, lifecycle }: Session
   }
 
   async function restoreSession(): Promise<void> {
+    if (store.getState().status === 'signedIn') return;
     const [user, token] = await Promise.all([
       readStoredUser(storage),
-      // The keychain entry is unreadable after the device's credentials are reset.
+      // The keychain is unreadable before the first unlock, and after the credentials are reset.
       tokenStorage.readToken().catch(() => null),
     ]);
     if (user && token) await beginSession(user, token);

@@ -132,3 +132,14 @@ test('a refused account deletion keeps the session', async () => {
 
   expect(getSession(device).status).toBe('signedIn');
 });
+
+test('a session that the locked keychain hid at launch is restored by the next task', async () => {
+  const device = await createTestRuntime();
+  const keychainError = new Error('User interaction is not allowed.');
+  jest.spyOn(device.services.tokenStorage, 'readToken').mockRejectedValueOnce(keychainError);
+  await device.restart();
+
+  await device.runtime.synchronizeInBackground();
+
+  expect(getSession(device).status).toBe('signedIn');
+});
