@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { createStyles, durations, sizes, spacing } from '../../theme';
@@ -38,7 +39,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.container, { bottom }]}>
+        <KeyboardStickyView style={[styles.container, { bottom }]}>
           <Animated.View
             accessible
             role="status"
@@ -50,7 +51,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
               {toast.message}
             </Text>
           </Animated.View>
-        </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );
