@@ -10,6 +10,8 @@ from gatefold.locations.time_zones import find_time_zone
 from gatefold.schemas import Latitude, Longitude
 
 RESULT_LIMIT = 10
+# The bias covers a city and its outskirts. Photon's default covers a few streets.
+BIAS_ZOOM = 11
 AREA_LAYERS = {"street", "locality", "district", "city", "county", "state", "country"}
 # Countries that write "10 Downing Street"; most others write "Rua Augusta 10".
 NUMBER_FIRST_COUNTRY_CODES = {
@@ -53,7 +55,7 @@ class PhotonGeocoder:
         # Without `lang`, Photon answers in the local language, which a driver can read.
         parameters: dict[str, str | float] = {"q": query, "limit": RESULT_LIMIT}
         if near:
-            parameters |= {"lat": near.lat, "lon": near.lng}
+            parameters |= {"lat": near.lat, "lon": near.lng, "zoom": BIAS_ZOOM}
         try:
             response = http_client.get(self._url, params=parameters)
             response.raise_for_status()

@@ -36,6 +36,7 @@ def test_query_and_bias_are_sent_as_parameters(httpserver, photon):
         "limit": "10",
         "lat": "38.72",
         "lon": "-9.13",
+        "zoom": "11",
     }
 
 
