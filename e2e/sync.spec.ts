@@ -1,6 +1,8 @@
 import { SIGN_IN_CODE } from './support/Account';
+import { addFlight } from './support/alerts';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { chooseOption } from './support/segmentEditor';
 import { requestSignInCode } from './support/signIn';
 import { renameTrip } from './support/tripEditor';
 
@@ -88,6 +90,28 @@ test('an edit of a trip that was deleted elsewhere can be saved as a new trip', 
     .poll(() => account.call('GET', '/trips'))
     .toMatchObject({ items: [{ title: 'My title' }] });
   await expect(page.getByRole('button', { name: 'Edit trip' })).toBeVisible();
+});
+
+test('a flight whose trip was deleted elsewhere can be saved to another trip', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const otherTrip = await account.createTrip({ title: 'Porto weekend' });
+  const { trip } = await openTrip({ page, account, openApp });
+  await page.route(`${API_URL}/segments`, (route) => route.abort());
+  await addFlight(page, '8123');
+  await account.call('DELETE', `/trips/${trip.id}`);
+  await page.unrouteAll();
+  await openApp();
+
+  await page.getByRole('button', { name: 'Reopen my version' }).click();
+  await chooseOption(page, /^Porto weekend/);
+  await page.getByRole('button', { name: 'Save flight' }).click();
+
+  await expect
+    .poll(() => account.call('GET', '/segments'))
+    .toMatchObject({ items: [{ title: 'TP 8123', tripId: otherTrip.id }] });
 });
 
 test('a device whose clock is a day fast loses to a later edit', async ({

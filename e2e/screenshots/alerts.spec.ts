@@ -105,6 +105,24 @@ test('a pending edit, then its conflict', async ({ page, account, openApp, captu
   await capture('edit-rejected');
 });
 
+test('an item whose trip was deleted', async ({ page, account, openApp, capture }) => {
+  const trip = await account.createTrip();
+  await account.createTrip({ title: 'Porto weekend', destinationCity: 'Porto' });
+  await openApp(`/trips/${trip.id}`);
+  await expect(page.getByRole('button', { name: 'Edit trip' })).toBeVisible();
+  await page.route(`${API_URL}/segments`, (route) => route.abort());
+  await addFlight(page, '8123');
+  await account.call('DELETE', `/trips/${trip.id}`);
+  await page.unrouteAll();
+  await openApp();
+  await expect(page.getByText(/^Its trip no longer exists/)).toBeVisible();
+  await capture('edit-without-trip');
+
+  await pressButton(page, 'Reopen my version');
+  await expect(page.getByText('Add to which trip?')).toBeVisible();
+  await capture('edit-trip-choice');
+});
+
 test('a corrupt cache', async ({ page, account, openApp, capture }) => {
   const trip = await account.createTrip();
   await openApp();

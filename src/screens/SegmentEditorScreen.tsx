@@ -24,10 +24,11 @@ import type { ScreenProps } from '../navigation/params';
 /** The editor of a hotel, a car rental or a taxi. */
 export function SegmentEditorScreen({ route }: ScreenProps<'SegmentEditor'>): ReactNode {
   const { tripId, type, segmentId, rejectedEditId } = route.params;
-  const trip = useTrip(tripId);
+  const storedTrip = useTrip(tripId);
   const storedSegment = useSegment(segmentId);
   const rejectedSegment = useRejectedSegment(rejectedEditId);
-  // Read once, so that a sync does not replace what the user is typing.
+  // Read once, so that a sync that changes or deletes the records cannot discard what was typed.
+  const [trip] = useState(storedTrip);
   const [savedSegment] = useState(rejectedSegment ?? storedSegment);
 
   if (!trip) return <MissingTripScreen />;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { translateErrorCode } from '../../hooks/useErrorMessage';
 import { useItinerary, useItineraryActions } from '../../hooks/useItinerary';
 import { createStyles } from '../../theme';
 import { Button, Card, IconTile, Text, useConfirm } from '../ui';
+import { TripChoiceSheet } from './TripChoiceSheet';
 
 function describeRejection(t: TFunction, { operation, rejection }: RejectedEdit): string {
   if (rejection.reason === 'deleted') return t('sync.rejected.deleted');
@@ -19,25 +20,22 @@ function describeRejection(t: TFunction, { operation, rejection }: RejectedEdit)
   return t(operation === 'delete' ? 'sync.rejected.deleteConflict' : 'sync.rejected.conflict');
 }
 
-/** Returns the function that opens `edit` in its editor, or null if it cannot be saved again. */
-function useReopenEdit(edit: RejectedEdit): (() => void) | null {
+/** Returns the function that opens `edit` in its editor, a segment in the trip `tripId` if given. */
+function useOpenEditor(edit: RejectedEdit): (tripId?: string) => void {
   const navigation = useNavigation();
   const { id: rejectedEditId, record } = edit;
   const existingId = useItinerary(
     ({ records }) => (records.trips[record.id] ?? records.segments[record.id])?.id,
   );
-  const hasTrip = useItinerary(
-    ({ records }) => edit.recordType === 'trip' || edit.record.tripId in records.trips,
-  );
-  if (edit.operation === 'delete' || !hasTrip) return null;
   if (edit.recordType === 'trip') {
     return () => navigation.navigate('TripEditor', { tripId: existingId, rejectedEditId });
   }
-  const { tripId, type } = edit.record;
-  const params = { tripId, segmentId: existingId, rejectedEditId };
-  return type === 'flight'
-    ? () => navigation.navigate('FlightEditor', params)
-    : () => navigation.navigate('SegmentEditor', { ...params, type });
+  const { type } = edit.record;
+  return (tripId = edit.record.tripId) => {
+    const params = { tripId, segmentId: existingId, rejectedEditId };
+    if (type === 'flight') navigation.navigate('FlightEditor', params);
+    else navigation.navigate('SegmentEditor', { ...params, type });
+  };
 }
 
 export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactNode {
@@ -45,7 +43,13 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactNode {
   const styles = useStyles();
   const confirm = useConfirm();
   const { dismissRejectedEdit } = useItineraryActions();
-  const reopenEdit = useReopenEdit(edit);
+  const openEditor = useOpenEditor(edit);
+  const [isChoosingTrip, setIsChoosingTrip] = useState(false);
+  const canReopen = edit.operation !== 'delete';
+  const needsTrip = useItinerary(
+    ({ records }) =>
+      canReopen && edit.recordType === 'segment' && !records.trips[edit.record.tripId],
+  );
   const { id: recordId, title } = edit.record;
   const droppedCount = useItinerary(
     ({ rejectedEdits }) => findDroppedSegments(rejectedEdits, recordId).length,
@@ -72,7 +76,7 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactNode {
               : t('sync.rejected.notSaved', { title })}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {describeRejection(t, edit)}
+            {needsTrip ? t('sync.rejected.tripDeleted') : describeRejection(t, edit)}
           </Text>
           {droppedCount > 0 && (
             <Text variant="caption" color="textSecondary">
@@ -85,19 +89,26 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactNode {
         <Button
           size="compact"
           variant="secondary"
-          label={t(reopenEdit ? 'sync.rejected.discard' : 'sync.acknowledge')}
-          onPress={reopenEdit ? discardEdit : () => dismissRejectedEdit(recordId)}
+          label={t(canReopen ? 'sync.rejected.discard' : 'sync.acknowledge')}
+          onPress={canReopen ? discardEdit : () => dismissRejectedEdit(recordId)}
           style={styles.action}
         />
-        {reopenEdit && (
+        {canReopen && (
           <Button
             size="compact"
             label={t('sync.rejected.reopen')}
-            onPress={reopenEdit}
+            onPress={() => (needsTrip ? setIsChoosingTrip(true) : openEditor())}
             style={styles.action}
           />
         )}
       </View>
+      {needsTrip && (
+        <TripChoiceSheet
+          isVisible={isChoosingTrip}
+          onSelect={openEditor}
+          onClose={() => setIsChoosingTrip(false)}
+        />
+      )}
     </Card>
   );
 }

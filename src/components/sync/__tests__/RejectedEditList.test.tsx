@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { ApiError } from '../../../services/api/ApiError';
 import { buildFlight, buildSegment, buildTrip } from '../../../testing/factories';
 import { freezeClock } from '../../../testing/freezeClock';
-import { renderApp } from '../../../testing/renderWithApp';
+import { renderApp, renderScreen } from '../../../testing/renderWithApp';
 
 const trip = buildTrip();
 const hotel = buildSegment();
@@ -66,6 +66,49 @@ test.each([
   pressButton('Reopen my version');
 
   expect(await screen.findByDisplayValue('X7K2QP')).toBeOnTheScreen();
+});
+
+describe('an item whose trip was deleted on another device', () => {
+  const otherTrip = buildTrip({ id: 'other-trip', title: 'Porto weekend' });
+
+  async function renderOrphanedSegment(segment) {
+    freezeClock('2027-05-01T09:00:00Z');
+    const device = await renderApp({ trips: [trip, otherTrip], isOnline: false });
+    await act(() => device.actions.saveSegment({ ...segment, bookingRef: 'X7K2QP' }));
+    device.server.database.writeChanges({ deletedTripIds: [trip.id] });
+    await act(async () => device.setOnline(true));
+    return device;
+  }
+
+  test.each([
+    ['hotel', hotel],
+    ['flight', flight],
+  ])('is saved to another trip as the %s that was typed', async (type, segment) => {
+    const { server } = await renderOrphanedSegment(segment);
+
+    pressButton('Reopen my version');
+    const sheet = within(screen.getByLabelText('Add to which trip?'));
+    fireEvent.press(sheet.getByText('Porto weekend'));
+    await screen.findByDisplayValue('X7K2QP');
+    await act(async () => pressButton(`Save ${type}`));
+
+    expect(server.database.listRecords('segments')).toMatchObject([
+      { tripId: otherTrip.id, bookingRef: 'X7K2QP' },
+    ]);
+  });
+
+  test('stays in its open editor', async () => {
+    freezeClock('2027-05-01T09:00:00Z');
+    const params = { tripId: trip.id, type: 'hotel', segmentId: hotel.id };
+    const { server } = await renderScreen('SegmentEditor', params, {
+      trips: [trip],
+      segments: [hotel],
+    });
+
+    await act(async () => server.publishChanges({ deletedTripIds: [trip.id] }));
+
+    expect(screen.getByDisplayValue(hotel.title)).toBeOnTheScreen();
+  });
 });
 
 test('discards a refused edit after a confirmation', async () => {
