@@ -27,16 +27,24 @@ interface MapSurfaceProps extends Partial<Omit<MapViewProps, 'camera' | 'onLoad'
 const NO_MARKERS: MapMarker[] = [];
 const NO_LINES: MapLine[] = [];
 
-/** Keeps the camera's identity unless `viewport` is new or a resize changes the fit. */
-function useFittedCamera(viewport: Viewport | null, size: Size, padding: Padding): Camera | null {
+/** Keeps the camera's identity unless `viewport` is new, or a resize changes an unmoved map's fit. */
+function useFittedCamera(
+  viewport: Viewport | null,
+  size: Size,
+  padding: Padding,
+): { camera: Camera | null; markMoved: () => void } {
   const fitted = useMemo(
     () => viewport && fitCamera(viewport, size, padding),
     [viewport, size, padding],
   );
-  const [applied, setApplied] = useState({ viewport, camera: fitted });
-  if (viewport === applied.viewport && fitted?.zoom === applied.camera?.zoom) return applied.camera;
-  setApplied({ viewport, camera: fitted });
-  return fitted;
+  const [applied, setApplied] = useState({ viewport, camera: fitted, isMoved: false });
+  const isCurrent =
+    viewport === applied.viewport && (applied.isMoved || fitted?.zoom === applied.camera?.zoom);
+  if (!isCurrent) setApplied({ viewport, camera: fitted, isMoved: false });
+  return {
+    camera: isCurrent ? applied.camera : fitted,
+    markMoved: () => setApplied((state) => (state.isMoved ? state : { ...state, isMoved: true })),
+  };
 }
 
 /** The platform's map with its loading and failure states. It fills its parent. */
@@ -49,6 +57,7 @@ export function MapSurface({
   lines = NO_LINES,
   isInteractive = false,
   isSatellite = false,
+  onGestureStart,
   ...mapProps
 }: MapSurfaceProps): ReactNode {
   const styles = useStyles();
@@ -56,11 +65,16 @@ export function MapSurface({
   const { status, markLoaded } = useMapStatus(viewport !== null);
   const windowSize = useWindowDimensions();
   const [size, setSize] = useState<Size>(windowSize);
-  const camera = useFittedCamera(viewport, size, padding);
+  const { camera, markMoved } = useFittedCamera(viewport, size, padding);
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that is covered by another reports a size of zero.
     if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+  }
+
+  function startGesture(): void {
+    markMoved();
+    onGestureStart?.();
   }
 
   const hasFailed = status !== 'loading' && status !== 'ready';
@@ -83,6 +97,7 @@ export function MapSurface({
             isInteractive={isInteractive}
             isSatellite={isSatellite}
             onLoad={markLoaded}
+            onGestureStart={startGesture}
           />
         </View>
       )}

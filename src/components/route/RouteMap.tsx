@@ -32,13 +32,22 @@ export function RouteMap({ origin, destination, route, padding }: RouteMapProps)
         label: origin.name ?? t('map.yourLocation'),
       });
     }
-    const points = [...markers.map((marker) => marker.position), ...(route?.points ?? [])];
-    return { markers, lines: route ? [createRouteLine(route)] : [], viewport: { points } };
+    return { markers, lines: route ? [createRouteLine(route)] : [] };
   }, [origin, destination, route, t]);
+
+  // A sync replaces `origin` and `destination`. Only a change of position may move the camera.
+  const { lat, lng } = destination.coordinates;
+  const { lat: originLat, lng: originLng } = origin?.coordinates ?? destination.coordinates;
+  const routePoints = route?.points;
+  const viewport = useMemo(
+    () => ({ points: [{ lat, lng }, { lat: originLat, lng: originLng }, ...(routePoints ?? [])] }),
+    [lat, lng, originLat, originLng, routePoints],
+  );
 
   return (
     <MapSurface
       {...content}
+      viewport={viewport}
       isInteractive
       selectedMarkerId="destination"
       padding={padding}

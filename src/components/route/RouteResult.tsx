@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { suggestRoutePickupAt } from '../../domain/booking/taxiRide';
 import { formatCoordinates, isInLocalArea, type Coordinates } from '../../domain/map/geometry';
 import type { TravelMode } from '../../domain/map/mapsLinks';
 import {
@@ -65,7 +66,12 @@ export function RouteResult({
 
   const getPlan = (routeOption: RouteOption) =>
     routeOption.status === 'ready' && destination.location
-      ? planDeparture(destination.location, getRouteMinutes(routeOption.route), now)
+      ? planDeparture(
+          destination.location,
+          getRouteMinutes(routeOption.route),
+          now,
+          origin?.landingAt,
+        )
       : null;
 
   function renderStatus(): ReactNode {
@@ -107,12 +113,12 @@ export function RouteResult({
   }
 
   function bookTaxi(pickup: RouteOrigin): void {
-    const plan = getPlan(options.driving);
     navigation.navigate('TaxiBooking', {
       tripId,
-      pickup: toTaxiStop({ ...pickup, name: pickup.name ?? t('map.yourLocation') }),
+      // The name is stored with the booking, where "Your location" would not stay true.
+      pickup: toTaxiStop({ ...pickup, name: pickup.name ?? t('map.chosenLocation') }),
       dropOff: toTaxiStop(destination),
-      pickupAt: plan && !plan.isOverdue ? plan.leaveAt : undefined,
+      pickupAt: suggestRoutePickupAt(pickup, getPlan(options.driving)),
     });
   }
 

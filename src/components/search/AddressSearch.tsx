@@ -15,6 +15,7 @@ import { useCapabilities } from '../../hooks/useCapabilities';
 import { useFormat } from '../../hooks/useFormat';
 import { useTripSegments } from '../../hooks/useItinerary';
 import { useSearch } from '../../hooks/useSearch';
+import { usePlatform } from '../../platform/PlatformContext';
 import { unwrapResponse } from '../../services/api/apiClient';
 import { SegmentTypeIcon } from '../segments/SegmentTypeIcon';
 import { IconTile } from '../ui';
@@ -27,7 +28,7 @@ export interface AddressSearchScope {
   near?: Coordinates | null;
   /** Offers the addresses that this trip already has. */
   tripId?: string;
-  /** Offers only choices that end with coordinates, and so not the text as typed. */
+  /** Offers only choices that end with coordinates: the text as typed then needs a pin. */
   requiresCoordinates?: boolean;
   initialText?: string;
 }
@@ -49,7 +50,8 @@ export function AddressSearch({
   const { t } = useTranslation();
   const api = useApi();
   const { formatDistance } = useFormat();
-  const capabilities = useCapabilities();
+  const { isMapAvailable } = usePlatform();
+  const hasGeocoder = useCapabilities()?.hasGeocoder;
   const segments = useTripSegments(tripId);
   const [savedAddresses] = useState(() => listSavedAddresses(segments));
   const search = useSearch({
@@ -89,12 +91,21 @@ export function AddressSearch({
       onPress: () => onSelect(selection),
     }),
   );
-  const typedOption: SearchOption = {
-    title: t('search.useTyped', { text: search.query }),
-    subtitle: t('search.address.typedHint'),
-    leading: <IconTile icon="create-outline" tone="neutral" />,
-    onPress: () => onSelect(createTypedAddress(search.query)),
-  };
+
+  function getTypedOption(): SearchOption | undefined {
+    const selection = createTypedAddress(search.query);
+    const row = {
+      title: t('search.useTyped', { text: search.query }),
+      leading: <IconTile icon="create-outline" tone="neutral" />,
+    };
+    const needsManualPin = requiresCoordinates || hasGeocoder === false;
+    if (needsManualPin && near && isMapAvailable && search.status !== 'offline') {
+      const onPress = () => onSelectArea(selection, near);
+      return { ...row, subtitle: t('search.address.areaHint'), onPress };
+    }
+    if (requiresCoordinates) return undefined;
+    return { ...row, subtitle: t('search.address.typedHint'), onPress: () => onSelect(selection) };
+  }
 
   return (
     <SearchPanel
@@ -102,8 +113,9 @@ export function AddressSearch({
       search={search}
       resultOptions={search.items.map(createResultOption)}
       savedOptions={savedOptions}
-      typedOption={requiresCoordinates ? undefined : typedOption}
-      credit={capabilities?.hasGeocoder ? t('search.address.credit') : t('search.city.credit')}
+      typedOption={getTypedOption()}
+      emptyMessage={hasGeocoder === false ? t('search.address.noGeocoder') : undefined}
+      credit={hasGeocoder ? t('search.address.credit') : t('search.city.credit')}
     />
   );
 }

@@ -26,6 +26,8 @@ interface SearchPanelProps {
   savedOptions: readonly SearchOption[];
   /** Accepts the query as it was typed. */
   typedOption?: SearchOption;
+  /** Replaces the advice under "nothing found". */
+  emptyMessage?: string;
   /** The source of the results. */
   credit?: string;
 }
@@ -37,6 +39,7 @@ export function SearchPanel({
   resultOptions,
   savedOptions,
   typedOption,
+  emptyMessage,
   credit,
 }: SearchPanelProps): ReactNode {
   const { t } = useTranslation();
@@ -92,7 +95,7 @@ export function SearchPanel({
             isCompact
             artwork="noResults"
             title={t(`search.${kind}.emptyTitle`)}
-            message={t(`search.${kind}.emptyMessage`)}
+            message={emptyMessage ?? t(`search.${kind}.emptyMessage`)}
             style={styles.state}
           />
         )}

@@ -6,6 +6,7 @@ import type { Trip } from '../../domain/models';
 import { getTripCoordinates, type AddressSelection } from '../../domain/search/selections';
 import { formatSegmentAddress } from '../../domain/segmentEditor/segmentDraft';
 import type { GroundSegmentType } from '../../domain/segmentEditor/segmentValues';
+import { useCapabilities } from '../../hooks/useCapabilities';
 import { useFarFromTripWarning } from '../../hooks/useFarFromTripWarning';
 import type { EndpointControl } from '../../hooks/useSegmentForm';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -34,6 +35,7 @@ export function LocationFields({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isMapAvailable } = usePlatform();
+  const hasGeocoder = useCapabilities()?.hasGeocoder;
   const [isAdjusting, setIsAdjusting] = useState(false);
   const destination = getTripCoordinates(trip);
   const coordinates = location?.coordinates;
@@ -85,7 +87,7 @@ export function LocationFields({
         <Banner
           icon="location-outline"
           title={t('map.failure.noPosition')}
-          message={t('segmentEditor.noPinMessage')}
+          message={hasGeocoder === false ? undefined : t('segmentEditor.noPinMessage')}
           action={
             isMapAvailable && destination
               ? { label: t('map.setLocation'), onPress: openPinPicker }

@@ -30,7 +30,7 @@ export function MapCard({
       <View style={styles.row}>
         {leading}
         <View accessible style={styles.text}>
-          <Text variant="subheading" numberOfLines={1}>
+          <Text variant="subheading" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -39,7 +39,7 @@ export function MapCard({
         </View>
       </View>
       <View style={styles.row}>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
+        <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.text}>
           {detail}
         </Text>
         {trailing}

@@ -1,6 +1,7 @@
 import { getArrivalAt, getDepartureAt, isOperatingFlight } from '../flights/flightPhase';
 import { isInLocalArea } from '../map/geometry';
 import { findPreviousLocation } from '../map/previousLocation';
+import type { DeparturePlan, RouteOrigin } from '../map/routePlanning';
 import {
   getActiveEndpoint,
   getSegmentLocation,
@@ -10,7 +11,7 @@ import {
 } from '../map/segmentLocations';
 import { isFlightSegment, type FlightSegment, type Segment } from '../models';
 import type { AddressSelection } from '../search/selections';
-import { HOUR_MS, MINUTE_MS, toEpochMs } from '../time';
+import { HOUR_MS, MINUTE_MS, toDeviceTimestamp, toEpochMs, type Timestamp } from '../time';
 import type { TaxiStop } from './offers';
 
 const AIRPORT_LEAD_TIME_MS = 3 * HOUR_MS;
@@ -104,6 +105,15 @@ export function suggestRide(segments: readonly Segment[], segment: Segment, now:
     };
   }
   return { pickup: selectLocation(start), dropOff: null, pickupAt: startAt };
+}
+
+/** Returns the pickup time of a ride along a route; undefined means as soon as possible. */
+export function suggestRoutePickupAt(
+  { landingAt }: RouteOrigin,
+  plan: DeparturePlan | null,
+): Timestamp | undefined {
+  if (landingAt) return toDeviceTimestamp(toEpochMs(landingAt) + BAGGAGE_CLAIM_MS);
+  return plan && !plan.isOverdue ? plan.leaveAt : undefined;
 }
 
 /** Returns the trip's first flight or stay that is not over at `now`. `segments` are in order. */

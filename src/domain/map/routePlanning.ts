@@ -1,4 +1,5 @@
-import type { Route } from '../models';
+import { getArrivalAt } from '../flights/flightPhase';
+import { isFlightSegment, type Route } from '../models';
 import { MINUTE_MS, toEpochMs, toZonedTimestamp, type Timestamp } from '../time';
 import { calculateDistanceMeters, isInLocalArea, type Coordinates } from './geometry';
 import type { MapLine, PinIcon } from './overlays';
@@ -15,6 +16,8 @@ export interface RouteOrigin {
   name: string | null;
   address: string | null;
   coordinates: Coordinates;
+  /** For an arrival airport, when the flight is expected there. */
+  landingAt?: Timestamp;
 }
 
 export interface RouteDestination {
@@ -51,8 +54,10 @@ export function createPositionOrigin(coordinates: Coordinates): RouteOrigin {
   return { kind: 'position', name: null, address: null, coordinates };
 }
 
-export function createPreviousOrigin({ name, address, coordinates }: PinnedLocation): RouteOrigin {
-  return { kind: 'previous', name, address, coordinates };
+export function createPreviousOrigin(previous: PinnedLocation): RouteOrigin {
+  const { name, address, coordinates, segment } = previous;
+  const landingAt = isFlightSegment(segment) ? getArrivalAt(segment) : undefined;
+  return { kind: 'previous', name, address, coordinates, landingAt };
 }
 
 /** Starts from `position`, unless the user is far away and `previous` is closer. */
@@ -88,13 +93,15 @@ function hasDeadline({ segment, endpoint, dueAt }: SegmentLocation, now: number)
 }
 
 /**
- * Returns when to leave for `location`, or null if nothing is due there after `now`.
+ * Returns when to leave for `location`, or null if nothing is due there after `now`, or if the
+ * time would precede `landingAt`, as it does for a check-in that opens before the flight lands.
  * A flight uses its scheduled time even when delayed: bag drop keeps to it, and a delay can clear.
  */
 export function planDeparture(
   location: SegmentLocation,
   travelMinutes: number,
   now: number,
+  landingAt?: Timestamp,
 ): DeparturePlan | null {
   if (!hasDeadline(location, now)) return null;
 
@@ -104,6 +111,8 @@ export function planDeparture(
   const arriveMs = toEpochMs(dueAt) - bufferMinutes * MINUTE_MS;
   const exactLeaveMs = arriveMs - travelMinutes * MINUTE_MS;
   const leaveMs = Math.floor(exactLeaveMs / LEAVE_TIME_STEP_MS) * LEAVE_TIME_STEP_MS;
+  if (landingAt && leaveMs < toEpochMs(landingAt)) return null;
+
   const leaveAt = toZonedTimestamp(leaveMs, timeZone);
   const arriveAt = toZonedTimestamp(arriveMs, timeZone);
   if (!leaveAt || !arriveAt) return null;

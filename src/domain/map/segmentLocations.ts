@@ -3,6 +3,8 @@ import { isFlightSegment, type Segment } from '../models';
 import { toEpochMs, type Timestamp } from '../time';
 import { isSamePosition, toCoordinates, type Coordinates } from './geometry';
 
+const HOUSE_NUMBER_PATTERN = /^\d{1,4}[a-z]?$/i;
+
 export type Endpoint = 'start' | 'end';
 
 /** One end of a segment: an airport, a hotel, a pick-up or a drop-off. */
@@ -26,15 +28,16 @@ export function isPinned(location: SegmentLocation): location is PinnedLocation 
 
 /** Splits "Rua Augusta 1, 1100-053 Lisboa" at its first comma or line break. */
 export function splitAddress(address: string): { firstLine: string; secondLine: string | null } {
-  const [firstLine = '', ...otherParts] = address
+  const parts = address
     .split(/[,\n]/)
     .map((part) => part.trim())
     .filter(Boolean);
-  // A house number alone, as in "12, rue de Rivoli", belongs to its street.
-  const street = /^\d+\w?$/.test(firstLine) ? otherParts.shift() : undefined;
+  // A house number alone, as in "12, rue de Rivoli" or "Calle Mayor, 1", belongs to its street.
+  const hasSeparateNumber = parts.slice(0, 2).some((part) => HOUSE_NUMBER_PATTERN.test(part));
+  const streetPartCount = hasSeparateNumber ? 2 : 1;
   return {
-    firstLine: street ? `${firstLine} ${street}` : firstLine,
-    secondLine: otherParts.join(', ') || null,
+    firstLine: parts.slice(0, streetPartCount).join(' '),
+    secondLine: parts.slice(streetPartCount).join(', ') || null,
   };
 }
 

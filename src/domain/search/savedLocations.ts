@@ -8,31 +8,17 @@ import {
   type Trip,
 } from '../models';
 import type { AddressSelection, CitySelection } from './selections';
+import { matchesQuery } from './textMatching';
 
 const MAX_MATCH_COUNT = 8;
 
-function splitWords(text: string): string[] {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .split(/[\s,.'’()/-]+/)
-    .filter(Boolean);
-}
-
-/** Returns the first few `items` in whose text each word of `query` starts a word. */
+/** Returns the first few `items` whose text matches `query`. */
 export function filterByQuery<Item>(
   items: readonly Item[],
   query: string,
   getText: (item: Item) => string,
 ): Item[] {
-  const prefixes = splitWords(query);
-  return items
-    .filter((item) => {
-      const words = splitWords(getText(item));
-      return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
-    })
-    .slice(0, MAX_MATCH_COUNT);
+  return items.filter((item) => matchesQuery(getText(item), query)).slice(0, MAX_MATCH_COUNT);
 }
 
 function removeDuplicates<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {

@@ -1,5 +1,6 @@
 import { toCoordinates, type Coordinates } from '../map/geometry';
 import type { Address, Trip } from '../models';
+import { matchesQuery } from './textMatching';
 
 /** A city that was typed rather than chosen has only its name. */
 export interface CitySelection {
@@ -37,12 +38,12 @@ export function getTripCoordinates(trip: Trip | undefined): Coordinates | null {
 
 /**
  * Converts a search result. An area gives no coordinates, and `query` stays the address if it
- * has a house number or several parts, since it then says more than the area's name.
+ * says more than the area's name.
  */
 export function selectAddress(result: Address, query: string): AddressSelection {
   const { name, address, lat, lng, timeZone } = result;
   if (!result.isApproximate) return { name, address, coordinates: { lat, lng }, timeZone };
-  return { ...createTypedAddress(/[\d,]/.test(query) ? query : address), timeZone };
+  return { ...createTypedAddress(matchesQuery(address, query) ? address : query), timeZone };
 }
 
 /** Returns `next`, with the manual pin of `previous` if only the text was retyped. */

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { ApiError } from '../../services/api/ApiError';
@@ -86,6 +86,52 @@ test('at home, the route to the hotel starts at the arrival airport', async () =
   await findDuration('18 min');
 
   expect(Number(server.findRequests('GET /routes')[0].query.fromLat)).toBe(flight.endLat);
+});
+
+test('there is no time to leave the airport before the flight has landed', async () => {
+  const segment = buildSegment({ startAt: '2027-05-10T15:00:00+01:00' });
+  await renderRoute({ segment, position: IN_FRANKFURT });
+
+  await findDuration('18 min');
+
+  expect(screen.queryByText(/^Leave/)).toBeNull();
+});
+
+test('a change to the trip does not move the camera', async () => {
+  const { actions } = await renderRoute();
+  await findDuration('18 min');
+  const { camera } = screen.getByTestId('map').props;
+
+  await act(() => actions.saveSegment({ ...hotel, notes: 'Blue door' }));
+
+  expect(screen.getByTestId('map').props.camera).toBe(camera);
+});
+
+describe('"Book taxi"', () => {
+  async function requestFares(position) {
+    const { server } = await renderRoute({ position });
+    server.on('GET /offers/taxis', () => ({ items: [] }));
+    await findDuration('18 min');
+    await act(async () => pressButton('Book taxi'));
+    await waitFor(() => expect(server.findRequests('GET /offers/taxis')).not.toEqual([]));
+    return server.findRequests('GET /offers/taxis').at(-1).query;
+  }
+
+  test("picks up at the device's coordinates, at the time to leave", async () => {
+    expect(await requestFares(IN_LISBON)).toMatchObject({
+      pickupName: 'Chosen location',
+      pickupAddress: '38.74000, -9.15000',
+      dropOffName: 'Casa do Miradouro',
+      pickupTime: '16:40',
+    });
+  });
+
+  test('picks up at the arrival airport after baggage claim', async () => {
+    expect(await requestFares(IN_FRANKFURT)).toMatchObject({
+      pickupName: 'Lisbon Airport',
+      pickupTime: '16:30',
+    });
+  });
 });
 
 test('the user can start from a distant position anyway', async () => {

@@ -42,6 +42,7 @@ test.each([
 test.each([
   ['Rua Augusta 1, 1100-053 Lisboa, Portugal', 'Rua Augusta 1', '1100-053 Lisboa, Portugal'],
   ['12, rue de Rivoli, Paris', '12 rue de Rivoli', 'Paris'],
+  ['Calle Mayor, 1, 28013 Madrid', 'Calle Mayor 1', '28013 Madrid'],
   ['Hauptstraße 5\n10827 Berlin', 'Hauptstraße 5', '10827 Berlin'],
   ['東京都新宿区西新宿2-8-1', '東京都新宿区西新宿2-8-1', null],
 ])('%j splits into %j and %j', (address, firstLine, secondLine) => {

@@ -27,6 +27,7 @@ it('never takes the centre of an area as the pin', () => {
 it.each([
   ['lisb', 'Lisbon, Portugal'],
   ['Beco do Azul 3, Lisboa', 'Beco do Azul 3, Lisboa'],
+  ['Hilton Lisbon', 'Hilton Lisbon'],
 ])('uses the more specific text when %s matches only an area', (query, expectedAddress) => {
   expect(selectAddress(CITY_CENTER, query).address).toBe(expectedAddress);
 });

@@ -1,0 +1,14 @@
+function splitWords(text: string): string[] {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .split(/[\s,.'’()/-]+/)
+    .filter(Boolean);
+}
+
+/** Whether each word of `query` starts a word of `text`, ignoring case and accents. */
+export function matchesQuery(text: string, query: string): boolean {
+  const words = splitWords(text);
+  return splitWords(query).every((prefix) => words.some((word) => word.startsWith(prefix)));
+}
