@@ -1,28 +1,18 @@
 """The Geocoder of a deployment without PHOTON_URL: airports and city centres."""
 
-import re
-
+from gatefold.locations.address_city import find_city_in_address
 from gatefold.locations.airport_search import search_airports
-from gatefold.locations.cities import find_city
 from gatefold.locations.countries import get_country_name
 from gatefold.locations.schemas import Address, Airport, City, Position
 
 AIRPORT_LIMIT = 4
-WORD_WITH_DIGIT_PATTERN = re.compile(r"[^\s\d,]*\d[^\s,]*")
 
 
 class BundledGeocoder:
     def search_addresses(self, query: str, near: Position | None) -> list[Address]:
-        city = find_city_in_address(query)
+        city = find_city_in_address(query, near)
         city_addresses = [convert_city(city)] if city else []
         return [*map(convert_airport, search_airports(query)[:AIRPORT_LIMIT]), *city_addresses]
-
-
-def find_city_in_address(address: str) -> City | None:
-    """Find Lisbon in "Rua Augusta 5, 1100-053 Lisboa, Portugal" by dropping leading parts."""
-    parts = WORD_WITH_DIGIT_PATTERN.sub("", address).split(",")
-    cities = (find_city(" ".join(parts[part_index:])) for part_index in range(len(parts)))
-    return next(filter(None, cities), None)
 
 
 def convert_airport(airport: Airport) -> Address:

@@ -55,6 +55,12 @@ def test_without_a_geocoder_an_airport_is_an_exact_address(client):
         ("Rua Augusta 5, 1100-053 Lisboa, Portugal", "Lisbon, Portugal"),
         ("10 Downing St, London SW1A 2AA, UK", "London, United Kingdom"),
         ("1 Congress St, Portland, ME 04101", "Portland, Maine, United States"),
+        ("Unter den Linden 77, 10117 Berlin, Deutschland", "Berlin, Germany"),
+        ("Via del Corso 126, 00186 Roma RM, Italy", "Rome, Italy"),
+        ("Damrak 1, 1012 LG Amsterdam, Netherlands", "Amsterdam, Netherlands"),
+        ("100 Front St W, Toronto, ON M5J 1E3, Canada", "Toronto, Canada"),
+        ("199 George St, Sydney NSW 2000, Australia", "Sydney, Australia"),
+        ("1 Beach Rd, Singapore 189673", "Singapore, Singapore"),
     ],
 )
 def test_without_a_geocoder_a_street_gives_only_its_approximate_city(
@@ -63,6 +69,17 @@ def test_without_a_geocoder_a_street_gives_only_its_approximate_city(
     (item,) = search_addresses(client, query).json["items"]
 
     assert (item["address"], item["isApproximate"]) == (expected_address, True)
+
+
+@pytest.mark.parametrize("query", ["Rua de Lisboa 5 Porto", "Hilton Porto Centro"])
+def test_without_a_geocoder_a_city_near_the_trip_needs_no_comma(client, query):
+    (item,) = search_addresses(client, query, **PORTO.model_dump()).json["items"]
+
+    assert item["address"] == "Porto, Portugal"
+
+
+def test_without_a_geocoder_a_street_is_not_read_as_a_distant_city(client):
+    assert search_addresses(client, "Rua Augusta 5", **PORTO.model_dump()).json["items"] == []
 
 
 @pytest.mark.parametrize(

@@ -1,11 +1,11 @@
 import pytest
 
 from gatefold.locations.cities import (
-    EXTRA_NAMES_BY_CITY,
     find_city,
     find_nearest_city,
     load_city_index,
 )
+from gatefold.locations.common_names import load_common_names
 from gatefold.locations.schemas import Position
 from gatefold.schemas import TIME_ZONE_NAMES
 
@@ -27,6 +27,13 @@ from gatefold.schemas import TIME_ZONE_NAMES
         ("paris", "Paris", "FR"),
         ("Paris, Texas", "Paris", "US"),
         ("london can", "London", "CA"),
+        ("Paris, Frankreich", "Paris", "FR"),
+        ("Sydney NSW", "Sydney", "AU"),
+        ("LA", "Los Angeles", "US"),
+        ("brugge", "Bruges", "BE"),
+        ("valencia", "Valencia", "ES"),
+        ("santorini", "Santorini", "GR"),
+        ("malta", "Valletta", "MT"),
     ],
 )
 def test_best_match_is_first(client, query, expected_name, expected_country_code):
@@ -61,10 +68,10 @@ def test_nearest_city_is_found_across_the_antimeridian():
     assert find_nearest_city(Position(lat=-16.5, lng=-179.9)).country_code == "FJ"
 
 
-def test_every_extra_name_belongs_to_a_listed_city():
-    listed_cities = {(city.country_code, city.name) for city in load_city_index().records}
+def test_every_common_name_belongs_to_a_listed_city():
+    common_names = {names.name for names in load_common_names("city_names.csv").values()}
 
-    assert set(EXTRA_NAMES_BY_CITY) <= listed_cities
+    assert common_names <= {city.name for city in load_city_index().records}
 
 
 def test_every_city_has_a_known_time_zone():
