@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles } from '../../theme';
+import { createStyles, getFontStyle } from '../../theme';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 import { Text } from './Text';
 
@@ -38,6 +38,7 @@ export function FieldFrame({
 
 /** Stays on one line, so that fields side by side are equally tall. The control carries the name. */
 export function FieldLabel({ label }: { label: string }): ReactNode {
+  const styles = useStyles();
   return (
     <Text
       aria-hidden
@@ -45,7 +46,7 @@ export function FieldLabel({ label }: { label: string }): ReactNode {
       color="textSecondary"
       numberOfLines={1}
       adjustsFontSizeToFit
-      minimumFontScale={0.75}
+      style={styles.label}
     >
       {label}
     </Text>
@@ -67,6 +68,8 @@ export const useFieldStyles = createStyles(({ spacing }) => ({
 }));
 
 const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+  // With a fixed line height, iOS can shrink a label that fits to 4 points (react-native#52642).
+  label: { lineHeight: undefined, minHeight: getFontStyle('footnote', '').lineHeight },
   field: { gap: spacing.xs + spacing.xxs },
   box: {
     minHeight: sizes.field,
