@@ -51,4 +51,5 @@ export { useBottomInset } from './useBottomInset';
 export { useCopyText } from './useCopyText';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useHeroScroll } from './useHeroScroll';
+export { useModalAutoFocus } from './useModalAutoFocus';
 export { useSuccessFeedback } from './useSuccessFeedback';
