@@ -14,7 +14,7 @@ from gatefold.flights.status import FlightStatus
 from gatefold.mail import MailDeliveryError, MailMessage
 from gatefold.notifications.email_text import compose_alert_email
 from gatefold.notifications.models import Notification, NotificationKind
-from gatefold.notifications.schemas import NotificationSchema
+from gatefold.notifications.schemas import NotificationSchema, NotifiedFlight
 from gatefold.notifications.settings import load_settings
 from gatefold.providers import get_providers
 from gatefold.sync.socket import signal_change
@@ -83,10 +83,12 @@ def _create_message(notification: Notification) -> MailMessage | None:
 
 
 def _is_superseded(notification: Notification) -> bool:
-    """A delay or gate e-mail after the cancellation would suggest that the flight operates."""
+    """A delay or gate e-mail misleads once its flight is cancelled or the user has replaced it."""
+    if notification.kind is NotificationKind.CANCELLATION:
+        return False
     flight = db.session.get_one(FlightInfo, notification.segment_id)
-    is_cancellation = notification.kind is NotificationKind.CANCELLATION
-    return flight.status is FlightStatus.CANCELLED and not is_cancellation
+    notified_key = NotifiedFlight.model_validate(notification.flight).key
+    return flight.status is FlightStatus.CANCELLED or flight.key != notified_key
 
 
 def _schedule_retry(notification: Notification) -> None:

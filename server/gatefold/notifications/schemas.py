@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
+from gatefold.flights.flight_key import FlightKey
 from gatefold.flights.status import FlightStatus
 from gatefold.notifications.models import DevicePlatform, NotificationKind
 from gatefold.schemas import InputSchema, Schema
@@ -51,6 +52,10 @@ class NotifiedFlight(Schema):
     departure_date: date
     dep_iata: str
     arr_city: str
+
+    @property
+    def key(self) -> FlightKey:
+        return FlightKey(self.carrier_code, self.flight_number, self.departure_date, self.dep_iata)
 
 
 class NotificationSchema(Schema):

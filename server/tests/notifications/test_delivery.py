@@ -16,6 +16,7 @@ from tests.flights.support import (
     list_notifications,
     poll_next_tick,
     run_task,
+    update_flight,
 )
 
 
@@ -84,6 +85,17 @@ def test_cancellation_supersedes_a_pending_delay_email(feed, clock, mailer, obse
     deliver_after(clock, minutes=5)
 
     assert [message.subject for message in mailer.messages] == ["TP 573 to Lisbon: cancelled"]
+
+
+def test_replacing_the_flight_drops_its_pending_email(
+    feed, client, clock, mailer, observed_segment
+):
+    poll_next_tick(feed, delay_minutes=50)
+    update_flight(client, clock, observed_segment, {"flightNumber": "575"})
+
+    deliver_after(clock, minutes=5)
+
+    assert mailer.messages == []
 
 
 def test_email_is_sent_once(feed, clock, mailer, observed_segment):
