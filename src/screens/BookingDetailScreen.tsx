@@ -54,6 +54,12 @@ export function BookingDetailScreen({
           onPress={() => navigation.navigate('TripDetail', { tripId: segment.tripId })}
         />
       )}
+      {booking?.state === 'failed' && (
+        <Button
+          label={t('common.retry')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Book' })}
+        />
+      )}
       {booking?.state === 'paid' && (
         <Text variant="caption" color="textSecondary" align="center">
           {segment ? t('booking.detail.howToCancel') : t('booking.detail.removedFromTrip')}

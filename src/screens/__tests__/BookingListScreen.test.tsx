@@ -42,3 +42,12 @@ test("an open booking shows the provider's cancellation when it arrives", async 
 
   expect(await screen.findByText('Cancelled by the provider')).toBeOnTheScreen();
 });
+
+test('a failed booking leads back to the search', async () => {
+  const booking = buildBooking({ state: 'failed', failureCode: 'card_declined' });
+  await renderScreen('BookingDetail', { bookingId: booking.id }, { bookings: [booking] });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('button', { name: 'Search flights' })).toBeOnTheScreen();
+});
