@@ -2,13 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FlightEditorForm } from '../components/flightEditor/FlightEditorForm';
-import { BackButton, EmptyState, Screen, ScreenHeader } from '../components/ui';
+import { MissingSegmentScreen } from '../components/segmentEditor/MissingSegmentScreen';
+import { MissingTripScreen } from '../components/trips/MissingTripScreen';
+import { BackButton, ScreenHeader } from '../components/ui';
 import { isFlightSegment } from '../domain/models';
 import { useSegment, useTrip } from '../hooks/useItinerary';
 import { useRejectedSegment } from '../hooks/useRejectedDraft';
 import type { ScreenProps } from '../navigation/params';
 
-export function FlightEditorScreen({ navigation, route }: ScreenProps<'FlightEditor'>): ReactNode {
+export function FlightEditorScreen({ route }: ScreenProps<'FlightEditor'>): ReactNode {
   const { t } = useTranslation();
   const { tripId, segmentId, rejectedEditId } = route.params;
   const currentTrip = useTrip(tripId);
@@ -21,23 +23,14 @@ export function FlightEditorScreen({ navigation, route }: ScreenProps<'FlightEdi
   });
   const flightSegment = segment && isFlightSegment(segment) ? segment : undefined;
 
+  if (!trip) return <MissingTripScreen />;
+  if (segmentId && !flightSegment) return <MissingSegmentScreen />;
+
   const header = (
     <ScreenHeader
       title={t(segmentId ? 'flightEditor.editTitle' : 'flightEditor.addTitle')}
       leading={<BackButton kind="close" />}
     />
   );
-  if (!trip || (segmentId && !flightSegment)) {
-    return (
-      <Screen header={header}>
-        <EmptyState
-          artwork="noResults"
-          title={t('flightEditor.missing.title')}
-          message={t('flightEditor.missing.message')}
-          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
-        />
-      </Screen>
-    );
-  }
   return <FlightEditorForm header={header} trip={trip} segment={flightSegment} />;
 }

@@ -19,10 +19,17 @@ interface EventCardProps {
   time: ReactNode;
   subtitle: string;
   badges?: ReactNode;
+  'aria-label'?: string;
 }
 
 /** The layout of a timeline event: its time, and a card that opens Segment Detail. */
-export function EventCard({ segment, time, subtitle, badges }: EventCardProps): ReactNode {
+export function EventCard({
+  segment,
+  time,
+  subtitle,
+  badges,
+  'aria-label': accessibleName,
+}: EventCardProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const title = useSegmentTitle(segment);
@@ -31,6 +38,7 @@ export function EventCard({ segment, time, subtitle, badges }: EventCardProps): 
   const isCompact = useIsCompactLayout();
   return (
     <Touchable
+      aria-label={accessibleName}
       onPress={() => navigation.navigate('SegmentDetail', { segmentId: segment.id })}
       style={styles.row}
     >

@@ -5,6 +5,7 @@ import { formatFlightCode } from '../../domain/flights/airlines';
 import { getDisplayStatus } from '../../domain/flights/displayStatus';
 import { getArrivalAt, getFlightPhase } from '../../domain/flights/flightPhase';
 import type { FlightSegment } from '../../domain/models';
+import { useFlightAccessibleName } from '../../hooks/useFlightAccessibleName';
 import { useFormat } from '../../hooks/useFormat';
 import { useClockSelector } from '../../hooks/useNow';
 import { joinDetails, preventWrapping } from '../../i18n/format/joinDetails';
@@ -22,6 +23,7 @@ export const FlightEventCard = memo(function FlightEventCard({
   const { formatFlightTime } = useFormat();
   const phase = useClockSelector((now) => getFlightPhase(segment, now));
   const hasStatus = useClockSelector((now) => getDisplayStatus(segment, now) !== null);
+  const accessibleName = useFlightAccessibleName(segment);
   const { flight } = segment;
 
   const time = preventWrapping(formatFlightTime(getArrivalAt(segment), segment.startAt));
@@ -33,6 +35,7 @@ export const FlightEventCard = memo(function FlightEventCard({
   return (
     <EventCard
       segment={segment}
+      aria-label={accessibleName}
       time={
         <>
           <FlightTime segment={segment} endpoint="departure" variant="label" />

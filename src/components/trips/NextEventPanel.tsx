@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isFlightSegment } from '../../domain/models';
+import { isFlightSegment, type FlightSegment } from '../../domain/models';
 import type { TimelineEvent } from '../../domain/timeline/events';
 import { useEventCountdown, useEventTime } from '../../hooks/useEventText';
+import { useFlightAccessibleName } from '../../hooks/useFlightAccessibleName';
 import { useFormat } from '../../hooks/useFormat';
 import { useTripSegments } from '../../hooks/useItinerary';
 import { useNextEvent } from '../../hooks/useNextEvent';
@@ -39,6 +40,22 @@ function GroundEventSummary({ event }: { event: TimelineEvent }): ReactNode {
   );
 }
 
+function FlightPanel({
+  segment,
+  onPress,
+}: {
+  segment: FlightSegment;
+  onPress: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  const accessibleName = useFlightAccessibleName(segment);
+  return (
+    <Touchable aria-label={accessibleName} onPress={onPress} style={styles.panel}>
+      <FlightSummary segment={segment} />
+    </Touchable>
+  );
+}
+
 /** The foot of the featured card: the trip's next event, which opens its Segment Detail. */
 export function NextEventPanel({ tripId }: { tripId: string }): ReactNode {
   const { t } = useTranslation();
@@ -61,16 +78,11 @@ export function NextEventPanel({ tripId }: { tripId: string }): ReactNode {
   }
 
   const { segment } = event;
+  const openSegment = () => navigation.navigate('SegmentDetail', { segmentId: segment.id });
+  if (isFlightSegment(segment)) return <FlightPanel segment={segment} onPress={openSegment} />;
   return (
-    <Touchable
-      onPress={() => navigation.navigate('SegmentDetail', { segmentId: segment.id })}
-      style={styles.panel}
-    >
-      {isFlightSegment(segment) ? (
-        <FlightSummary segment={segment} />
-      ) : (
-        <GroundEventSummary event={event} />
-      )}
+    <Touchable onPress={openSegment} style={styles.panel}>
+      <GroundEventSummary event={event} />
     </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { FlightSegment } from '../../domain/models';
 import { listOutstandingFlights } from '../../domain/trips/activeTrips';
+import { useFlightAccessibleName } from '../../hooks/useFlightAccessibleName';
 import { useItinerary, useTrips } from '../../hooks/useItinerary';
 import { useNow } from '../../hooks/useNow';
 import { useSegmentTitle } from '../../hooks/useSegmentTitle';
@@ -21,8 +22,10 @@ const OutstandingFlightCard = memo(function OutstandingFlightCard({
   const styles = useStyles();
   const navigation = useNavigation();
   const title = useSegmentTitle(segment);
+  const accessibleName = useFlightAccessibleName(segment);
   return (
     <Card
+      aria-label={accessibleName}
       onPress={() => navigation.navigate('SegmentDetail', { segmentId: segment.id })}
       style={styles.card}
     >
