@@ -14,10 +14,10 @@ import {
   type FlightFormValues,
 } from '../domain/flightEditor/flightForm';
 import type { FlightSegment, Trip } from '../domain/models';
-import { getDefaultSegmentDate } from '../domain/trips/tripDates';
+import { suggestSegmentDates } from '../domain/trips/segmentDates';
 import { useAlertPermissionPrompt } from './useAlertPermission';
 import { useErrorMessage } from './useErrorMessage';
-import { useItineraryActions } from './useItinerary';
+import { useItineraryActions, useTripSegments } from './useItinerary';
 import { useToday } from './useNow';
 import { useSettings } from './useSettings';
 
@@ -35,6 +35,7 @@ export function useFlightForm(trip: Trip, segment: FlightSegment | undefined): F
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const segments = useTripSegments(trip.id);
   const { saveSegment } = useItineraryActions();
   const checkinUrlsByCarrier = useSettings((state) => state.checkinUrlsByCarrier);
   const rememberCheckinUrl = useSettings((state) => state.rememberCheckinUrl);
@@ -46,7 +47,7 @@ export function useFlightForm(trip: Trip, segment: FlightSegment | undefined): F
   const form = useForm<FlightFormValues, unknown, FlightFormOutput>({
     defaultValues: segment
       ? getSegmentValues(segment)
-      : createEmptyValues(getDefaultSegmentDate(trip, today)),
+      : createEmptyValues(suggestSegmentDates('flight', trip, segments, today).startDate),
     resolver: zodResolver(
       createFlightFormSchema({
         checkinUrlsByCarrier,

@@ -16,8 +16,9 @@ import {
   type SegmentValues,
 } from '../domain/segmentEditor/segmentValues';
 import { getDeviceTimeZone, type LocalDate, type LocalTime } from '../domain/time';
+import { suggestSegmentDates } from '../domain/trips/segmentDates';
 import { useErrorMessage } from './useErrorMessage';
-import { useItineraryActions } from './useItinerary';
+import { useItineraryActions, useTripSegments } from './useItinerary';
 import { useToday } from './useNow';
 
 export interface EndpointControl extends EndpointValues {
@@ -56,6 +57,7 @@ export function useSegmentForm({
 }: SegmentFormOptions): SegmentForm {
   const { t } = useTranslation();
   const today = useToday();
+  const segments = useTripSegments(trip.id);
   const { saveSegment } = useItineraryActions();
   const getErrorMessage = useErrorMessage();
   const context: DraftContext = {
@@ -76,7 +78,7 @@ export function useSegmentForm({
     ),
     defaultValues: savedSegment
       ? getSegmentValues(savedSegment)
-      : createSegmentValues(type, trip, today),
+      : createSegmentValues(type, suggestSegmentDates(type, trip, segments, today)),
   });
   const [title, start, end, hasEndLocation] = useWatch({
     control,

@@ -1,6 +1,6 @@
 import { toCoordinates } from '../map/geometry';
 import type { Endpoint } from '../map/segmentLocations';
-import type { Segment, SegmentType, Trip } from '../models';
+import type { Segment, SegmentType } from '../models';
 import type { AddressSelection } from '../search/selections';
 import {
   addDays,
@@ -10,7 +10,7 @@ import {
   type LocalDate,
   type LocalTime,
 } from '../time';
-import { getDefaultSegmentDate } from '../trips/tripDates';
+import type { TripDates } from '../trips/tripDates';
 
 export type GroundSegmentType = Exclude<SegmentType, 'flight'>;
 
@@ -45,19 +45,12 @@ const DEFAULT_TIMES: Record<GroundSegmentType, Record<Endpoint, LocalTime>> = {
 
 export function createSegmentValues(
   type: GroundSegmentType,
-  trip: Trip,
-  today: LocalDate,
+  { startDate, endDate }: TripDates,
 ): SegmentValues {
-  const startDate = getDefaultSegmentDate(trip, today);
-  const endDates = {
-    hotel: trip.endDate > startDate ? trip.endDate : addDays(startDate, 1),
-    car: trip.endDate,
-    taxi: startDate,
-  };
   return {
     title: '',
     start: { location: null, date: startDate, time: DEFAULT_TIMES[type].start },
-    end: { location: null, date: endDates[type], time: DEFAULT_TIMES[type].end },
+    end: { location: null, date: endDate, time: DEFAULT_TIMES[type].end },
     hasEndLocation: type === 'taxi',
     bookingRef: '',
     notes: '',
