@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { isInLocalArea, toCoordinates } from '../../domain/map/geometry';
 import type { Trip } from '../../domain/models';
 import { useSuggestions } from '../../hooks/useDestination';
 import { useIsOnline } from '../../hooks/useSyncStatus';
@@ -20,13 +21,16 @@ export function SuggestionCarousel({ trip }: { trip: Trip }): ReactNode {
   const { data, isError, refetch } = useSuggestions(trip);
   if (data ? data.items.length === 0 : !isOnline) return null;
 
+  const destination = toCoordinates(trip.destinationLat, trip.destinationLng);
+  const hasDistantSuggestion =
+    destination && data?.items.some((suggestion) => !isInLocalArea(suggestion, destination));
+  const title = hasDistantSuggestion
+    ? t('destinations.acrossTrip')
+    : t('destinations.around', { city: trip.destinationCity });
+
   return (
     <View>
-      <SectionHeader
-        title={t('destinations.around', { city: trip.destinationCity })}
-        detail={t('destinations.sampleData')}
-        style={styles.header}
-      />
+      <SectionHeader title={title} detail={t('destinations.sampleData')} style={styles.header} />
       {data && (
         <ScrollView
           horizontal

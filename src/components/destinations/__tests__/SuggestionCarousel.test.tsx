@@ -7,7 +7,6 @@ import { SuggestionCarousel } from '../SuggestionCarousel';
 
 const SUGGESTIONS_ROUTE = `GET /trips/${TRIP_ID}/suggestions`;
 
-const trip = buildTrip();
 const flight = buildFlight();
 
 function buildSuggestionList(title: string) {
@@ -15,7 +14,7 @@ function buildSuggestionList(title: string) {
   return { items: [{ kind: 'activity', title, imageUrl: 'artwork:park', ...position }] };
 }
 
-async function renderCarousel() {
+async function renderCarousel(trip = buildTrip()) {
   const server = new FakeServer().on(SUGGESTIONS_ROUTE, () => buildSuggestionList('Before'));
   const options = { server, trips: [trip], segments: [flight] };
   const device = await renderWithApp(<SuggestionCarousel trip={trip} />, options);
@@ -40,4 +39,18 @@ test('suggestions are not requested while an edit is on its way to the server', 
   await act(() => actions.deleteSegment(flight.id));
 
   expect(server.findRequests(SUGGESTIONS_ROUTE)).toHaveLength(1);
+});
+
+test('suggestions at the destination are headed with its name', async () => {
+  await renderCarousel();
+
+  expect(screen.getByText('Around Lisbon')).toBeOnTheScreen();
+});
+
+test('suggestions at another stop are not headed with the destination', async () => {
+  const honolulu = { destinationCity: 'Honolulu', destinationLat: 21.31, destinationLng: -157.86 };
+
+  await renderCarousel(buildTrip(honolulu));
+
+  expect(screen.getByText('Ideas for your trip')).toBeOnTheScreen();
 });
