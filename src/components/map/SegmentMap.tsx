@@ -56,6 +56,8 @@ export function SegmentMap({ segment }: { segment: Segment }): ReactNode {
   const bottom = SHEET_OVERLAP + (locations.length > 1 ? CONTROLS_HEIGHT : 0);
   // A pin stands above its position, so a single one needs a lower centre to look centred.
   const paddingTop = top + (focusedMarker ? HEADER_HEIGHT : 0);
+  // An overview reaches up between the header's buttons, which must not cover a pin.
+  const paddingSide = focusedMarker ? spacing.sm : sizes.touchTarget;
 
   function openTripMap(): void {
     navigation.navigate('TripMap', {
@@ -69,7 +71,7 @@ export function SegmentMap({ segment }: { segment: Segment }): ReactNode {
     <View style={{ minHeight: top + SEGMENT_MAP_HEIGHT }}>
       <MapSurface
         viewport={viewport}
-        padding={{ top: paddingTop, right: spacing.sm, bottom, left: spacing.sm }}
+        padding={{ top: paddingTop, right: paddingSide, bottom, left: paddingSide }}
         markers={markers}
         selectedMarkerId={focusedMarker?.id}
         lines={lines}
