@@ -50,7 +50,15 @@ export function useNow(): number {
   return useClockSelector((now) => now);
 }
 
+let today = { minute: NaN, date: '' };
+
+/** Every row that shows a date calls this on each render, and `getDeviceDate` formats with Intl. */
+function getCachedDate(minute: number): LocalDate {
+  if (minute !== today.minute) today = { minute, date: getDeviceDate(minute) };
+  return today.date;
+}
+
 /** Returns the device's date; re-renders at midnight. */
 export function useToday(): LocalDate {
-  return useClockSelector(getDeviceDate);
+  return useClockSelector(getCachedDate);
 }

@@ -6,6 +6,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { DEFAULT_LANGUAGE, isLanguage, type Language } from './languages';
 import { loadTranslation } from './loadTranslation';
+import { getLocale, type Locale } from './locale';
 
 export const i18n = createInstance();
 
@@ -23,8 +24,19 @@ export function getDeviceLanguage(): Language {
   return languageCodes.find(isLanguage) ?? DEFAULT_LANGUAGE;
 }
 
+// Reading the device's settings takes two native calls, too slow to repeat for every component.
+const localesByLanguage = new Map<string, Locale>();
+
+/** Returns `language` with the device's regional settings as of the last `applyLanguage`. */
+export function getCachedLocale(language: string): Locale {
+  const locale = localesByLanguage.get(language) ?? getLocale(language);
+  localesByLanguage.set(language, locale);
+  return locale;
+}
+
 /** Switches every string to `chosenLanguage`, or to the device language if it is null. */
 export function applyLanguage(chosenLanguage: Language | null): void {
+  localesByLanguage.clear();
   const language = chosenLanguage ?? getDeviceLanguage();
   if (language === i18n.language) return;
   if (!i18n.hasResourceBundle(language, 'translation')) {

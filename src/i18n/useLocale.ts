@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLocale, type Locale } from './locale';
+import { getCachedLocale } from './i18n';
+import type { Locale } from './locale';
 
 export function useLocale(): Locale {
   const { language } = useTranslation().i18n;
-  return useMemo(() => getLocale(language), [language]);
+  return useMemo(() => getCachedLocale(language), [language]);
 }

@@ -27,6 +27,7 @@ export function searchPastTrips(
   query: string,
   formatCountry: (countryCode: string) => string,
 ): PastTrip[] {
+  if (query === '') return [...pastTrips];
   const words = normalizeSearchText(query).split(/[\s,.-]+/);
   return pastTrips.filter(({ trip, countryCodes }) => {
     const fields = [trip.title, trip.destinationCity, ...countryCodes.map(formatCountry)];

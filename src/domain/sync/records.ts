@@ -70,12 +70,16 @@ export function applyChanges(records: Records, changes: RecordChanges): Records 
   return deleteRecords(upserted, deletedTripIds, deletedSegmentIds);
 }
 
-/** Groups `segments` by trip id, each group in order of start instant. */
 export function groupSegmentsByTrip(segments: Segment[]): Record<string, Segment[]> {
   const groups: Record<string, Segment[]> = {};
   for (const segment of segments) (groups[segment.tripId] ??= []).push(segment);
-  for (const group of Object.values(groups)) {
-    group.sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt) || a.id.localeCompare(b.id));
-  }
   return groups;
+}
+
+/** Returns `segments` in order of start instant, then of id. Parses each start once. */
+export function sortSegments(segments: Segment[]): Segment[] {
+  return segments
+    .map((segment) => ({ segment, startMs: Date.parse(segment.startAt) }))
+    .sort((a, b) => a.startMs - b.startMs || (a.segment.id < b.segment.id ? -1 : 1))
+    .map(({ segment }) => segment);
 }

@@ -1,5 +1,5 @@
 import { getArrivalAt, getDepartureAt, isOperatingFlight } from '../flights/flightPhase';
-import type { FlightSegment } from '../models';
+import { isFlightSegment, type FlightSegment } from '../models';
 import { countMinutesBetween, MINUTE_MS, MINUTES_PER_DAY, type Timestamp } from '../time';
 import { ARRIVAL_TRANSFER_WINDOW_MS } from './eventOrder';
 import type { TimelineEvent } from './events';
@@ -54,8 +54,9 @@ export function findConnection(
   inbound: FlightSegment,
   laterEvents: readonly TimelineEvent[],
 ): Connection | null {
-  const onwardFlight = laterEvents.map(({ segment }) => segment).find(isOperatingFlight);
-  const layover = onwardFlight ? findLayover(inbound, onwardFlight) : null;
+  const onwardFlight = laterEvents.find(({ segment }) => isOperatingFlight(segment))?.segment;
+  const layover =
+    onwardFlight && isFlightSegment(onwardFlight) ? findLayover(inbound, onwardFlight) : null;
   const [nextEvent] = laterEvents;
   return layover ?? (nextEvent ? findTransfer(inbound, nextEvent) : null);
 }

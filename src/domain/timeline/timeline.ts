@@ -47,8 +47,9 @@ export function buildTimeline(segments: readonly Segment[]): TimelineRow[] {
     const { date, kind, segment } = event;
     const key = `${kind}:${segment.id}`;
     const previousDate = events[index - 1]?.date;
-    const rows = previousDate ? createStayRows(hotels, previousDate, date, key) : [];
+    const rows: TimelineRow[] = [];
     if (date !== previousDate) {
+      if (previousDate) rows.push(...createStayRows(hotels, previousDate, date, key));
       rows.push({ type: 'day', key: `day:${key}`, firstDate: date, lastDate: date });
     }
 

@@ -1,6 +1,6 @@
 import { countLocalDaysBetween, type Timestamp } from '../../domain/time';
-import { i18n } from '../i18n';
-import { getLocale, type Locale } from '../locale';
+import { getCachedLocale, i18n } from '../i18n';
+import type { Locale } from '../locale';
 import { getCountryName } from './countryNames';
 import { createDateFormats, type DateFormats } from './dateFormats';
 import { createDurationFormats, type DurationFormats } from './durationFormats';
@@ -32,7 +32,7 @@ function createFormatter(locale: Locale): Formatter {
 }
 
 /** Returns the formatter for `locale`. Components use `useFormat`. */
-export function getFormatter(locale: Locale = getLocale(i18n.language)): Formatter {
+export function getFormatter(locale: Locale = getCachedLocale(i18n.language)): Formatter {
   const cacheKey = JSON.stringify(locale);
   const formatter = formattersByLocale.get(cacheKey) ?? createFormatter(locale);
   formattersByLocale.set(cacheKey, formatter);

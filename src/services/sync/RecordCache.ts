@@ -131,7 +131,10 @@ export class RecordCache {
 
   private async writeRecords(records: Records): Promise<void> {
     await this.removeAbsentRecords(records);
-    const changedEntries = COLLECTION_NAMES.flatMap((name) =>
+    const changedNames = COLLECTION_NAMES.filter(
+      (name) => records[name] !== this.storedRecords[name],
+    );
+    const changedEntries = changedNames.flatMap((name) =>
       Object.entries(records[name])
         .filter(([id, record]) => record !== this.storedRecords[name][id])
         .map(([id, record]): [string, unknown] => [this.getRecordKey(name, id), record]),

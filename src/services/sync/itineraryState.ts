@@ -3,7 +3,12 @@ import { shallow } from 'zustand/shallow';
 
 import type { Segment } from '../../domain/models';
 import { applyEdits, isRejectedEdit, type Edit, type RejectedEdit } from '../../domain/sync/edits';
-import { EMPTY_RECORDS, groupSegmentsByTrip, type Records } from '../../domain/sync/records';
+import {
+  EMPTY_RECORDS,
+  groupSegmentsByTrip,
+  sortSegments,
+  type Records,
+} from '../../domain/sync/records';
 import type { ApiError } from '../api/ApiError';
 
 export type StorageFault = 'corruptCache' | 'corruptEdit' | 'storageFull';
@@ -44,13 +49,17 @@ function reuseEqualList<Value>(previous: Value[] | undefined, next: Value[]): Va
   return previous && shallow(previous, next) ? previous : next;
 }
 
+/** Sorts only the trips whose segments changed; the other lists keep their identity. */
 function indexSegments(previous: ItineraryState, records: Records): Record<string, Segment[]> {
   if (records.segments === previous.records.segments) return previous.segmentsByTripId;
   return Object.fromEntries(
-    Object.entries(groupSegmentsByTrip(Object.values(records.segments))).map(([tripId, group]) => [
-      tripId,
-      reuseEqualList(previous.segmentsByTripId[tripId], group),
-    ]),
+    Object.entries(groupSegmentsByTrip(Object.values(records.segments))).map(([tripId, group]) => {
+      const previousGroup = previous.segmentsByTripId[tripId];
+      const isUnchanged =
+        previousGroup?.length === group.length &&
+        group.every((segment) => segment === previous.records.segments[segment.id]);
+      return [tripId, isUnchanged ? previousGroup : sortSegments(group)];
+    }),
   );
 }
 
