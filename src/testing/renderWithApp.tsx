@@ -13,6 +13,8 @@ import { FakeMapView } from './FakeMapView';
 
 export interface RenderOptions extends TestRuntimeOptions {
   platform?: Partial<PlatformServices>;
+  /** Renders on this device in place of a new one. */
+  device?: TestDevice;
 }
 
 // Navigators and lists set state from timers. A fake timer fires only when a test or a `findBy`
@@ -30,7 +32,7 @@ const TEST_PLATFORM: Partial<PlatformServices> = {
 };
 
 async function renderInProviders(element: ReactNode, options: RenderOptions): Promise<TestDevice> {
-  const device = await createTestRuntime(options);
+  const device = options.device ?? (await createTestRuntime(options));
   render(
     <AppProviders
       runtime={device.runtime}

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '../../domain/time';
 import { useSegmentTitle } from '../../hooks/useSegmentTitle';
 import { buildFlight, buildSegment, buildTrip, TRIP_ID } from '../../testing/factories';
-import { freezeClock } from '../../testing/freezeClock';
 import { renderScreen } from '../../testing/renderWithApp';
 
 jest.mock('../../hooks/useSegmentTitle', () => {
@@ -16,7 +16,11 @@ function renderTripDetail(segments, trip = buildTrip()) {
   return renderScreen('TripDetail', { tripId: TRIP_ID }, { trips: [trip], segments });
 }
 
-beforeEach(() => freezeClock(NOW));
+function listRenderedSegmentIds(): string[] {
+  return jest.mocked(useSegmentTitle).mock.calls.map(([segment]) => segment.id);
+}
+
+beforeEach(() => jest.setSystemTime(Date.parse(NOW)));
 
 it('shows a stay with its number of nights', async () => {
   await renderTripDetail([buildSegment()]);
@@ -128,9 +132,17 @@ describe('rendering cost', () => {
     );
 
     expect(await screen.findByText('Gate C4')).toBeOnTheScreen();
-    expect(jest.mocked(useSegmentTitle).mock.calls.map(([segment]) => segment.id)).toEqual([
-      flight.id,
-    ]);
+    expect(listRenderedSegmentIds()).toEqual([flight.id]);
+  });
+
+  it('re-renders only the card of the flight whose check-in opens on a tick', async () => {
+    const flight = buildFlight({ startAt: '2027-05-11T09:42:00Z', endAt: '2027-05-11T12:00:00Z' });
+    await renderTripDetail([flight, buildFlight(), buildSegment()]);
+    jest.mocked(useSegmentTitle).mockClear();
+
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+    expect(listRenderedSegmentIds()).toEqual([flight.id]);
   });
 
   it('first renders only a screenful of 300 items', async () => {
