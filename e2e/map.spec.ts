@@ -24,7 +24,7 @@ test.describe('in Lisbon', () => {
     permissions: ['geolocation'],
   });
 
-  test('check 8: a hotel has a pin at its geocoded address, and a route with a duration', async ({
+  test('acceptance 8: a hotel has a pin at its geocoded address, and a route with a duration', async ({
     page,
     account,
     openApp,

@@ -8,7 +8,7 @@ async function openMoreRow(page, name) {
   await page.getByRole('button', { name }).click();
 }
 
-test('check 6: a trip that ended yesterday is in Past Trips and not in Trips', async ({
+test('acceptance 6: a trip that ended yesterday is in Past Trips and not in Trips', async ({
   page,
   account,
   openApp,
@@ -46,7 +46,7 @@ for (const locale of ['de-DE', 'de-AT']) {
   test.describe(`on a device in ${locale}`, () => {
     test.use({ locale });
 
-    test('check 12: the app launches in German', async ({ page, account, openApp }) => {
+    test('acceptance 12: the app launches in German', async ({ page, account, openApp }) => {
       await account.createTrip({ destinationCity: 'Prag', destinationCountryCode: 'CZ' });
 
       await openApp();

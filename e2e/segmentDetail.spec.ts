@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('Check in opens the link of the flight in the browser', async ({
+test('acceptance 7: Check in opens the link of the flight in the browser', async ({
   page,
   context,
   account,

@@ -29,14 +29,18 @@ async function fillLisbonTrip(page: Page, endDay: string): Promise<void> {
   await pickDate(page, 'End date', `${nextMayYear}-05-${endDay}`);
 }
 
-test('a new account has no trips and can create one', async ({ page, openApp }) => {
+test('acceptance 1: a new account has no trips and can create one', async ({ page, openApp }) => {
   await openApp();
 
   await expect(page.getByText('No trips yet')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Create trip' })).toBeVisible();
 });
 
-test('a valid trip appears under Trips with its dates', async ({ page, account, openApp }) => {
+test('acceptance 2: a valid trip appears under Trips with its dates', async ({
+  page,
+  account,
+  openApp,
+}) => {
   await openApp();
   await fillLisbonTrip(page, '14');
 
@@ -56,7 +60,11 @@ test('a valid trip appears under Trips with its dates', async ({ page, account, 
     });
 });
 
-test('an end date before the start date blocks saving', async ({ page, account, openApp }) => {
+test('acceptance 3: an end date before the start date blocks saving', async ({
+  page,
+  account,
+  openApp,
+}) => {
   await openApp();
   await fillLisbonTrip(page, '08');
 
@@ -66,7 +74,7 @@ test('an end date before the start date blocks saving', async ({ page, account, 
   expect(await account.call('GET', '/trips')).toEqual({ items: [] });
 });
 
-test('deleting a trip removes its segments and stops tracking its flight', async ({
+test('acceptance 11: deleting a trip removes its segments and stops tracking its flight', async ({
   page,
   account,
   openApp,
