@@ -10,6 +10,7 @@ import { useFlightAccessibleName } from '../../hooks/useFlightAccessibleName';
 import { useFormat } from '../../hooks/useFormat';
 import { useTripSegments } from '../../hooks/useItinerary';
 import { useNextEvent } from '../../hooks/useNextEvent';
+import { useSegmentTitle } from '../../hooks/useSegmentTitle';
 import { joinDetails } from '../../i18n/format/joinDetails';
 import { createStyles } from '../../theme';
 import { FlightSummary } from '../flights/FlightSummary';
@@ -21,6 +22,7 @@ function GroundEventSummary({ event }: { event: TimelineEvent }): ReactNode {
   const { formatDate } = useFormat();
   const countdown = useEventCountdown(event);
   const time = useEventTime(event);
+  const title = useSegmentTitle(event.segment);
   return (
     <View style={styles.row}>
       <SegmentTypeIcon type={event.segment.type} />
@@ -29,7 +31,7 @@ function GroundEventSummary({ event }: { event: TimelineEvent }): ReactNode {
           {countdown}
         </Text>
         <Text variant="subheading" numberOfLines={2}>
-          {event.segment.title}
+          {title}
         </Text>
         <Text variant="caption" color="textSecondary">
           {joinDetails(formatDate(event.at), time)}
