@@ -3,6 +3,7 @@
 import logging
 import ssl
 from collections.abc import Mapping
+from datetime import timedelta
 from functools import partial
 from typing import Any, Protocol
 
@@ -48,6 +49,12 @@ def create_celery(app: Flask, redis_url: str, beat_schedule: Mapping[str, Any]) 
     celery.set_default()
     app.extensions["celery"] = celery
     return celery
+
+
+def create_beat_entry(task: NamedTask, interval: timedelta) -> dict[str, Any]:
+    """A run expires when the next one is due, so a stopped worker does not return to a backlog."""
+    seconds = interval.total_seconds()
+    return {task.name: {"task": task.name, "schedule": seconds, "options": {"expires": seconds}}}
 
 
 def get_celery() -> Celery:

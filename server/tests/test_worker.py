@@ -13,3 +13,12 @@ def test_broker_certificate_is_verified(create_configured_app):
 
 def test_plain_broker_url_uses_no_tls(app):
     assert not get_broker_tls_options(app)
+
+
+def test_every_periodic_task_is_registered(app):
+    celery = app.extensions["celery"]
+
+    task_names = {entry["task"] for entry in celery.conf.beat_schedule.values()}
+
+    assert task_names
+    assert task_names <= celery.tasks.keys()

@@ -7,6 +7,7 @@ from gatefold.auth.codes import RATE_LIMIT_WINDOW
 from gatefold.auth.models import SignInCode, UserSession
 from gatefold.clock import get_current_time
 from gatefold.database import db
+from gatefold.worker import create_beat_entry
 
 
 @shared_task
@@ -18,9 +19,4 @@ def purge_expired_credentials() -> None:
     db.session.commit()
 
 
-BEAT_SCHEDULE = {
-    "purge-expired-credentials": {
-        "task": "gatefold.auth.tasks.purge_expired_credentials",
-        "schedule": timedelta(minutes=30),
-    }
-}
+BEAT_SCHEDULE = create_beat_entry(purge_expired_credentials, timedelta(minutes=30))

@@ -4,9 +4,7 @@ from uuid import UUID
 from celery import shared_task
 
 from gatefold.bookings import offer_search, reconciliation
-from gatefold.worker import enqueue_task
-
-RECONCILIATION_INTERVAL_SECONDS = 5
+from gatefold.worker import create_beat_entry, enqueue_task
 
 
 @shared_task
@@ -26,10 +24,6 @@ def delete_old_offers() -> None:
 
 
 BEAT_SCHEDULE = {
-    "enqueue-due-bookings": {
-        "task": f"{__name__}.enqueue_due_bookings",
-        "schedule": RECONCILIATION_INTERVAL_SECONDS,
-        "options": {"expires": RECONCILIATION_INTERVAL_SECONDS},
-    },
-    "delete-old-offers": {"task": f"{__name__}.delete_old_offers", "schedule": timedelta(hours=1)},
+    **create_beat_entry(enqueue_due_bookings, timedelta(seconds=5)),
+    **create_beat_entry(delete_old_offers, timedelta(hours=1)),
 }

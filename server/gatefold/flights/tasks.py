@@ -1,10 +1,11 @@
+from datetime import timedelta
+
 from celery import shared_task
 
 from gatefold.flights.checkin_reminders import create_due_reminders
 from gatefold.flights.polling import poll_due_flights
 from gatefold.providers import get_providers
-
-SCAN_INTERVAL_SECONDS = 15
+from gatefold.worker import create_beat_entry
 
 
 @shared_task
@@ -19,12 +20,7 @@ def create_checkin_reminders() -> None:
     create_due_reminders()
 
 
-# A scan expires when the next one is due, so a stopped worker does not return to a backlog.
 BEAT_SCHEDULE = {
-    task.name: {
-        "task": task.name,
-        "schedule": SCAN_INTERVAL_SECONDS,
-        "options": {"expires": SCAN_INTERVAL_SECONDS},
-    }
-    for task in (poll_flights, create_checkin_reminders)
+    **create_beat_entry(poll_flights, timedelta(seconds=15)),
+    **create_beat_entry(create_checkin_reminders, timedelta(seconds=15)),
 }

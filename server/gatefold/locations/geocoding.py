@@ -45,7 +45,7 @@ def schedule_geocoding(segment: Segment) -> None:
         enqueue_after_commit(geocode_segment, str(segment.id))
 
 
-@shared_task(name="locations.geocode_segment")
+@shared_task
 def geocode_segment(segment_id: str) -> None:
     segment = db.session.get(Segment, UUID(segment_id))
     if segment is None or segment.geocode_at is None:

@@ -1,15 +1,14 @@
+from datetime import timedelta
+
 from celery import shared_task
 
 from gatefold.locations.geocoding import enqueue_due_segments
+from gatefold.worker import create_beat_entry
 
-SCAN_INTERVAL_SECONDS = 60
 
-
-@shared_task(name="locations.retry_geocoding")
+@shared_task
 def retry_geocoding() -> None:
     enqueue_due_segments()
 
 
-BEAT_SCHEDULE = {
-    "retry-geocoding": {"task": "locations.retry_geocoding", "schedule": SCAN_INTERVAL_SECONDS},
-}
+BEAT_SCHEDULE = create_beat_entry(retry_geocoding, timedelta(minutes=1))

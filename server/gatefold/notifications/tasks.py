@@ -1,8 +1,9 @@
+from datetime import timedelta
+
 from celery import shared_task
 
 from gatefold.notifications.delivery import repeat_unacknowledged_signals, send_due_emails
-
-SCAN_INTERVAL_SECONDS = 5
+from gatefold.worker import create_beat_entry
 
 
 @shared_task
@@ -11,10 +12,4 @@ def deliver_notifications() -> None:
     send_due_emails()
 
 
-BEAT_SCHEDULE = {
-    deliver_notifications.name: {
-        "task": deliver_notifications.name,
-        "schedule": SCAN_INTERVAL_SECONDS,
-        "options": {"expires": SCAN_INTERVAL_SECONDS},
-    }
-}
+BEAT_SCHEDULE = create_beat_entry(deliver_notifications, timedelta(seconds=5))
