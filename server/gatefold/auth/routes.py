@@ -1,7 +1,7 @@
 from flask import Blueprint
 
 from gatefold.api import declare_endpoint
-from gatefold.auth import service
+from gatefold.auth import service, sign_in
 from gatefold.auth.client_address import get_client_address
 from gatefold.auth.schemas import (
     CodeRequest,
@@ -19,7 +19,7 @@ blueprint = Blueprint("auth", __name__)
 @declare_endpoint(errors=(429,), is_public=True)
 def request_code(json: CodeRequest) -> None:
     """Send a six-digit sign-in code by e-mail."""
-    service.send_code(json, get_client_address())
+    sign_in.send_code(json, get_client_address())
 
 
 @blueprint.post("/auth/verify")
@@ -29,14 +29,14 @@ def verify_code(json: CodeVerification) -> SignInResult:
 
     A 400 has the code invalid_code, code_expired or too_many_attempts.
     """
-    return service.sign_in(json)
+    return sign_in.exchange_code(json)
 
 
 @blueprint.post("/auth/sign-out")
 @declare_endpoint()
 def sign_out() -> None:
     """Revoke the session and remove its device token."""
-    service.revoke_session(get_current_session().id)
+    sign_in.revoke_session(get_current_session().id)
 
 
 @blueprint.get("/me")

@@ -26,7 +26,7 @@ class BookingState(StrEnum):
 
 
 class Offer(Base):
-    """A search result. The server holds it so that a client never states a price."""
+    """A search result, at the price that a booking of it is charged."""
 
     __tablename__ = "offers"
 

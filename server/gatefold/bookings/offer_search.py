@@ -1,27 +1,23 @@
-"""Validates searches, asks the offer provider and holds its offers for checkout."""
+"""Validates searches and passes them to the offer provider."""
 
 import logging
 from collections.abc import Callable, Sequence
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, date, datetime
 from typing import TypeVar
-from uuid import UUID, uuid4
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete
-
 from gatefold.bookings.errors import BookingRefusedError, ProviderUnavailableError
-from gatefold.bookings.models import Offer
 from gatefold.bookings.offer_details import FlightDetails, TaxiStop
 from gatefold.bookings.offer_provider import FlightSearch, HotelSearch, ProviderOffer, TaxiSearch
+from gatefold.bookings.offer_storage import store_offers
 from gatefold.bookings.schemas import (
     FlightOfferQuery,
     HotelOfferQuery,
     OfferList,
-    OfferSchema,
     TaxiOfferQuery,
 )
 from gatefold.clock import get_current_time
-from gatefold.database import db
 from gatefold.errors import ApiError, FieldError
 from gatefold.locations.airports import find_airport
 from gatefold.locations.cities import find_city, find_nearest_city
@@ -31,10 +27,8 @@ from gatefold.locations.time_zones import find_time_zone
 from gatefold.providers import get_providers
 
 MAX_AIRPORT_CITY_METERS = 150_000
-MAX_OFFER_COUNT = 50
 MAX_NIGHT_COUNT = 90
 MIN_RIDE_METERS = 50
-OFFER_RETENTION = timedelta(days=1)
 
 SearchT = TypeVar("SearchT")
 
@@ -59,7 +53,7 @@ def search_flight_offers(user_id: UUID, query: FlightOfferQuery) -> OfferList:
     )
     offers = fetch_offers(get_providers().offer_provider.search_flights, search)
     future_offers = [offer for offer in offers if not has_departed(offer)]
-    return hold_offers(user_id, future_offers, find_airport_city(destination))
+    return store_offers(user_id, future_offers, find_airport_city(destination))
 
 
 def search_hotel_offers(user_id: UUID, query: HotelOfferQuery) -> OfferList:
@@ -83,7 +77,7 @@ def search_hotel_offers(user_id: UUID, query: HotelOfferQuery) -> OfferList:
         guest_count=query.guest_count,
     )
     offers = fetch_offers(get_providers().offer_provider.search_hotels, search)
-    return hold_offers(user_id, offers, city)
+    return store_offers(user_id, offers, city)
 
 
 def search_taxi_offers(user_id: UUID, query: TaxiOfferQuery) -> OfferList:
@@ -103,12 +97,7 @@ def search_taxi_offers(user_id: UUID, query: TaxiOfferQuery) -> OfferList:
         passenger_count=query.passenger_count,
     )
     offers = fetch_offers(get_providers().offer_provider.search_taxis, search)
-    return hold_offers(user_id, offers, city)
-
-
-def delete_old_offers() -> None:
-    db.session.execute(delete(Offer).where(Offer.created_at < get_current_time() - OFFER_RETENTION))
-    db.session.commit()
+    return store_offers(user_id, offers, city)
 
 
 def get_airport(field: str, iata: str) -> Airport:
@@ -164,28 +153,3 @@ def fetch_offers(
     except (ProviderUnavailableError, BookingRefusedError) as error:
         logger.warning("Offer search failed: %s", error)
         raise ApiError(503, "offers_unavailable", "The offer provider is unavailable") from error
-
-
-def hold_offers(user_id: UUID, offers: Sequence[ProviderOffer], destination: City) -> OfferList:
-    """Store the cheapest MAX_OFFER_COUNT of `offers`, and return them in that order."""
-    held_offers = [
-        Offer(
-            id=uuid4(),
-            user_id=user_id,
-            offer_ref=offer.offer_ref,
-            amount_minor=offer.amount_minor,
-            tax_minor=offer.tax_minor,
-            currency=offer.currency,
-            details=offer.details.model_dump(mode="json"),
-            created_at=get_current_time(),
-        )
-        for offer in sorted(offers, key=lambda offer: offer.amount_minor)[:MAX_OFFER_COUNT]
-    ]
-    offer_list = OfferList(
-        items=[OfferSchema.model_validate(offer) for offer in held_offers],
-        is_sample=get_providers().offer_provider.is_sample,
-        destination=destination,
-    )
-    db.session.add_all(held_offers)
-    db.session.commit()
-    return offer_list

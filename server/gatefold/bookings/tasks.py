@@ -3,7 +3,7 @@ from uuid import UUID
 
 from celery import shared_task
 
-from gatefold.bookings import offer_search, reconciliation
+from gatefold.bookings import offer_storage, reconciliation
 from gatefold.worker import create_beat_entry, enqueue_task
 
 
@@ -20,7 +20,7 @@ def reconcile_booking(booking_id: str) -> None:
 
 @shared_task
 def delete_old_offers() -> None:
-    offer_search.delete_old_offers()
+    offer_storage.delete_old_offers()
 
 
 BEAT_SCHEDULE = {

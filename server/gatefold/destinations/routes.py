@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from gatefold.api import declare_endpoint
 from gatefold.auth.sessions import get_current_user_id
-from gatefold.destinations import service
+from gatefold.destinations import service, suggestions
 from gatefold.destinations.schemas import Country, CountryQuery, Forecast, SuggestionList
 from gatefold.locations.schemas import PositionQuery
 
@@ -29,4 +29,4 @@ def get_country(query: CountryQuery) -> Country:
 @declare_endpoint(SuggestionList, errors=(404,))
 def list_suggestions(id: UUID) -> SuggestionList:
     """List sights at a trip's destination, and taxi rides between its segments."""
-    return service.list_suggestions(get_current_user_id(), id)
+    return suggestions.list_suggestions(get_current_user_id(), id)
