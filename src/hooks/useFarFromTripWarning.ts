@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { calculateDistanceMeters, isInLocalArea, type Coordinates } from '../domain/map/geometry';
 import { isPinned, listSegmentLocations } from '../domain/map/segmentLocations';
 import { isFlightSegment, type Trip } from '../domain/models';
-import { getTripCoordinates } from '../domain/search/selections';
+import { getTripCoordinates } from '../domain/trips/destination';
 import { useFormat } from './useFormat';
 import { useTripSegments } from './useItinerary';
 

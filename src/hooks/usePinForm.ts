@@ -2,17 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { Endpoint } from '../domain/map/segmentLocations';
 import type { Trip } from '../domain/models';
-import {
-  createTypedAddress,
-  getTripCoordinates,
-  type AddressSelection,
-} from '../domain/search/selections';
+import { createTypedAddress, type AddressSelection } from '../domain/search/selections';
 import { relocateSegment } from '../domain/segmentEditor/segmentDraft';
 import {
   getSavedLocation,
   getSegmentValues,
   type GroundSegment,
 } from '../domain/segmentEditor/segmentValues';
+import { getTripCoordinates } from '../domain/trips/destination';
 import { useErrorMessage } from './useErrorMessage';
 import { useItineraryActions } from './useItinerary';
 import { usePinAdjustment, type PinAdjustment } from './usePinAdjustment';

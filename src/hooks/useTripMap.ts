@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { ZOOM, type Viewport } from '../domain/map/camera';
-import { isInLocalArea, toCoordinates, type Coordinates } from '../domain/map/geometry';
+import { isInLocalArea, type Coordinates } from '../domain/map/geometry';
 import { isPinned, type SegmentLocation } from '../domain/map/segmentLocations';
 import {
   createAreaViewport,
@@ -16,6 +16,7 @@ import {
 import { getOpeningView, SUGGESTION_ID, type TripMapTarget } from '../domain/map/tripMapOpening';
 import type { Trip } from '../domain/models';
 import type { LocalDate } from '../domain/time';
+import { getTripCoordinates } from '../domain/trips/destination';
 import { useTripSegments } from './useItinerary';
 
 export interface TripMapState {
@@ -80,7 +81,7 @@ export function useTripMap(trip: Trip, target: TripMapTarget): TripMapState {
 
   function selectDate(newDate: LocalDate | null): void {
     const dayLocations = filterByDate(allLocations, newDate);
-    const destination = toCoordinates(trip.destinationLat, trip.destinationLng);
+    const destination = getTripCoordinates(trip);
     const location = findInitialLocation(dayLocations, destination, Date.now());
     setChosenDate(newDate);
     setChosenId(location?.id ?? null);

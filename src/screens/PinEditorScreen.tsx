@@ -14,8 +14,8 @@ import {
 } from '../components/ui';
 import type { Endpoint } from '../domain/map/segmentLocations';
 import type { Trip } from '../domain/models';
-import { getTripCoordinates } from '../domain/search/selections';
 import { isGroundSegment, type GroundSegment } from '../domain/segmentEditor/segmentValues';
+import { getTripCoordinates } from '../domain/trips/destination';
 import { useFarFromTripWarning } from '../hooks/useFarFromTripWarning';
 import { useSegment, useTrip } from '../hooks/useItinerary';
 import { usePinForm } from '../hooks/usePinForm';

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_TRAVELLER_COUNT } from '../../domain/booking/offers';
-import { getTripCoordinates } from '../../domain/search/selections';
 import { addDays } from '../../domain/time';
+import { getTripCoordinates } from '../../domain/trips/destination';
 import type { TaxiForm } from '../../hooks/booking/useTaxiForm';
 import { useTrip } from '../../hooks/useItinerary';
 import { useToday } from '../../hooks/useNow';

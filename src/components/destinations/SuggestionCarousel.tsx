@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { isInLocalArea, toCoordinates } from '../../domain/map/geometry';
+import { isInLocalArea } from '../../domain/map/geometry';
 import type { Trip } from '../../domain/models';
+import { getTripCoordinates } from '../../domain/trips/destination';
 import { useSuggestions } from '../../hooks/useDestination';
 import { useIsOnline } from '../../hooks/useSyncStatus';
 import { createStyles, spacing } from '../../theme';
@@ -21,7 +22,7 @@ export function SuggestionCarousel({ trip }: { trip: Trip }): ReactNode {
   const { data, isError, refetch } = useSuggestions(trip);
   if (data ? data.items.length === 0 : !isOnline) return null;
 
-  const destination = toCoordinates(trip.destinationLat, trip.destinationLng);
+  const destination = getTripCoordinates(trip);
   const hasDistantSuggestion =
     destination && data?.items.some((suggestion) => !isInLocalArea(suggestion, destination));
   const title = hasDistantSuggestion

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { toCoordinates, type Coordinates } from '../../domain/map/geometry';
+import type { Coordinates } from '../../domain/map/geometry';
 import type { Schemas, Trip } from '../../domain/models';
+import { getTripCoordinates } from '../../domain/trips/destination';
 import { useForecast, useLocalCurrency } from '../../hooks/useDestination';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../i18n/format/joinDetails';
@@ -108,7 +109,7 @@ export function WeatherStrip({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const currency = useLocalCurrency(trip.destinationCountryCode);
-  const position = toCoordinates(trip.destinationLat, trip.destinationLng);
+  const position = getTripCoordinates(trip);
   if (!position) return null;
   return (
     <Card style={styles.card}>

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Trip } from '../../domain/models';
-import { getTripCoordinates, type AddressSelection } from '../../domain/search/selections';
+import type { AddressSelection } from '../../domain/search/selections';
 import { formatSegmentAddress } from '../../domain/segmentEditor/segmentDraft';
 import type { GroundSegmentType } from '../../domain/segmentEditor/segmentValues';
+import { getTripCoordinates } from '../../domain/trips/destination';
 import { useCapabilities } from '../../hooks/useCapabilities';
 import { useFarFromTripWarning } from '../../hooks/useFarFromTripWarning';
 import type { EndpointControl } from '../../hooks/useSegmentForm';

@@ -1,6 +1,6 @@
 import { isInLocalArea } from '../map/geometry';
 import type { Booking, City, Trip, TripDraft } from '../models';
-import { getTripCoordinates } from '../search/selections';
+import { getTripCoordinates, toDestinationFields } from '../trips/destination';
 import { isOutsideTripDates } from '../trips/tripDates';
 import { getOfferDates, type OfferDetails } from './offers';
 
@@ -29,11 +29,7 @@ export function findMatchingTrip(
 export function createTripDraft(details: OfferDetails, destination: City): TripDraft {
   return {
     title: destination.name,
-    destinationCity: destination.name,
-    destinationLat: destination.lat,
-    destinationLng: destination.lng,
-    destinationCountryCode: destination.countryCode,
-    destinationTimeZone: destination.timeZone,
+    ...toDestinationFields(destination),
     cover: null,
     ...getOfferDates(details),
   };

@@ -5,6 +5,7 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import worldAtlas from 'world-atlas/countries-110m.json';
 
 import { toCoordinates, type Coordinates } from '../map/geometry';
+import { getTripCoordinates } from '../trips/destination';
 import { collectCountryCodes, type PastTrip } from './travelHistory';
 
 export const WORLD_MAP_SIZE = { width: 340, height: 155 };
@@ -70,9 +71,7 @@ export function createWorldMapPaths(pastTrips: readonly PastTrip[]): WorldMapPat
     .map(({ lat, lng, endLat, endLng }) =>
       createFlightPath(toCoordinates(lat, lng), toCoordinates(endLat, endLng)),
     );
-  const destinationPaths = pastTrips.map(({ trip }) =>
-    createPointPath(toCoordinates(trip.destinationLat, trip.destinationLng)),
-  );
+  const destinationPaths = pastTrips.map(({ trip }) => createPointPath(getTripCoordinates(trip)));
   return {
     land: outlines.map(({ path }) => path).join(''),
     visitedCountries: visitedOutlines.map(({ path }) => path).join(''),

@@ -1,5 +1,6 @@
 import type { Trip } from '../models';
-import { isInLocalArea, toCoordinates } from './geometry';
+import { getTripCoordinates } from '../trips/destination';
+import { isInLocalArea } from './geometry';
 import type { SegmentLocation } from './segmentLocations';
 
 /** "Please take me to this address", for countries where drivers share one main language. */
@@ -33,7 +34,7 @@ function findCountryCode(location: SegmentLocation, trip: Trip): string | null {
   const { flight } = location.segment;
   if (flight) return location.endpoint === 'start' ? flight.depCountryCode : flight.arrCountryCode;
 
-  const destination = toCoordinates(trip.destinationLat, trip.destinationLng);
+  const destination = getTripCoordinates(trip);
   const isNearDestination =
     destination && location.coordinates && isInLocalArea(location.coordinates, destination);
   return isNearDestination ? trip.destinationCountryCode : null;

@@ -1,6 +1,6 @@
 import type { Trip } from '../models';
+import { getTripCoordinates } from '../trips/destination';
 import { ZOOM, type Viewport } from './camera';
-import { toCoordinates } from './geometry';
 import { getActiveEndpoint, type Endpoint, type SegmentLocation } from './segmentLocations';
 import { createSegmentViewport } from './segmentMap';
 import { createAreaViewport, findInitialLocation, type MapSuggestion } from './tripMap';
@@ -51,7 +51,7 @@ export function getOpeningView(
     return { selectedId: targetLocation.id, viewport };
   }
 
-  const destination = toCoordinates(trip.destinationLat, trip.destinationLng);
+  const destination = getTripCoordinates(trip);
   const location = targetLocation ?? findInitialLocation(locations, destination, now);
   return {
     selectedId: location?.id ?? null,

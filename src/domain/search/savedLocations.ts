@@ -7,6 +7,7 @@ import {
   type Segment,
   type Trip,
 } from '../models';
+import { getTripDestination } from '../trips/destination';
 import type { AddressSelection, CitySelection } from './selections';
 import { matchesQuery } from './textMatching';
 
@@ -48,13 +49,7 @@ export function listSavedCities(trips: readonly Trip[]): CitySelection[] {
   const cities = trips
     .filter((trip) => trip.destinationLat !== null)
     .sort((first, second) => second.startDate.localeCompare(first.startDate))
-    .map((trip) => ({
-      name: trip.destinationCity,
-      lat: trip.destinationLat,
-      lng: trip.destinationLng,
-      countryCode: trip.destinationCountryCode,
-      timeZone: trip.destinationTimeZone,
-    }));
+    .map(getTripDestination);
   return removeDuplicates(cities, ({ name, countryCode }) => `${name}:${countryCode}`);
 }
 

@@ -1,5 +1,5 @@
-import { toCoordinates, type Coordinates } from '../map/geometry';
-import type { Address, Trip } from '../models';
+import type { Coordinates } from '../map/geometry';
+import type { Address } from '../models';
 import { matchesQuery } from './textMatching';
 
 /** A city that was typed rather than chosen has only its name. */
@@ -30,10 +30,6 @@ export function createTypedCity(name: string): CitySelection {
 
 export function createTypedAddress(address: string): AddressSelection {
   return { name: null, address, coordinates: null, timeZone: null };
-}
-
-export function getTripCoordinates(trip: Trip | undefined): Coordinates | null {
-  return toCoordinates(trip?.destinationLat, trip?.destinationLng);
 }
 
 /**

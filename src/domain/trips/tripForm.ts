@@ -5,6 +5,7 @@ import type { Trip, TripDraft } from '../models';
 import type { CitySelection } from '../search/selections';
 import type { LocalDate } from '../time';
 import type { CoverName } from './covers';
+import { getTripDestination, toDestinationFields } from './destination';
 import { countTripDays } from './tripDates';
 
 const MAX_TITLE_LENGTH = 80;
@@ -22,14 +23,7 @@ export interface TripFormValues {
 export function toTripFormValues(trip: Trip | undefined): TripFormValues {
   if (!trip) return { title: '', destination: null, startDate: null, endDate: null, cover: null };
   const { title, startDate, endDate, cover } = trip;
-  const destination = {
-    name: trip.destinationCity,
-    lat: trip.destinationLat,
-    lng: trip.destinationLng,
-    countryCode: trip.destinationCountryCode,
-    timeZone: trip.destinationTimeZone,
-  };
-  return { title, destination, startDate, endDate, cover };
+  return { title, destination: getTripDestination(trip), startDate, endDate, cover };
 }
 
 function createRequiredSchema<Value>(message: string) {
@@ -67,10 +61,6 @@ export function createTripFormSchema(t: TFunction): z.ZodType<TripDraft, TripFor
     })
     .transform(({ destination, ...fields }) => ({
       ...fields,
-      destinationCity: destination.name,
-      destinationLat: destination.lat,
-      destinationLng: destination.lng,
-      destinationCountryCode: destination.countryCode,
-      destinationTimeZone: destination.timeZone,
+      ...toDestinationFields(destination),
     }));
 }
