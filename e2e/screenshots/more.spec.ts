@@ -1,4 +1,6 @@
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { renameTrip } from '../support/tripEditor';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
@@ -15,6 +17,21 @@ test.describe('with alerts off', () => {
     await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
     await capture('sign-out');
   });
+});
+
+test('signing out with an unsynced edit', async ({ page, account, openApp, capture }) => {
+  const trip = await account.createTrip();
+  await openApp(`/trips/${trip.id}`);
+  await expect(page.getByRole('button', { name: 'Edit trip' })).toBeVisible();
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await renameTrip(page, 'Lisbon with friends');
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await capture('more-offline');
+
+  await pressButton(page, 'Sign out');
+  await expect(page.getByRole('button', { name: 'Sign out anyway' })).toBeInViewport();
+  await capture('sign-out-unsynced');
 });
 
 test('the settings screens', async ({ page, openApp, capture }) => {

@@ -14,6 +14,8 @@ const NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
 interface Fixtures {
   /** Set with `test.use({ previewSettings })`. */
   previewSettings: Partial<PreviewSettings>;
+  /** A console error that the test causes on purpose. */
+  expectedConsoleError: RegExp | null;
   account: Account;
   /** Opens the app at `path`, signed in as `account`. Use `page.goto` to start as a guest. */
   openApp: (path?: string) => Promise<void>;
@@ -22,13 +24,17 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   previewSettings: [{}, { option: true }],
+  expectedConsoleError: [null, { option: true }],
 
-  page: async ({ page, previewSettings }, provide) => {
+  page: async ({ page, previewSettings, expectedConsoleError }, provide) => {
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => {
       const isProblem = message.type() === 'error' || message.type() === 'warning';
-      if (isProblem && !NETWORK_MESSAGE.test(message.text())) problems.push(message.text());
+      const isExpected = [NETWORK_MESSAGE, expectedConsoleError].some((pattern) =>
+        pattern?.test(message.text()),
+      );
+      if (isProblem && !isExpected) problems.push(message.text());
     });
     await page.addInitScript(
       (overrides) => Object.assign(globalThis, { previewSettingOverrides: overrides }),

@@ -7,8 +7,8 @@ import { SegmentFields } from '../components/segmentEditor/SegmentFields';
 import { MissingTripScreen } from '../components/trips/MissingTripScreen';
 import {
   BackButton,
-  Banner,
   Button,
+  FieldMessage,
   FormScreen,
   ScreenHeader,
   useDiscardGuard,
@@ -64,9 +64,7 @@ function SegmentEditor({ type, trip, savedSegment }: SegmentEditorProps): ReactN
       header={<ScreenHeader title={title} leading={<BackButton kind="close" />} />}
       footer={
         <>
-          {!!form.submitError && (
-            <Banner tone="error" size="compact" icon="alert-circle" title={form.submitError} />
-          )}
+          <FieldMessage error={form.submitError ?? undefined} />
           <Button
             label={t(`segmentEditor.${type}.save`)}
             isLoading={form.isSaving}

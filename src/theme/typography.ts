@@ -12,6 +12,9 @@ export type FontWeight = keyof typeof SORA_FAMILIES;
 /** Greek, Cyrillic, the scripts of Asia and Africa, and Vietnamese letters. */
 const UNSUPPORTED_SCRIPT = /[\u0370-\u1DFF\u1EA0-\u1EF1\u1F00-\u1FFF\u2E80-\uD7FF\uF900-\uFDFF]/;
 
+/** Han characters and Hangul are too dense to read at the overline's size. */
+const MIN_SYSTEM_FONT_METRICS = { fontSize: 12, lineHeight: 16 };
+
 export const MAX_FONT_SCALE = 1.6;
 
 export const typography = {
@@ -43,8 +46,15 @@ export function getFontStyle(
   weight: FontWeight = typography[variant].weight,
 ): TextStyle {
   const { fontSize, lineHeight, letterSpacing } = typography[variant];
-  const font: TextStyle = UNSUPPORTED_SCRIPT.test(text)
-    ? { fontFamily: 'System', fontWeight: `${weight}`, letterSpacing: 0 }
-    : { fontFamily: SORA_FAMILIES[weight], fontWeight: 'normal', letterSpacing };
-  return { fontSize, lineHeight, ...font };
+  if (!UNSUPPORTED_SCRIPT.test(text)) {
+    const fontFamily = SORA_FAMILIES[weight];
+    return { fontFamily, fontWeight: 'normal', fontSize, lineHeight, letterSpacing };
+  }
+  return {
+    fontFamily: 'System',
+    fontWeight: `${weight}`,
+    fontSize: Math.max(fontSize, MIN_SYSTEM_FONT_METRICS.fontSize),
+    lineHeight: Math.max(lineHeight, MIN_SYSTEM_FONT_METRICS.lineHeight),
+    letterSpacing: 0,
+  };
 }

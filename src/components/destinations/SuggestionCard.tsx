@@ -15,7 +15,7 @@ import viewpoint from '../../../assets/activities/viewpoint.webp';
 import type { Schemas } from '../../domain/models';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormatMoney } from '../../hooks/useFormatMoney';
-import { joinDetails } from '../../i18n/format/joinDetails';
+import { joinDetails, preventWrapping } from '../../i18n/format/joinDetails';
 import { createStyles } from '../../theme';
 import { Card, Text } from '../ui';
 
@@ -67,7 +67,7 @@ export function SuggestionCard({ tripId, suggestion }: SuggestionCardProps): Rea
           {ride ? t('destinations.taxiTo', { name: title }) : title}
         </Text>
         <Text variant="footnote" color="textSecondary">
-          {joinDetails(formatDistance(suggestion.distanceMeters), price)}
+          {joinDetails(formatDistance(suggestion.distanceMeters), price && preventWrapping(price))}
         </Text>
       </View>
     </Card>

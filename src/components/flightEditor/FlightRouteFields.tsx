@@ -10,6 +10,7 @@ import {
 import type { Airport, Trip } from '../../domain/models';
 import { useFormat } from '../../hooks/useFormat';
 import { useOutsideTripWarning } from '../../hooks/useOutsideTripWarning';
+import { preventWrapping } from '../../i18n/format/joinDetails';
 import { AirportField } from '../search/AirportField';
 import { Banner, DateField, FormRow, SectionHeader, Text, TimeField } from '../ui';
 
@@ -109,7 +110,7 @@ export function FlightRouteFields({
           isAlert
           tone="warning"
           icon="time-outline"
-          title={t('flightEditor.longFlight.title', { duration })}
+          title={t('flightEditor.longFlight.title', { duration: preventWrapping(duration) })}
           message={t('flightEditor.longFlight.message')}
           action={{
             label: t('flightEditor.longFlight.action', { date: formatDate(suggestedArrivalDate) }),

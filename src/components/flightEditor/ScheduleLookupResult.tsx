@@ -10,6 +10,7 @@ import {
 } from '../../domain/flightEditor/flightRoute';
 import { useFormat } from '../../hooks/useFormat';
 import type { ScheduleLookup } from '../../hooks/useFlightSchedules';
+import { preventWrapping } from '../../i18n/format/joinDetails';
 import { createStyles } from '../../theme';
 import { Icon, ListRow, RowGroup, Text, type IconName } from '../ui';
 
@@ -53,7 +54,7 @@ function ScheduleRow({ schedule, onPress }: { schedule: FlightSchedule; onPress:
         from: departureAirport.iata,
         departure: formatTime(departureAt),
         to: arrivalAirport.iata,
-        arrival: formatFlightTime(arrivalAt, departureAt),
+        arrival: preventWrapping(formatFlightTime(arrivalAt, departureAt)),
       })}
       trailing={
         <Text variant="label" color="accent">

@@ -25,7 +25,8 @@ function useFlightCaption(segment: FlightSegment): string {
   const { startAt, endAt, flight } = segment;
   if (phase === 'cancelled') return formatDate(startAt);
   if (phase === 'inAir' || phase === 'landed') {
-    return formatDuration(countMinutesBetween(startAt, endAt ?? startAt));
+    const duration = formatDuration(countMinutesBetween(startAt, endAt ?? startAt));
+    return t('flightEditor.duration', { duration });
   }
   const location = joinDetails(
     flight.terminal && t('flights.terminal', { terminal: flight.terminal }),

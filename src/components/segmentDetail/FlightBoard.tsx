@@ -42,16 +42,18 @@ export function FlightBoard({ segment }: { segment: FlightSegment }): ReactNode 
         <View style={styles.row}>
           <View style={styles.column}>
             <FlightTime segment={segment} endpoint="departure" />
-            <Text variant="caption" color="textSecondary">
-              {t('segmentDetail.board.localTime', { city: flight.depCity })}
-            </Text>
           </View>
           <View style={styles.column}>
             <FlightTime segment={segment} endpoint="arrival" />
-            <Text variant="caption" color="textSecondary" align="right">
-              {t('segmentDetail.board.localTime', { city: flight.arrCity })}
-            </Text>
           </View>
+        </View>
+        <View style={styles.row}>
+          <Text variant="caption" color="textSecondary" style={styles.column}>
+            {t('segmentDetail.board.localTime', { city: flight.depCity })}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="right" style={styles.column}>
+            {t('segmentDetail.board.localTime', { city: flight.arrCity })}
+          </Text>
         </View>
       </View>
       {flight.status !== 'cancelled' && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../theme';
 import { Text } from '../ui';
 
@@ -25,6 +26,7 @@ export function FlightFactTile({
 }: FlightFactTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const spokenValue = value ?? t('segmentDetail.board.unassigned');
   const accessibleName = previousValue
     ? t('segmentDetail.board.changedFact', { label, value: spokenValue, previousValue })
@@ -34,7 +36,7 @@ export function FlightFactTile({
       accessible
       role="group"
       aria-label={accessibleName}
-      style={[styles.tile, !!previousValue && styles.changed]}
+      style={[styles.tile, isCompact && styles.compact, !!previousValue && styles.changed]}
     >
       <Text variant="overline" color={previousValue ? 'accent' : 'textSecondary'}>
         {label}
@@ -67,6 +69,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.field,
     backgroundColor: colors.surfaceMuted,
   },
+  compact: { paddingHorizontal: spacing.sm },
   changed: { backgroundColor: colors.accentTint },
   values: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs + spacing.xxs },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ export function ActionTile({
   disabledReason,
 }: ActionTileProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const isFilled = isPrimary && !isDisabled;
   return (
     <Touchable
@@ -35,7 +37,11 @@ export function ActionTile({
       style={[styles.tile, isFilled && styles.filled]}
     >
       <Icon name={icon} color={isFilled ? 'onAccent' : 'accent'} />
-      <Text variant="label" align="center" color={isFilled ? 'onAccent' : 'textPrimary'}>
+      <Text
+        variant={isCompact ? 'footnoteStrong' : 'label'}
+        align="center"
+        color={isFilled ? 'onAccent' : 'textPrimary'}
+      >
         {label}
       </Text>
     </Touchable>

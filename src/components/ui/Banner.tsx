@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, TONES, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -20,6 +20,8 @@ interface BannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const MIN_TEXT_WIDTH = 160;
+
 const TITLE_VARIANTS = {
   compact: 'label',
   regular: 'bodyStrong',
@@ -38,13 +40,14 @@ export function Banner({
 }: BannerProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const { foreground, background } = TONES[tone];
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('\n') : undefined);
   return (
     <View style={[styles.banner, styles[size], { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={size === 'prominent' ? 24 : 20} color={foreground} />}
       <View style={styles.content}>
-        <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
+        <View accessible role={isAlert ? 'alert' : undefined} style={[styles.text, { flexBasis }]}>
           <Text variant={TITLE_VARIANTS[size]} color={foreground}>
             {title}
           </Text>
@@ -85,7 +88,7 @@ const useStyles = createStyles(({ spacing, radii, sizes }) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  text: { flexGrow: 1, flexShrink: 1 },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: -spacing.md },
   actionLabel: { textDecorationLine: 'underline' },
 }));

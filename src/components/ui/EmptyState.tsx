@@ -45,11 +45,16 @@ export function EmptyState({
         contentFit="contain"
         style={isCompact ? styles.compactArtwork : styles.artwork}
       />
-      <Text role="heading" variant="heading" align="center">
+      <Text role="heading" variant="heading" align="center" textBreakStrategy="balanced">
         {title}
       </Text>
       {!!message && (
-        <Text color="textSecondary" align="center" style={styles.message}>
+        <Text
+          color="textSecondary"
+          align="center"
+          textBreakStrategy="balanced"
+          style={styles.message}
+        >
           {message}
         </Text>
       )}

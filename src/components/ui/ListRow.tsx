@@ -53,17 +53,19 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.content}>
-        <View style={styles.text}>
-          <Text variant="bodyMedium">{title}</Text>
-          {!!subtitle && (
+        <View style={styles.titleLine}>
+          <Text variant="bodyMedium" style={styles.title}>
+            {title}
+          </Text>
+          {!!value && (
             <Text variant="caption" color="textSecondary">
-              {subtitle}
+              {value}
             </Text>
           )}
         </View>
-        {!!value && (
+        {!!subtitle && (
           <Text variant="caption" color="textSecondary">
-            {value}
+            {subtitle}
           </Text>
         )}
       </View>
@@ -93,6 +95,7 @@ const useStyles = createStyles(({ spacing, sizes }) => ({
     gap: spacing.md,
     paddingVertical: spacing.sm + spacing.xxs,
   },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  content: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
 }));

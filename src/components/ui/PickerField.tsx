@@ -61,7 +61,7 @@ export function PickerField({
         <View style={styles.text}>
           <FieldLabel label={label} />
           {value ? (
-            <Text variant="bodyMedium" numberOfLines={2}>
+            <Text variant="bodyMedium" numberOfLines={3}>
               {value}
               {!!detail && <Text variant="caption" color="textSecondary">{`  ${detail}`}</Text>}
             </Text>

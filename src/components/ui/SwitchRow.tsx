@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createStyles, durations, type Tone } from '../../theme';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 import type { IconName } from './Icon';
@@ -39,6 +40,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
+  const isCompact = useIsCompactLayout();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durations.short }) },
@@ -54,7 +56,7 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       style={[variant === 'field' ? fieldStyles.content : styles.row, styles.opaque]}
     >
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isCompact && <IconTile icon={icon} tone={tone} />}
       <View style={fieldStyles.text}>
         <Text variant="bodyMedium">{label}</Text>
         {!!description && (

@@ -1,6 +1,8 @@
 import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { prepareUpperCase } from '../../i18n/format/upperCase';
+import { i18n } from '../../i18n/i18n';
 import {
   getFontStyle,
   MAX_FONT_SCALE,
@@ -35,20 +37,23 @@ export function Text({
   const text = Children.toArray(children)
     .filter((child) => typeof child === 'string')
     .join('');
+  const isUpperCase = variant === 'overline';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Keeps Korean words whole, and avoids one word alone on the last line.
+      lineBreakStrategyIOS="standard"
       style={[
         getFontStyle(variant, text, weight),
         { color: colors[color], textAlign: align },
-        variant === 'overline' && styles.upperCase,
+        isUpperCase && styles.upperCase,
         isTabular && styles.tabular,
         isStruck && styles.struck,
         style,
       ]}
       {...textProps}
     >
-      {children}
+      {isUpperCase ? prepareUpperCase(text, i18n.language) : children}
     </NativeText>
   );
 }

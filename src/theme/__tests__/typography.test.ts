@@ -19,3 +19,7 @@ test.each(['東京', 'きょうと', '서울', 'Αθήνα', 'Київ', 'กร
     });
   },
 );
+
+test('an overline in Japanese is no smaller than a footnote', () => {
+  expect(getFontStyle('overline', '搭乗口').fontSize).toBe(12);
+});

@@ -4,9 +4,18 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { AccessibilityInfo, Modal } from 'react-native';
 
 import { Button, DetailRow, Sheet, Stepper, SwitchRow, Text, TextField, UiProvider } from '..';
+import { applyLanguage } from '../../../i18n/i18n';
 import { CrashScreen } from '../CrashScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+test('an overline keeps the dot of the Turkish "i" in upper case', () => {
+  applyLanguage('tr');
+
+  render(<Text variant="overline">Terminal</Text>);
+
+  expect(screen.getByText('Termİnal')).toHaveStyle({ textTransform: 'uppercase' });
+});
 
 test('a loading button ignores presses', () => {
   const onPress = jest.fn();
