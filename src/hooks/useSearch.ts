@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
-import { collapseWhitespace } from '../domain/search/selections';
+import { collapseWhitespace } from '../domain/text';
 import { useIsOnline } from './useSyncStatus';
 
 const DEBOUNCE_MS = 200;

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { extractDigits } from '../text';
+
 export const SIGN_IN_CODE_LENGTH = 6;
 
 /** Checks only the shape, in any script. The server decides whether the address is valid. */
@@ -15,7 +17,7 @@ export const emailSchema = z
  * pasted past the end start a new code, so a rejected one need not be deleted first.
  */
 export function parseCodeInput(text: string, previousCode: string): string {
-  const digits = text.normalize('NFKC').replace(/\D/g, '');
+  const digits = extractDigits(text);
   const isOverflowing = digits.length > SIGN_IN_CODE_LENGTH && digits.startsWith(previousCode);
   return digits.slice(isOverflowing ? previousCode.length : 0).slice(0, SIGN_IN_CODE_LENGTH);
 }

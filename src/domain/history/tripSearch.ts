@@ -1,3 +1,4 @@
+import { foldCaseAndAccents } from '../text';
 import type { PastTrip } from './travelHistory';
 
 /** Latin letters that Unicode does not decompose into a base letter and an accent. */
@@ -14,10 +15,8 @@ const BASE_LETTERS: Record<string, string> = {
 };
 
 function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F'’]/g, '')
+  return foldCaseAndAccents(text)
+    .replace(/['’]/g, '')
     .replace(/[æđðıłøœßþ]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 

@@ -20,10 +20,6 @@ export interface AddressSelection {
   isPinManual?: boolean;
 }
 
-export function collapseWhitespace(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
-}
-
 export function createTypedCity(name: string): CitySelection {
   return { name, lat: null, lng: null, countryCode: null, timeZone: null };
 }

@@ -1,8 +1,7 @@
+import { foldCaseAndAccents } from '../text';
+
 function splitWords(text: string): string[] {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
+  return foldCaseAndAccents(text)
     .split(/[\s,.'’()/-]+/)
     .filter(Boolean);
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Trip, TripDraft } from '../models';
 import type { CitySelection } from '../search/selections';
+import { collapseWhitespace } from '../text';
 import type { LocalDate } from '../time';
 import type { CoverName } from './covers';
 import { getTripDestination, toDestinationFields } from './destination';
@@ -36,7 +37,7 @@ export function createTripFormSchema(t: TFunction): z.ZodType<TripDraft, TripFor
     .object({
       title: z
         .string()
-        .overwrite((title) => title.replace(/\s+/g, ' ').trim())
+        .overwrite(collapseWhitespace)
         .min(1, t('trips.editor.errors.titleRequired'))
         // The server counts code points, not UTF-16 units.
         .refine(

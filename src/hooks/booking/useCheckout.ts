@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { createTripDraft, findMatchingTrip, isAlreadyBooked } from '../../domain/booking/checkout';
 import type { Offer, OfferSearch } from '../../domain/booking/offers';
 import type { City, Trip } from '../../domain/models';
-import { collapseWhitespace } from '../../domain/search/selections';
+import { collapseWhitespace } from '../../domain/text';
 import { listActiveTrips } from '../../domain/trips/activeTrips';
 import { useCapabilities } from '../useCapabilities';
 import { useBookings, useTrip, useTrips } from '../useItinerary';

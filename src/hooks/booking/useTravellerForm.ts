@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { countTravellerNames, MAX_TRAVELLER_NAME_LENGTH } from '../../domain/booking/checkout';
 import type { OfferDetails } from '../../domain/booking/offers';
-import { collapseWhitespace } from '../../domain/search/selections';
+import { collapseWhitespace } from '../../domain/text';
 import { useBookings } from '../useItinerary';
 
 export interface TravellerValues {
