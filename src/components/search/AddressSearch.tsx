@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { calculateDistanceMeters, type Coordinates } from '../../domain/map/geometry';
 import type { Address } from '../../domain/models';
-import { filterByQuery, listSavedAddresses } from '../../domain/search/savedLocations';
+import { listSavedAddresses } from '../../domain/search/savedLocations';
 import {
   createTypedAddress,
   formatNamedAddress,
   selectAddress,
   type AddressSelection,
 } from '../../domain/search/selections';
+import { filterByQuery } from '../../domain/search/textMatching';
 import { useApi } from '../../hooks/useApi';
 import { useCapabilities } from '../../hooks/useCapabilities';
 import { useFormat } from '../../hooks/useFormat';

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Airport } from '../../domain/models';
-import { filterByQuery, listSavedAirports } from '../../domain/search/savedLocations';
+import { listSavedAirports } from '../../domain/search/savedLocations';
+import { filterByQuery } from '../../domain/search/textMatching';
 import { useApi } from '../../hooks/useApi';
 import { useFormat } from '../../hooks/useFormat';
 import { useSegments } from '../../hooks/useItinerary';

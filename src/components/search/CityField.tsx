@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { filterByQuery, listSavedCities } from '../../domain/search/savedLocations';
+import { listSavedCities } from '../../domain/search/savedLocations';
 import { createTypedCity, type CitySelection } from '../../domain/search/selections';
+import { filterByQuery } from '../../domain/search/textMatching';
 import { useApi } from '../../hooks/useApi';
 import { useFormat } from '../../hooks/useFormat';
 import { useTrips } from '../../hooks/useItinerary';

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '../../domain/models';
-import { getTimeZoneCity } from '../../domain/segmentEditor/segmentTimes';
-import type { LocalDate, LocalTime } from '../../domain/time';
+import { getTimeZoneCity, type LocalDate, type LocalTime } from '../../domain/time';
 import { useOutsideTripWarning } from '../../hooks/useOutsideTripWarning';
 import type { EndpointControl } from '../../hooks/useSegmentForm';
 import { DateField, FieldMessage, FormRow, TimeField } from '../ui';

@@ -9,18 +9,6 @@ import {
 } from '../models';
 import { getTripDestination } from '../trips/destination';
 import type { AddressSelection, CitySelection } from './selections';
-import { matchesQuery } from './textMatching';
-
-const MAX_MATCH_COUNT = 8;
-
-/** Returns the first few `items` whose text matches `query`. */
-export function filterByQuery<Item>(
-  items: readonly Item[],
-  query: string,
-  getText: (item: Item) => string,
-): Item[] {
-  return items.filter((item) => matchesQuery(getText(item), query)).slice(0, MAX_MATCH_COUNT);
-}
 
 function removeDuplicates<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
   const seenKeys = new Set<string>();

@@ -1,5 +1,7 @@
 import { foldCaseAndAccents } from '../text';
 
+const MAX_MATCH_COUNT = 8;
+
 function splitWords(text: string): string[] {
   return foldCaseAndAccents(text)
     .split(/[\s,.'’()/-]+/)
@@ -10,4 +12,13 @@ function splitWords(text: string): string[] {
 export function matchesQuery(text: string, query: string): boolean {
   const words = splitWords(text);
   return splitWords(query).every((prefix) => words.some((word) => word.startsWith(prefix)));
+}
+
+/** Returns the first `MAX_MATCH_COUNT` of the `items` whose text matches `query`. */
+export function filterByQuery<Item>(
+  items: readonly Item[],
+  query: string,
+  getText: (item: Item) => string,
+): Item[] {
+  return items.filter((item) => matchesQuery(getText(item), query)).slice(0, MAX_MATCH_COUNT);
 }

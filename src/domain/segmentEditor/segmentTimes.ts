@@ -67,8 +67,3 @@ export function resolveSegmentTimes(
     end: isEndEarly ? { ...endTime, error: 'endBeforeStart' } : endTime,
   };
 }
-
-/** Returns "New York" for "America/New_York". */
-export function getTimeZoneCity(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}

@@ -79,3 +79,8 @@ export function resolveWallTime({ date, time, timeZone }: WallTime): WallTimeRes
   }
   return { timestamp: null, error: 'skippedTime' };
 }
+
+/** Returns "New York" for "America/New_York". */
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}

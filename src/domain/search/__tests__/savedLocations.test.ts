@@ -1,18 +1,5 @@
 import { buildFlight, buildSegment, buildTrip } from '../../../testing/factories';
-import {
-  filterByQuery,
-  listSavedAddresses,
-  listSavedAirports,
-  listSavedCities,
-} from '../savedLocations';
-
-it.each(['sao', 'PAULO', 'são-pau', ''])('matches São Paulo with "%s"', (query) => {
-  expect(filterByQuery(['São Paulo'], query, String)).toEqual(['São Paulo']);
-});
-
-it('does not match from the middle of a word', () => {
-  expect(filterByQuery(['São Paulo'], 'aulo', String)).toEqual([]);
-});
+import { listSavedAddresses, listSavedAirports, listSavedCities } from '../savedLocations';
 
 it('lists recent airports before those of saved flights, each once', () => {
   const airports = listSavedAirports([{ iata: 'LIS' }], [buildSegment(), buildFlight()]);
