@@ -1,4 +1,5 @@
 import type { components } from '../services/api/schema';
+import type { Timestamp } from './time';
 
 /** Every schema of the API by name, for the few that have no alias here. */
 export type Schemas = components['schemas'];
@@ -46,4 +47,12 @@ export type SegmentDraft = Omit<Segment, 'id' | 'updatedAt' | 'flight'> & {
 
 export function isFlightSegment(segment: Segment): segment is FlightSegment {
   return segment.flight !== null;
+}
+
+/** Returns `endAt`, or `startAt` for a segment that has no end time. */
+export function getScheduledEndAt({
+  startAt,
+  endAt,
+}: Pick<Segment, 'startAt' | 'endAt'>): Timestamp {
+  return endAt ?? startAt;
 }

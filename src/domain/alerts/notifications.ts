@@ -1,5 +1,5 @@
 import { getFlightKey, isSameFlight } from '../flights/flightKey';
-import type { Notification, Segment } from '../models';
+import { getScheduledEndAt, type Notification, type Segment } from '../models';
 import type { Records } from '../sync/records';
 import { DAY_MS, toEpochMs } from '../time';
 import { getCheckinKey } from './checkinReminders';
@@ -33,5 +33,5 @@ export function isAlertRelevant(
   if (notification.kind === 'checkin_open') {
     return notification.key === getCheckinKey(segment) && toEpochMs(segment.startAt) > now;
   }
-  return now - toEpochMs(segment.endAt ?? segment.startAt) < DAY_MS;
+  return now - toEpochMs(getScheduledEndAt(segment)) < DAY_MS;
 }

@@ -4,12 +4,13 @@ import { findPreviousLocation } from '../map/previousLocation';
 import type { DeparturePlan, RouteOrigin } from '../map/routePlanning';
 import {
   getActiveEndpoint,
+  getEndpointTimeZone,
   getSegmentLocation,
   isPinned,
   splitAddress,
   type SegmentLocation,
 } from '../map/segmentLocations';
-import { isFlightSegment, type FlightSegment, type Segment } from '../models';
+import { getScheduledEndAt, isFlightSegment, type FlightSegment, type Segment } from '../models';
 import type { AddressSelection } from '../search/selections';
 import { HOUR_MS, MINUTE_MS, toDeviceTimestamp, toEpochMs, type Timestamp } from '../time';
 import type { TaxiStop } from './offers';
@@ -46,7 +47,7 @@ export function fromTaxiStop({ name, address, lat, lng }: TaxiStop): AddressSele
 function selectLocation(location: SegmentLocation | null | undefined): AddressSelection | null {
   if (!location?.coordinates) return null;
   const { segment, endpoint, name, address, coordinates } = location;
-  const timeZone = endpoint === 'start' ? segment.startTimeZone : segment.endTimeZone;
+  const timeZone = getEndpointTimeZone(segment, endpoint);
   return { name, address: address ?? name, coordinates, timeZone };
 }
 
@@ -55,7 +56,7 @@ function suggestRideFromAirport(segments: readonly Segment[], flight: FlightSegm
   const arrivalAt = toEpochMs(getArrivalAt(flight));
   const hotel = segments
     .filter(
-      ({ type, startAt, endAt }) => type === 'hotel' && toEpochMs(endAt ?? startAt) > arrivalAt,
+      (segment) => segment.type === 'hotel' && toEpochMs(getScheduledEndAt(segment)) > arrivalAt,
     )
     .map((segment) => getSegmentLocation(segment, 'start'))
     .filter(isPinned)
@@ -121,6 +122,6 @@ export function findRideSegment(segments: readonly Segment[], now: number): Segm
   return segments.find(
     (segment) =>
       (isOperatingFlight(segment) || segment.type === 'hotel') &&
-      toEpochMs(segment.endAt ?? segment.startAt) > now,
+      toEpochMs(getScheduledEndAt(segment)) > now,
   );
 }

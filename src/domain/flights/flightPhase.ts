@@ -1,4 +1,4 @@
-import { isFlightSegment, type FlightSegment, type Segment } from '../models';
+import { getScheduledEndAt, isFlightSegment, type FlightSegment, type Segment } from '../models';
 import { HOUR_MS, MINUTE_MS, toEpochMs, type Timestamp } from '../time';
 
 export type FlightPhase =
@@ -27,8 +27,8 @@ export function getDepartureAt({ flight, startAt }: FlightSegment): Timestamp {
 }
 
 /** Returns the live estimate of the arrival, or the scheduled time. */
-export function getArrivalAt({ flight, startAt, endAt }: FlightSegment): Timestamp {
-  return flight.estimatedArrivalAt ?? endAt ?? startAt;
+export function getArrivalAt(segment: FlightSegment): Timestamp {
+  return segment.flight.estimatedArrivalAt ?? getScheduledEndAt(segment);
 }
 
 /** A status is stale after three missed polls; `landed` and `cancelled` are final. */

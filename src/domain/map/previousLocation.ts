@@ -1,4 +1,4 @@
-import type { Segment } from '../models';
+import { getScheduledEndAt, type Segment } from '../models';
 import { countLocalDaysBetween, toEpochMs } from '../time';
 import {
   calculateDistanceMeters,
@@ -35,11 +35,11 @@ function isVisitedBefore(candidate: PinnedLocation, target: PinnedLocation): boo
 }
 
 function isOvernightStayBefore(candidate: PinnedLocation, target: PinnedLocation): boolean {
-  const { type, startAt, endAt } = candidate.segment;
+  const { type, startAt } = candidate.segment;
   return (
     type === 'hotel' &&
     countLocalDaysBetween(startAt, target.dueAt) > 0 &&
-    countLocalDaysBetween(target.dueAt, endAt ?? startAt) >= 0 &&
+    countLocalDaysBetween(target.dueAt, getScheduledEndAt(candidate.segment)) >= 0 &&
     isInLocalArea(candidate.coordinates, target.coordinates)
   );
 }

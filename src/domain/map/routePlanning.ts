@@ -5,6 +5,7 @@ import { calculateDistanceMeters, isInLocalArea, type Coordinates } from './geom
 import type { MapLine, PinIcon } from './overlays';
 import {
   getActiveEndpoint,
+  getEndpointTimeZone,
   isCancelledFlight,
   type PinnedLocation,
   type SegmentLocation,
@@ -106,7 +107,7 @@ export function planDeparture(
   if (!hasDeadline(location, now)) return null;
 
   const { segment, endpoint, dueAt } = location;
-  const timeZone = (endpoint === 'end' && segment.endTimeZone) || segment.startTimeZone;
+  const timeZone = getEndpointTimeZone(segment, endpoint) ?? segment.startTimeZone;
   const bufferMinutes = segment.flight ? AIRPORT_BUFFER_MINUTES : 0;
   const arriveMs = toEpochMs(dueAt) - bufferMinutes * MINUTE_MS;
   const exactLeaveMs = arriveMs - travelMinutes * MINUTE_MS;

@@ -1,5 +1,5 @@
 import { getFlightPhase } from '../flights/flightPhase';
-import { isFlightSegment, type Segment } from '../models';
+import { getScheduledEndAt, isFlightSegment, type Segment } from '../models';
 import { toEpochMs, type Timestamp } from '../time';
 import { isSamePosition, toCoordinates, type Coordinates } from './geometry';
 
@@ -57,6 +57,11 @@ function hasSeparateEnd(segment: Segment): boolean {
   return end !== null || Boolean(segment.endAddress && segment.endAddress !== segment.address);
 }
 
+/** Returns null for the end of a segment that has no end time. */
+export function getEndpointTimeZone(segment: Segment, endpoint: Endpoint): string | null {
+  return endpoint === 'start' ? segment.startTimeZone : segment.endTimeZone;
+}
+
 export function getSegmentLocation(segment: Segment, endpoint: Endpoint): SegmentLocation {
   const usesEndFields = endpoint === 'end' && hasSeparateEnd(segment);
   const address = usesEndFields ? segment.endAddress : segment.address;
@@ -69,7 +74,7 @@ export function getSegmentLocation(segment: Segment, endpoint: Endpoint): Segmen
     coordinates: usesEndFields
       ? toCoordinates(segment.endLat, segment.endLng)
       : toCoordinates(segment.lat, segment.lng),
-    dueAt: endpoint === 'end' ? (segment.endAt ?? segment.startAt) : segment.startAt,
+    dueAt: endpoint === 'end' ? getScheduledEndAt(segment) : segment.startAt,
   };
 }
 

@@ -1,5 +1,5 @@
 import { getSegmentRoute } from '../flightEditor/flightRoute';
-import { isPinned, listSegmentLocations } from '../map/segmentLocations';
+import { getEndpointTimeZone, isPinned, listSegmentLocations } from '../map/segmentLocations';
 import {
   isFlightSegment,
   type Airport,
@@ -59,7 +59,7 @@ export function listSavedAddresses(segments: readonly Segment[]): SavedAddress[]
       name: segment.flight || (segment.type !== 'taxi' && endpoint === 'start') ? name : null,
       address: address ?? name,
       coordinates,
-      timeZone: endpoint === 'start' ? segment.startTimeZone : segment.endTimeZone,
+      timeZone: getEndpointTimeZone(segment, endpoint),
     }));
   return removeDuplicates(addresses, ({ coordinates }) => `${coordinates.lat},${coordinates.lng}`);
 }

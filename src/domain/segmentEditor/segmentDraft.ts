@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Endpoint } from '../map/segmentLocations';
+import { getEndpointTimeZone, type Endpoint } from '../map/segmentLocations';
 import type { SegmentDraft } from '../models';
 import { formatNamedAddress, type AddressSelection } from '../search/selections';
 import { resolveSegmentTimes, type TimeContext, type TimeError } from './segmentTimes';
@@ -120,6 +120,6 @@ export function relocateSegment(
       { ...values, [endpoint]: { ...values[endpoint], location: { ...location, timeZone } } },
       context,
     );
-  const savedTimeZone = endpoint === 'start' ? segment.startTimeZone : segment.endTimeZone;
+  const savedTimeZone = getEndpointTimeZone(segment, endpoint);
   return createDraft(location.timeZone ?? savedTimeZone) ?? createDraft(savedTimeZone) ?? segment;
 }

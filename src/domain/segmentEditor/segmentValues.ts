@@ -1,6 +1,6 @@
 import { toCoordinates } from '../map/geometry';
-import type { Endpoint } from '../map/segmentLocations';
-import type { Segment, SegmentType } from '../models';
+import { getEndpointTimeZone, type Endpoint } from '../map/segmentLocations';
+import { getScheduledEndAt, type Segment, type SegmentType } from '../models';
 import type { AddressSelection } from '../search/selections';
 import {
   addDays,
@@ -68,7 +68,7 @@ export function getSavedLocation(segment: Segment, endpoint: Endpoint): AddressS
     name: null,
     address: address ?? '',
     coordinates,
-    timeZone: isStart ? segment.startTimeZone : segment.endTimeZone,
+    timeZone: getEndpointTimeZone(segment, endpoint),
     isPinManual: isStart ? segment.isPinManual : segment.isEndPinManual,
   };
 }
@@ -85,7 +85,7 @@ export function getSegmentValues(segment: Segment): SegmentValues {
     },
     end: {
       location: endLocation,
-      date: getLocalDate(endAt ?? startAt),
+      date: getLocalDate(getScheduledEndAt(segment)),
       time: endAt ? getLocalTime(endAt) : '',
     },
     hasEndLocation: segment.type === 'taxi' || endLocation !== null,

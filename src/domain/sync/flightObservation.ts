@@ -1,5 +1,10 @@
 import { getFlightKey, isSameFlight } from '../flights/flightKey';
-import type { FlightObservation, Segment, SegmentDraft } from '../models';
+import {
+  getScheduledEndAt,
+  type FlightObservation,
+  type Segment,
+  type SegmentDraft,
+} from '../models';
 import { MINUTE_MS, toEpochMs, toZonedTimestamp, type Timestamp } from '../time';
 
 const NO_OBSERVATION: FlightObservation = {
@@ -26,7 +31,7 @@ function addDelay(scheduledAt: Timestamp, timeZone: string, delayMinutes: number
 function hasSameTimes(first: EditedSegment, second: EditedSegment): boolean {
   return (
     toEpochMs(first.startAt) === toEpochMs(second.startAt) &&
-    toEpochMs(first.endAt ?? first.startAt) === toEpochMs(second.endAt ?? second.startAt)
+    toEpochMs(getScheduledEndAt(first)) === toEpochMs(getScheduledEndAt(second))
   );
 }
 

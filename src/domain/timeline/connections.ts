@@ -1,5 +1,5 @@
 import { getArrivalAt, getDepartureAt, isOperatingFlight } from '../flights/flightPhase';
-import { isFlightSegment, type FlightSegment } from '../models';
+import { getScheduledEndAt, isFlightSegment, type FlightSegment } from '../models';
 import { countMinutesBetween, MINUTE_MS, MINUTES_PER_DAY, type Timestamp } from '../time';
 import { ARRIVAL_TRANSFER_WINDOW_MS } from './eventOrder';
 import type { TimelineEvent } from './events';
@@ -25,7 +25,7 @@ function getLayoverRisk(minutes: number): ConnectionRisk {
 }
 
 function countScheduledWaitMinutes(inbound: FlightSegment, onwardAt: Timestamp): number {
-  return countMinutesBetween(inbound.endAt ?? inbound.startAt, onwardAt);
+  return countMinutesBetween(getScheduledEndAt(inbound), onwardAt);
 }
 
 function findLayover(inbound: FlightSegment, onward: FlightSegment): Connection | null {

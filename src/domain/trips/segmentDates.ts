@@ -1,12 +1,12 @@
 import { isOperatingFlight } from '../flights/flightPhase';
-import type { Segment, SegmentType } from '../models';
+import { getScheduledEndAt, type Segment, type SegmentType } from '../models';
 import { addDays, getLocalDate, type LocalDate } from '../time';
 import { getDefaultSegmentDate, type TripDates } from './tripDates';
 
 /** Moves `date` to the end of `segment` if that is a flight on it, or a stay over its night. */
 function advanceDate(date: LocalDate, segment: Segment): LocalDate {
   const startDate = getLocalDate(segment.startAt);
-  const endDate = getLocalDate(segment.endAt ?? segment.startAt);
+  const endDate = getLocalDate(getScheduledEndAt(segment));
   if (isOperatingFlight(segment)) return startDate === date ? endDate : date;
   return segment.type === 'hotel' && startDate <= date && date < endDate ? endDate : date;
 }
@@ -49,8 +49,10 @@ export function suggestSegmentDates(
   // Both ends are compared: across the date line, a flight can land the day before it leaves.
   const nextFlight = segments
     .filter(isOperatingFlight)
-    .find(({ startAt, endAt }) =>
-      [startAt, endAt ?? startAt].every((timestamp) => getLocalDate(timestamp) > startDate),
+    .find((flight) =>
+      [flight.startAt, getScheduledEndAt(flight)].every(
+        (timestamp) => getLocalDate(timestamp) > startDate,
+      ),
     );
   const endDate = nextFlight ? getLocalDate(nextFlight.startAt) : trip.endDate;
   const needsNight = type === 'hotel' && endDate === startDate;
