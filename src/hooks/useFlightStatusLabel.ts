@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getDisplayStatus, type DisplayStatus } from '../domain/flights/displayStatus';
-import { getStatusFreshness } from '../domain/flights/flightPhase';
+import { getStatusFreshness, isFinalStatus } from '../domain/flights/flightPhase';
 import type { FlightSegment } from '../domain/models';
 import { getLocalDate, toDeviceTimestamp } from '../domain/time';
 import { useFormat } from './useFormat';
@@ -29,7 +29,7 @@ export function useFlightStatusLabel(segment: FlightSegment): FlightStatusLabel 
     status === 'delayed' && delayMinutes > 0
       ? t('flights.delayedBy', { duration: formatDuration(delayMinutes) })
       : t(`flights.status.${status}`);
-  const isFinal = status === 'landed' || status === 'cancelled';
+  const isFinal = isFinalStatus(segment.flight.status);
   if (!statusUpdatedAt || isFinal || (isOnline && !isStale)) {
     return { status, label, isStale: false };
   }

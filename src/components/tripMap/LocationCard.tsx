@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getArrivalAt, getDepartureAt } from '../../domain/flights/flightPhase';
+import { getArrivalAt, getDepartureAt, isCancelledFlight } from '../../domain/flights/flightPhase';
 import type { Coordinates } from '../../domain/map/geometry';
-import { isCancelledFlight, type SegmentLocation } from '../../domain/map/segmentLocations';
+import type { SegmentLocation } from '../../domain/map/segmentLocations';
 import type { LocationGroup } from '../../domain/map/tripMap';
 import { isFlightSegment } from '../../domain/models';
 import { getLocalDate, type Timestamp } from '../../domain/time';

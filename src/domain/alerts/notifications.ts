@@ -1,4 +1,5 @@
 import { getFlightKey, isSameFlight } from '../flights/flightKey';
+import { isCancelledFlight } from '../flights/flightPhase';
 import { getScheduledEndAt, type Notification, type Segment } from '../models';
 import type { Records } from '../sync/records';
 import { DAY_MS, toEpochMs } from '../time';
@@ -29,7 +30,7 @@ export function isAlertRelevant(
   if (!segment || !isUnread(notification)) return false;
   if (!isAboutCurrentFlight(notification, segment)) return false;
   // Any other alert would suggest that a cancelled flight operates.
-  if (segment.flight?.status === 'cancelled' && notification.kind !== 'cancellation') return false;
+  if (isCancelledFlight(segment) && notification.kind !== 'cancellation') return false;
   if (notification.kind === 'checkin_open') {
     return notification.key === getCheckinKey(segment) && toEpochMs(segment.startAt) > now;
   }

@@ -1,4 +1,10 @@
-import { getScheduledEndAt, isFlightSegment, type FlightSegment, type Segment } from '../models';
+import {
+  getScheduledEndAt,
+  isFlightSegment,
+  type FlightSegment,
+  type FlightStatus,
+  type Segment,
+} from '../models';
 import { HOUR_MS, MINUTE_MS, toEpochMs, type Timestamp } from '../time';
 
 export type FlightPhase =
@@ -18,7 +24,16 @@ const STALE_POLL_COUNT = 3;
 
 /** Returns true for a flight segment that has not been cancelled. */
 export function isOperatingFlight(segment: Segment): segment is FlightSegment {
-  return isFlightSegment(segment) && segment.flight.status !== 'cancelled';
+  return isFlightSegment(segment) && !isCancelledFlight(segment);
+}
+
+export function isCancelledFlight(segment: Segment): boolean {
+  return segment.flight?.status === 'cancelled';
+}
+
+/** Returns true for a status that no later poll changes. */
+export function isFinalStatus(status: FlightStatus): status is 'landed' | 'cancelled' {
+  return status === 'landed' || status === 'cancelled';
 }
 
 /** Returns the live estimate of the departure, or the scheduled time. */
@@ -31,11 +46,11 @@ export function getArrivalAt(segment: FlightSegment): Timestamp {
   return segment.flight.estimatedArrivalAt ?? getScheduledEndAt(segment);
 }
 
-/** A status is stale after three missed polls; `landed` and `cancelled` are final. */
+/** A status is stale after three missed polls, unless it is final. */
 export function getStatusFreshness(segment: FlightSegment, now: number): StatusFreshness {
   const { status, statusUpdatedAt } = segment.flight;
   if (statusUpdatedAt === null) return 'neverObserved';
-  if (status === 'landed' || status === 'cancelled') return 'fresh';
+  if (isFinalStatus(status)) return 'fresh';
 
   const departureMs = toEpochMs(getDepartureAt(segment));
   const lastPollMs = Math.max(toEpochMs(statusUpdatedAt), departureMs - TRACKING_WINDOW_MS);
@@ -47,7 +62,7 @@ export function getStatusFreshness(segment: FlightSegment, now: number): StatusF
 /** Follows the reported status while it is fresh, and the expected times otherwise. */
 export function getFlightPhase(segment: FlightSegment, now: number): FlightPhase {
   const { status } = segment.flight;
-  if (status === 'cancelled' || status === 'landed') return status;
+  if (isFinalStatus(status)) return status;
 
   if (getStatusFreshness(segment, now) !== 'fresh') {
     if (now >= toEpochMs(getArrivalAt(segment))) return 'landed';

@@ -1,3 +1,4 @@
+import { isCancelledFlight } from '../flights/flightPhase';
 import { getScheduledEndAt, type Segment } from '../models';
 import { countLocalDaysBetween, toEpochMs } from '../time';
 import {
@@ -8,7 +9,6 @@ import {
 } from './geometry';
 import {
   getSegmentLocation,
-  isCancelledFlight,
   isPinned,
   type Endpoint,
   type PinnedLocation,

@@ -1,4 +1,4 @@
-import { getArrivalAt } from '../flights/flightPhase';
+import { getArrivalAt, isCancelledFlight } from '../flights/flightPhase';
 import { isFlightSegment, type Route } from '../models';
 import { MINUTE_MS, toEpochMs, toZonedTimestamp, type Timestamp } from '../time';
 import { calculateDistanceMeters, isInLocalArea, type Coordinates } from './geometry';
@@ -6,7 +6,6 @@ import type { MapLine, PinIcon } from './overlays';
 import {
   getActiveEndpoint,
   getEndpointTimeZone,
-  isCancelledFlight,
   type PinnedLocation,
   type SegmentLocation,
 } from './segmentLocations';

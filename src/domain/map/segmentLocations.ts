@@ -84,10 +84,6 @@ export function listSegmentLocations(segment: Segment): SegmentLocation[] {
   return endpoints.map((endpoint) => getSegmentLocation(segment, endpoint));
 }
 
-export function isCancelledFlight(segment: Segment): boolean {
-  return segment.flight?.status === 'cancelled';
-}
-
 function hasStarted(segment: Segment, now: number): boolean {
   if (!isFlightSegment(segment)) return now >= toEpochMs(segment.startAt);
   const phase = getFlightPhase(segment, now);

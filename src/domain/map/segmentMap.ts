@@ -1,4 +1,4 @@
-import { getDepartureAt, isOperatingFlight } from '../flights/flightPhase';
+import { getDepartureAt, isCancelledFlight, isOperatingFlight } from '../flights/flightPhase';
 import type { Segment } from '../models';
 import { HOUR_MS, toEpochMs } from '../time';
 import { ZOOM, type Viewport } from './camera';
@@ -6,7 +6,6 @@ import { createGreatCircleArc } from './geometry';
 import type { MapLine, MapMarker } from './overlays';
 import {
   getActiveEndpoint,
-  isCancelledFlight,
   isPinned,
   listSegmentLocations,
   type Endpoint,
