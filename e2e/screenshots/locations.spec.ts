@@ -68,6 +68,24 @@ test('the address search', async ({ page, context, account, openApp, capture }) 
   await capture('hotel-editor-without-pin');
 });
 
+test('the address search without a geocoder', async ({ page, account, openApp, capture }) => {
+  await page.route('**/capabilities', async (request) => {
+    const response = await request.fetch();
+    await request.fulfill({ response, json: { ...(await response.json()), hasGeocoder: false } });
+  });
+  const trip = await account.createTrip();
+  await openApp(`/trips/${trip.id}`);
+  await openSegmentEditor(page, 'Hotel');
+  await searchField(page, /^Address/, 'Beco do Azul 3');
+  await expect(page.getByText(/^Only airports and cities/)).toBeVisible();
+  await capture('address-search-without-geocoder');
+
+  await page.getByRole('button', { name: /^Use “/ }).click();
+  await page.getByRole('button', { name: 'Continue without a pin' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture('hotel-editor-without-geocoder');
+});
+
 test('the car and taxi editors', async ({ page, account, openApp, capture }) => {
   const trip = await account.createTrip();
   await account.createFlight(trip.id);

@@ -38,5 +38,5 @@ def load_country_keys() -> set[str]:
     return {
         create_search_key(name)
         for country_code in ENGLISH_COUNTRY_NAMES
-        for name in list_country_names(country_code)
+        for name in list_country_names(str(country_code))
     }
