@@ -1,5 +1,3 @@
-export const MAX_CHECKIN_URL_LENGTH = 2000;
-
 // React Native's URL class does not validate, so the parts are matched here. The host must end in
 // a top-level domain, which also rules out other schemes and "user:password@".
 const HOST_LABEL_SOURCE = '[a-z0-9\\u00c0-\\uffff-]+';

@@ -3,16 +3,12 @@ import { z } from 'zod';
 import { formatFlightCode } from '../flights/airlines';
 import type { Airport, FlightDraft, FlightSegment, SeatPreference, SegmentDraft } from '../models';
 import type { LocalDate } from '../time';
-import { MAX_CHECKIN_URL_LENGTH, parseCheckinUrl } from './checkinUrl';
+import { SEGMENT_MAX_LENGTHS } from '../validation';
+import { parseCheckinUrl } from './checkinUrl';
 import { isValidCarrierCode, isValidFlightNumber, normalizeFlightCode } from './flightCode';
 import { createEmptyRoute, getSegmentRoute, resolveRoute, type RouteValues } from './flightRoute';
 
-const MAX_LENGTHS = {
-  bookingRef: 100,
-  mealPref: 80,
-  checkinUrl: MAX_CHECKIN_URL_LENGTH,
-  notes: 10_000,
-};
+const MAX_LENGTHS = { ...SEGMENT_MAX_LENGTHS, mealPref: 80, checkinUrl: 2000 };
 
 export interface FlightFormValues {
   carrierCode: string;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getEndpointTimeZone, type Endpoint } from '../map/segmentLocations';
 import type { SegmentDraft } from '../models';
 import { formatNamedAddress, type AddressSelection } from '../search/selections';
+import { SEGMENT_MAX_LENGTHS } from '../validation';
 import { resolveSegmentTimes, type TimeContext, type TimeError } from './segmentTimes';
 import {
   getSegmentValues,
@@ -11,8 +12,6 @@ import {
   type GroundSegmentType,
   type SegmentValues,
 } from './segmentValues';
-
-const MAX_LENGTHS = { title: 200, bookingRef: 100, notes: 10_000 } as const;
 
 export interface DraftContext extends TimeContext {
   type: GroundSegmentType;
@@ -78,15 +77,15 @@ export function createSegmentSchema(
     z.string().trim().max(maxLength, messages.getTooLongMessage(maxLength));
   return z
     .object({
-      title: createTextSchema(MAX_LENGTHS.title).min(
+      title: createTextSchema(SEGMENT_MAX_LENGTHS.title).min(
         context.defaultTitle === null ? 1 : 0,
         messages.titleRequired,
       ),
       start: z.custom<EndpointValues>(),
       end: z.custom<EndpointValues>(),
       hasEndLocation: z.boolean(),
-      bookingRef: createTextSchema(MAX_LENGTHS.bookingRef),
-      notes: createTextSchema(MAX_LENGTHS.notes),
+      bookingRef: createTextSchema(SEGMENT_MAX_LENGTHS.bookingRef),
+      notes: createTextSchema(SEGMENT_MAX_LENGTHS.notes),
     })
     .superRefine((values, refinement) => {
       for (const [endpoint, { error }] of Object.entries(resolveSegmentTimes(values, context))) {

@@ -5,6 +5,7 @@ import type { Trip, TripDraft } from '../models';
 import type { CitySelection } from '../search/selections';
 import { collapseWhitespace } from '../text';
 import type { LocalDate } from '../time';
+import { createRequiredSchema } from '../validation';
 import type { CoverName } from './covers';
 import { getTripDestination, toDestinationFields } from './destination';
 import { countTripDays } from './tripDates';
@@ -25,10 +26,6 @@ export function toTripFormValues(trip: Trip | undefined): TripFormValues {
   if (!trip) return { title: '', destination: null, startDate: null, endDate: null, cover: null };
   const { title, startDate, endDate, cover } = trip;
   return { title, destination: getTripDestination(trip), startDate, endDate, cover };
-}
-
-function createRequiredSchema<Value>(message: string) {
-  return z.custom<Value | null>().refine((value): value is Value => value !== null, message);
 }
 
 /** Validates the form, with messages in the user's language, and converts it to a draft. */

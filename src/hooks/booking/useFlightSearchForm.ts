@@ -9,6 +9,7 @@ import { findHomeAirportCode } from '../../domain/booking/searchDefaults';
 import type { Airport } from '../../domain/models';
 import type { LocalDate } from '../../domain/time';
 import { getDefaultSegmentDate } from '../../domain/trips/tripDates';
+import { createRequiredSchema } from '../../domain/validation';
 import { useSegments } from '../useItinerary';
 import { useToday } from '../useNow';
 import { useAirport, useAirportMatches } from './useAirportMatches';
@@ -32,14 +33,12 @@ export interface FlightSearchValues {
 
 export type FlightSearchForm = UseFormReturn<FlightSearchValues, unknown, FlightSearch>;
 
-function createSchema(t: TFunction) {
-  const requireValue = <Value>(message: string) =>
-    z.custom<Value | null>().refine((value) => value !== null, message);
+function createFlightSearchSchema(t: TFunction) {
   return z
     .object({
-      origin: requireValue<Airport>(t('booking.errors.originRequired')),
-      destination: requireValue<Airport>(t('booking.errors.destinationRequired')),
-      departureDate: requireValue<LocalDate>(t('booking.errors.dateRequired')),
+      origin: createRequiredSchema<Airport>(t('booking.errors.originRequired')),
+      destination: createRequiredSchema<Airport>(t('booking.errors.destinationRequired')),
+      departureDate: createRequiredSchema<LocalDate>(t('booking.errors.dateRequired')),
       isReturn: z.boolean(),
       returnDate: z.string().nullable(),
       passengerCount: z.number(),
@@ -95,7 +94,7 @@ export function useFlightSearchForm(request: FlightSearchRequest | undefined): {
   requestedSearch: FlightSearch | null;
 } {
   const { t } = useTranslation();
-  const schema = createSchema(t);
+  const schema = createFlightSearchSchema(t);
   const values = useDefaultValues(request);
   const form = useForm<FlightSearchValues, unknown, FlightSearch>({
     resolver: zodResolver(schema),

@@ -32,7 +32,7 @@ function isBookableStay(dates: TripDates | null): boolean {
   return nightCount >= 1 && nightCount <= MAX_NIGHT_COUNT;
 }
 
-function createSchema(t: TFunction) {
+function createHotelSearchSchema(t: TFunction) {
   return z
     .object({
       city: z
@@ -53,7 +53,7 @@ export function useHotelSearchForm(): HotelSearchForm {
   const today = useToday();
   const trip = useNextTrip();
   return useForm<HotelSearchValues, unknown, HotelSearch>({
-    resolver: zodResolver(createSchema(t)),
+    resolver: zodResolver(createHotelSearchSchema(t)),
     values: {
       city: (trip && listSavedCities([trip])[0]) ?? null,
       dates: trip ? getRemainingStay(trip, today) : null,

@@ -15,7 +15,7 @@ export interface TravellerValues {
 
 export type TravellerForm = UseFormReturn<TravellerValues>;
 
-function createSchema(t: TFunction) {
+function createTravellerSchema(t: TFunction) {
   const max = MAX_TRAVELLER_NAME_LENGTH;
   const name = z
     .string()
@@ -32,5 +32,5 @@ export function useTravellerForm(details: OfferDetails): TravellerForm {
   const names = Array.from({ length: countTravellerNames(details) }, (_, index) =>
     index === 0 ? leadName : '',
   );
-  return useForm({ resolver: zodResolver(createSchema(t)), defaultValues: { names } });
+  return useForm({ resolver: zodResolver(createTravellerSchema(t)), defaultValues: { names } });
 }
