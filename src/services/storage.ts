@@ -1,5 +1,5 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
@@ -22,6 +22,11 @@ export function getDeviceKey(name: string): string {
 
 export function getUserKey(userId: string, name: string): string {
   return `${USER_KEY_ROOT}${userId}:${name}`;
+}
+
+/** Checks the fields that identify and order a stored value; the API's types declare the rest. */
+export function defineFormat<Value>(requiredFields: ZodType): ZodType<Value> {
+  return z.custom<Value>((value) => requiredFields.safeParse(value).success);
 }
 
 /** Returns null if `text` is missing, is not JSON, or does not match `schema`. */

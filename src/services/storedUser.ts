@@ -1,12 +1,18 @@
 import { z } from 'zod';
 
 import type { User } from '../domain/models';
-import { getDeviceKey, readValue, removeKeys, writeValues, type KeyValueStorage } from './storage';
+import {
+  defineFormat,
+  getDeviceKey,
+  readValue,
+  removeKeys,
+  writeValues,
+  type KeyValueStorage,
+} from './storage';
 
 const USER_KEY = getDeviceKey('currentUser');
 
-const userFields = z.object({ id: z.string(), email: z.string() });
-const USER_FORMAT = z.custom<User>((value) => userFields.safeParse(value).success);
+const USER_FORMAT = defineFormat<User>(z.object({ id: z.string(), email: z.string() }));
 
 export function readStoredUser(storage: KeyValueStorage): Promise<User | null> {
   return readValue(storage, USER_KEY, USER_FORMAT);

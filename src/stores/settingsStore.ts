@@ -5,6 +5,7 @@ import type { Airport } from '../domain/models';
 import { LANGUAGES } from '../i18n/languages';
 import {
   attemptWrite,
+  defineFormat,
   getDeviceKey,
   readValue,
   writeValues,
@@ -14,7 +15,7 @@ import {
 const SETTINGS_KEY = getDeviceKey('settings');
 const MAX_RECENT_AIRPORT_COUNT = 6;
 
-const airportFields = z.object({ iata: z.string(), timeZone: z.string() });
+const AIRPORT_FORMAT = defineFormat<Airport>(z.object({ iata: z.string(), timeZone: z.string() }));
 
 /** Each field falls back to its default by itself. */
 const SETTINGS_FORMAT = z.object({
@@ -25,9 +26,7 @@ const SETTINGS_FORMAT = z.object({
   hasPromptedForAlerts: z.boolean().catch(false),
   checkinUrlsByCarrier: z.record(z.string(), z.string()).catch({}),
   /** Most recent first. */
-  recentAirports: z
-    .array(z.custom<Airport>((value) => airportFields.safeParse(value).success))
-    .catch([]),
+  recentAirports: z.array(AIRPORT_FORMAT).catch([]),
 });
 
 export type Settings = z.infer<typeof SETTINGS_FORMAT>;

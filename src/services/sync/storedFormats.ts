@@ -2,11 +2,7 @@ import { z, type ZodType } from 'zod';
 
 import type { Edit } from '../../domain/sync/edits';
 import type { CollectionName, RecordTypes } from '../../domain/sync/records';
-
-/** Checks the fields that identify and order a stored value; the API's types declare the rest. */
-function defineFormat<Value>(requiredFields: ZodType): ZodType<Value> {
-  return z.custom<Value>((value) => requiredFields.safeParse(value).success);
-}
+import { defineFormat } from '../storage';
 
 const id = z.string();
 const instant = z.iso.datetime({ offset: true });
