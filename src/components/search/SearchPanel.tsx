@@ -12,6 +12,7 @@ import {
   Text,
   useAnnouncement,
   useContentStyle,
+  useModalAutoFocus,
 } from '../ui';
 import { SearchOptionList, SearchOptionSkeleton, type SearchOption } from './SearchOptionList';
 
@@ -45,6 +46,7 @@ export function SearchPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const contentStyle = useContentStyle();
+  const autoFocusProps = useModalAutoFocus();
   const { status, query } = search;
   const hasResults = resultOptions.length > 0;
   const showsSavedOptions = !hasResults && status !== 'loading' && savedOptions.length > 0;
@@ -58,7 +60,7 @@ export function SearchPanel({
     <>
       <View style={styles.input}>
         <SearchField
-          autoFocus
+          {...autoFocusProps}
           label={t(`search.${kind}.placeholder`)}
           maxLength={MAX_QUERY_LENGTH}
           value={search.text}
