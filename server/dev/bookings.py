@@ -10,11 +10,11 @@ from random import Random
 from typing import Annotated
 from uuid import UUID
 
-from flask import Blueprint, request
-from pydantic import StringConstraints, ValidationError
+from flask import Blueprint
+from pydantic import StringConstraints
 from redis import Redis
 
-from gatefold.api import raise_validation_error
+from dev.request_body import parse_request_body
 from gatefold.bookings.errors import (
     BookingFailureCode,
     BookingRefusedError,
@@ -54,6 +54,10 @@ class CardInput(InputSchema):
     number: Annotated[str, StringConstraints(pattern=r"^[0-9]{12,19}$")]
 
 
+def format_payment_key(booking_id: UUID) -> str:
+    return f"dev:payment:{booking_id}"
+
+
 class FakePaymentGateway:
     tokenization_url = "/dev/payment-tokens"
 
@@ -69,7 +73,7 @@ class FakePaymentGateway:
             raise BookingRefusedError(
                 BookingFailureCode(outcome) if is_known else BookingFailureCode.CARD_DECLINED
             )
-        key = f"dev:payment:{booking_id}"
+        key = format_payment_key(booking_id)
         is_first_call = self._redis.set(key, "authorized", nx=True, ex=PAYMENT_RETENTION)
         if is_first_call and outcome == TIMEOUT:
             raise ProviderUnavailableError("The test card's first authorization gets no response")
@@ -77,13 +81,13 @@ class FakePaymentGateway:
 
     def capture_payment(self, booking_id: UUID) -> None:
         self._reject_voided_payment(booking_id)
-        self._redis.set(f"dev:payment:{booking_id}", "captured", ex=PAYMENT_RETENTION)
+        self._redis.set(format_payment_key(booking_id), "captured", ex=PAYMENT_RETENTION)
 
     def void_payment(self, booking_id: UUID) -> None:
-        self._redis.set(f"dev:payment:{booking_id}", "voided", ex=PAYMENT_RETENTION)
+        self._redis.set(format_payment_key(booking_id), "voided", ex=PAYMENT_RETENTION)
 
     def _reject_voided_payment(self, booking_id: UUID) -> None:
-        if self._redis.get(f"dev:payment:{booking_id}") == b"voided":
+        if self._redis.get(format_payment_key(booking_id)) == b"voided":
             raise BookingRefusedError(BookingFailureCode.CARD_DECLINED)
 
 
@@ -122,10 +126,7 @@ class FakeOfferProvider(SampleOfferProvider):
 @blueprint.post("/dev/payment-tokens")
 def create_payment_token() -> tuple[dict[str, str], int]:
     """The token carries the card's outcome, so the number itself is never stored."""
-    try:
-        card = CardInput.model_validate(request.get_json())
-    except ValidationError as error:
-        raise_validation_error(error)
+    card = parse_request_body(CardInput)
     outcome = OUTCOMES_BY_CARD_NUMBER.get(card.number, BookingFailureCode.CARD_DECLINED)
     return {"token": f"{outcome}:{secrets.token_hex(8)}"}, 201
 

@@ -4,14 +4,13 @@ from datetime import timedelta
 from uuid import uuid4
 
 from celery import shared_task
-from flask import Blueprint, request
+from flask import Blueprint
 from flask.typing import ResponseReturnValue
-from pydantic import ValidationError
 from redis import Redis
 from sqlalchemy import select
 
 from dev.flight_feed import FlightKeySchema, FlightReport, ScriptedFlightFeed
-from gatefold.api import raise_validation_error
+from dev.request_body import parse_request_body
 from gatefold.clock import get_current_time
 from gatefold.database import db
 from gatefold.errors import ApiError
@@ -52,11 +51,8 @@ def poll_flight_and_reply(serialized_key: str, reply_key: str) -> None:
 @blueprint.post("/dev/flight-events")
 def create_flight_event() -> ResponseReturnValue:
     """Publish the report, have the worker poll the flight, and return after its commit."""
-    try:
-        flight = FlightKeySchema.model_validate(request.get_json())
-        report = FlightReport.model_validate(request.get_json())
-    except ValidationError as error:
-        raise_validation_error(error)
+    flight = parse_request_body(FlightKeySchema)
+    report = parse_request_body(FlightReport)
     get_scripted_feed().publish_report(flight.to_key(), report)
 
     reply_key = f"gatefold:dev:poll-reply:{uuid4()}"

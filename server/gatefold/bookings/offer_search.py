@@ -19,7 +19,7 @@ from gatefold.bookings.schemas import (
 )
 from gatefold.clock import get_current_time
 from gatefold.errors import ApiError, FieldError
-from gatefold.locations.airports import find_airport
+from gatefold.locations.airports import require_airport
 from gatefold.locations.cities import find_city, find_nearest_city
 from gatefold.locations.geometry import calculate_distance_meters
 from gatefold.locations.schemas import Airport, City, Position
@@ -36,8 +36,8 @@ logger = logging.getLogger(__name__)
 
 
 def search_flight_offers(user_id: UUID, query: FlightOfferQuery) -> OfferList:
-    origin = get_airport("origin", query.origin)
-    destination = get_airport("destination", query.destination)
+    origin = require_airport("origin", query.origin)
+    destination = require_airport("destination", query.destination)
     if origin.iata == destination.iata:
         raise FieldError("destination", "same_as_origin", "must differ from origin")
     reject_past_date("departureDate", query.departure_date, origin.time_zone)
@@ -98,13 +98,6 @@ def search_taxi_offers(user_id: UUID, query: TaxiOfferQuery) -> OfferList:
     )
     offers = fetch_offers(get_providers().offer_provider.search_taxis, search)
     return store_offers(user_id, offers, city)
-
-
-def get_airport(field: str, iata: str) -> Airport:
-    airport = find_airport(iata)
-    if airport is None:
-        raise FieldError(field, "unknown_airport", f"{iata} is not a known IATA code")
-    return airport
 
 
 def find_airport_city(airport: Airport) -> City:

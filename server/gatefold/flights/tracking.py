@@ -6,7 +6,6 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import inspect
 
 from gatefold.clock import get_current_time
-from gatefold.errors import FieldError
 from gatefold.flights.alert_rules import derive_estimates_from_delay
 from gatefold.flights.checkin_reminders import CHECKIN_LEAD_TIME
 from gatefold.flights.flight_key import FlightKey
@@ -15,7 +14,7 @@ from gatefold.flights.poll_queue import enqueue_flight, get_poll_schedule
 from gatefold.flights.schemas import FlightInput
 from gatefold.flights.status import FlightStatus
 from gatefold.flights.tasks import poll_flights
-from gatefold.locations.airports import find_airport
+from gatefold.locations.airports import find_airport, require_airport
 from gatefold.locations.schemas import Airport
 from gatefold.trips.models import Segment
 from gatefold.worker import enqueue_after_commit
@@ -61,10 +60,7 @@ def _has_new_times(segment: Segment) -> bool:
 
 def _resolve_airport(field: str, iata: str, saved_iata: str | None) -> Airport | None:
     """Return None for a saved code that has left the airport list; its stored details remain."""
-    airport = find_airport(iata)
-    if airport is None and iata != saved_iata:
-        raise FieldError(field, "unknown_airport", f"{iata} is not a known IATA airport code")
-    return airport
+    return find_airport(iata) if iata == saved_iata else require_airport(field, iata)
 
 
 def _set_departure_airport(segment: Segment, flight: FlightInfo, airport: Airport) -> None:

@@ -4,12 +4,21 @@ from functools import cache
 
 import airportsdata
 
+from gatefold.errors import FieldError
 from gatefold.locations.common_names import get_airport_names
 from gatefold.locations.schemas import Airport
 
 
 def find_airport(iata: str) -> Airport | None:
     return load_airports().get(iata.upper())
+
+
+def require_airport(field: str, iata: str) -> Airport:
+    """Return the airport, or raise a FieldError for the request's `field`."""
+    airport = find_airport(iata)
+    if airport is None:
+        raise FieldError(field, "unknown_airport", f"{iata} is not a known IATA airport code")
+    return airport
 
 
 @cache

@@ -35,6 +35,9 @@ class CityRow(NamedTuple):
     lng: float
     time_zone: str
 
+    def to_city(self) -> City:
+        return City(**self._asdict())
+
 
 # Popular destinations with fewer than MIN_POPULATION inhabitants.
 SMALL_DESTINATIONS = [
@@ -49,12 +52,12 @@ def search_cities(query: str) -> list[City]:
     """Without a match, ignore the last word: the list has no regions such as "Sydney NSW"."""
     index = load_city_index()
     rows = index.search(query) or index.search_exact(" ".join(split_words(query)[:-1]))
-    return [City(**row._asdict()) for row in rows]
+    return [row.to_city() for row in rows]
 
 
 def find_cities(name: str) -> list[City]:
     """Return the cities called exactly `name`, such as "Portland, Maine", best-known first."""
-    return [City(**row._asdict()) for row in load_city_index().search_exact(name)]
+    return [row.to_city() for row in load_city_index().search_exact(name)]
 
 
 def find_city(name: str) -> City | None:
@@ -77,7 +80,7 @@ def find_nearest_city(position: HasPosition) -> City:
         for row in rows[start_index:end_index]
         if calculate_planar_distance(row) < NEARBY_DEGREES
     ]
-    return City(**min(nearby_rows or rows, key=calculate_planar_distance)._asdict())
+    return min(nearby_rows or rows, key=calculate_planar_distance).to_city()
 
 
 @cache
