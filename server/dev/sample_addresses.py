@@ -4,7 +4,7 @@ from gatefold.locations.schemas import Address, Position
 from gatefold.locations.time_zones import find_time_zone
 
 # Name, address, latitude and longitude, by country. Porto Alegre precedes Porto on purpose:
-# only the bias towards the trip's destination puts the near hotel first.
+# only the bias towards the trip's destination ranks the nearer hotel first.
 SAMPLE_ROWS: dict[str, list[tuple[str | None, str, float, float]]] = {
     "BR": [
         ("Hotel Porto Centro", "Rua dos Andradas 1200, Porto Alegre, Brazil", -30.0297, -51.2291),

@@ -3,7 +3,6 @@
 from collections.abc import Callable
 from datetime import datetime
 from enum import StrEnum
-from typing import Literal
 
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, exc, make_url
@@ -33,7 +32,6 @@ class Base(DeclarativeBase):
             str: Text,
             datetime: DateTime(timezone=True),
             StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=get_enum_values),
-            Literal: Enum(StrEnum, native_enum=False, length=32),
         },
     )
 

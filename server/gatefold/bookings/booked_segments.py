@@ -31,7 +31,7 @@ logger = logging.getLogger(__name__)
 
 
 def add_booked_segments(booking: Booking, provider_ref: str) -> list[UUID]:
-    """Flush the segments under the user's lock, or raise BookingRefusedError if the trip can't."""
+    """Flush the segments under the user's lock, or raise BookingRefusedError if one is refused."""
     if booking.trip_id is None:
         raise BookingRefusedError(BookingFailureCode.TRIP_UNAVAILABLE)
     segment_inputs = [
@@ -42,7 +42,7 @@ def add_booked_segments(booking: Booking, provider_ref: str) -> list[UUID]:
             updated_at=get_current_time(),
             **fields,
         )
-        for fields in map_segments(offer_details_adapter.validate_python(booking.details))
+        for fields in build_segment_fields(offer_details_adapter.validate_python(booking.details))
     ]
     try:
         for segment_input in segment_inputs:
@@ -54,17 +54,17 @@ def add_booked_segments(booking: Booking, provider_ref: str) -> list[UUID]:
     return [segment_input.id for segment_input in segment_inputs]
 
 
-def map_segments(details: OfferDetails) -> list[SegmentFields]:
+def build_segment_fields(details: OfferDetails) -> list[SegmentFields]:
     match details:
         case FlightDetails():
-            return [map_flight_leg(leg) for leg in (details.outbound, details.inbound) if leg]
+            return [build_flight_fields(leg) for leg in (details.outbound, details.inbound) if leg]
         case HotelDetails():
-            return [map_hotel(details)]
+            return [build_hotel_fields(details)]
         case TaxiDetails():
-            return [map_taxi(details)]
+            return [build_taxi_fields(details)]
 
 
-def map_flight_leg(leg: FlightLeg) -> SegmentFields:
+def build_flight_fields(leg: FlightLeg) -> SegmentFields:
     return {
         "type": SegmentType.FLIGHT,
         "title": f"{leg.carrier_code} {leg.flight_number}",
@@ -76,7 +76,7 @@ def map_flight_leg(leg: FlightLeg) -> SegmentFields:
     }
 
 
-def map_hotel(hotel: HotelDetails) -> SegmentFields:
+def build_hotel_fields(hotel: HotelDetails) -> SegmentFields:
     return {
         "type": SegmentType.HOTEL,
         "title": hotel.name,
@@ -89,7 +89,7 @@ def map_hotel(hotel: HotelDetails) -> SegmentFields:
     }
 
 
-def map_taxi(taxi: TaxiDetails) -> SegmentFields:
+def build_taxi_fields(taxi: TaxiDetails) -> SegmentFields:
     return {
         "type": SegmentType.TAXI,
         "title": taxi.drop_off.name,

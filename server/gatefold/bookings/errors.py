@@ -15,7 +15,7 @@ class BookingFailureCode(StrEnum):
 
 
 class BookingRefusedError(Exception):
-    """The step was refused for good, so the booking fails with `failure_code`."""
+    """The step was refused permanently, so the booking fails with `failure_code`."""
 
     def __init__(self, failure_code: BookingFailureCode) -> None:
         super().__init__(f"Booking refused with failure_code={failure_code}")

@@ -31,7 +31,7 @@ class ProviderClient:
     def send_request(
         self, method: str, path: str, body: Mapping[str, object] | None = None
     ) -> requests.Response:
-        """Return a 2xx response; raise BookingRefusedError on 409, else the unavailable error."""
+        """Raise BookingRefusedError on 409, and ProviderUnavailableError on any other non-2xx."""
         try:
             response = http_client.request(
                 method,

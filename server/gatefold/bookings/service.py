@@ -15,8 +15,8 @@ from gatefold.bookings.reconciliation import ATTEMPT_LEASE
 from gatefold.bookings.schemas import BookingInput
 from gatefold.bookings.settlement import (
     fail_booking,
-    get_payment_gateway,
     lock_booking,
+    require_payment_gateway,
     settle_booking,
 )
 from gatefold.clock import get_current_time
@@ -48,7 +48,7 @@ def book_offer(user_id: UUID, booking_input: BookingInput) -> Booking:
         db.session.rollback()
         return repeated_booking
 
-    get_payment_gateway()
+    require_payment_gateway()
     # The booking commits before any provider call, so that the worker can finish it after a crash.
     booking = create_pending_booking(user_id, booking_input, revision)
     db.session.add(booking)

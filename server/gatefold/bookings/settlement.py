@@ -1,4 +1,4 @@
-"""Takes a pending booking to paid or failed, and reverses what a failed one left behind.
+"""Takes a pending booking to paid or failed, and reverses the steps of a failed one.
 
 Every provider call is idempotent for the booking id, so the whole sequence can be repeated after
 a timeout or a crash. A booking's state changes only under its user's row lock.
@@ -28,7 +28,7 @@ RETRY_DELAY = timedelta(seconds=5)
 logger = logging.getLogger(__name__)
 
 
-def get_payment_gateway() -> PaymentGateway:
+def require_payment_gateway() -> PaymentGateway:
     gateway = get_providers().payment_gateway
     if gateway is None:
         raise ApiError(503, "booking_unavailable", "PAYMENT_GATEWAY_URL is not configured")
@@ -41,7 +41,7 @@ def settle_booking(booking: Booking) -> None:
     if payment_token is None:
         return  # A concurrent attempt has settled the booking.
     try:
-        get_payment_gateway().authorize_payment(
+        require_payment_gateway().authorize_payment(
             booking.id, payment_token, booking.amount_minor, booking.currency
         )
         provider_ref = get_providers().offer_provider.reserve_offer(
@@ -74,7 +74,7 @@ def complete_booking(booking: Booking, provider_ref: str) -> None:
     lock_booking(booking)
     if booking.state == BookingState.PENDING:
         segment_ids = add_booked_segments(booking, provider_ref)
-        get_payment_gateway().capture_payment(booking.id)
+        require_payment_gateway().capture_payment(booking.id)
         booking.state = BookingState.PAID
         booking.provider_ref = provider_ref
         booking.segment_id = segment_ids[0]
@@ -101,7 +101,7 @@ def reverse_booking(booking: Booking) -> None:
     """Void the payment and release the reservation; `reconcile_at` stays set until both succeed."""
     is_reversed = True
     for reverse_step in (
-        get_payment_gateway().void_payment,
+        require_payment_gateway().void_payment,
         get_providers().offer_provider.release_reservation,
     ):
         try:
@@ -115,6 +115,7 @@ def reverse_booking(booking: Booking) -> None:
 
 
 def lock_booking(booking: Booking) -> None:
+    """Take the user's row lock, reload `booking` and give it the new revision."""
     revision = increment_revision(booking.user_id)
     db.session.refresh(booking)
     booking.revision = revision

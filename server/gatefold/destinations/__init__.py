@@ -1,0 +1,1 @@
+"""Weather, country facts and suggestions at a trip's destination."""

@@ -9,9 +9,9 @@ from gatefold.flights.status import FlightStatus
 from gatefold.locations.geometry import calculate_distance_meters, is_in_local_area
 from gatefold.trips.models import Segment, SegmentType
 
-AFTER_LANDING = timedelta(minutes=40)
-BEFORE_DEPARTURE = timedelta(hours=3)
-BEFORE_CAR_PICKUP = timedelta(minutes=30)
+PICKUP_DELAY_AFTER_LANDING = timedelta(minutes=40)
+FLIGHT_LEAD_TIME = timedelta(hours=3)
+CAR_RENTAL_LEAD_TIME = timedelta(minutes=30)
 # Check-in and check-out times are nominal: a traveller may arrive earlier or leave later.
 STAY_MARGIN = timedelta(hours=18)
 # Another flight, taxi or car this close to a transfer makes a ride needless.
@@ -30,20 +30,22 @@ def list_rides(segments: Sequence[Segment]) -> Iterator[SuggestedRide]:
     for segment in transports:
         if segment.type is SegmentType.TAXI:
             continue
-        others = [other for other in transports if other is not segment]
+        other_transports = [other for other in transports if other is not segment]
 
         start = get_start_stop(segment)
         start_at = _get_expected_start(segment)
-        lead_time = BEFORE_DEPARTURE if segment.type is SegmentType.FLIGHT else BEFORE_CAR_PICKUP
-        if start and (hotel := _find_hotel_stop(hotels, others, start, start_at)):
+        lead_time = FLIGHT_LEAD_TIME if segment.type is SegmentType.FLIGHT else CAR_RENTAL_LEAD_TIME
+        if start and (hotel := _find_hotel_stop(hotels, other_transports, start, start_at)):
             yield _create_ride(hotel, start, start_at - lead_time, segment.start_time_zone)
 
         airport = _get_arrival_stop(segment)
         end_at = _get_expected_end(segment)
         if not (airport and end_at and segment.end_time_zone):
             continue
-        if hotel := _find_hotel_stop(hotels, others, airport, end_at):
-            yield _create_ride(airport, hotel, end_at + AFTER_LANDING, segment.end_time_zone)
+        if hotel := _find_hotel_stop(hotels, other_transports, airport, end_at):
+            yield _create_ride(
+                airport, hotel, end_at + PICKUP_DELAY_AFTER_LANDING, segment.end_time_zone
+            )
 
 
 def get_start_stop(segment: Segment) -> RideStop | None:

@@ -43,7 +43,9 @@ def list_suggestions(user_id: UUID, trip_id: UUID) -> SuggestionList:
     rides = [ride for ride in list_rides(segments) if ride.pickup_at > now][:MAX_RIDE_COUNT]
     hotels = [segment for segment in segments if segment.type is SegmentType.HOTEL]
     activities = _list_activities(trip, hotels)
-    return SuggestionList(items=[*activities[:1], *map(_describe_ride, rides), *activities[1:]])
+    return SuggestionList(
+        items=[*activities[:1], *map(_create_ride_suggestion, rides), *activities[1:]]
+    )
 
 
 def _list_activities(trip: TripSchema, hotels: list[Segment]) -> list[Suggestion]:
@@ -53,14 +55,14 @@ def _list_activities(trip: TripSchema, hotels: list[Segment]) -> list[Suggestion
     hotel_stops = filter(None, map(get_start_stop, hotels))
     hotel_stop = next((stop for stop in hotel_stops if is_in_local_area(stop, center)), None)
     activities = [
-        _describe_sight(sight, hotel_stop or center, trip.destination_country_code or "")
+        _create_sight_suggestion(sight, hotel_stop or center, trip.destination_country_code or "")
         for sight in get_providers().sight_provider.list_sights(center)
     ]
     return sorted(activities, key=lambda activity: activity.distance_meters)
 
 
-def _describe_sight(sight: Sight, origin: HasPosition, country_code: str) -> Suggestion:
-    no_charge = PriceHint.model_validate(convert_euros(0, country_code))
+def _create_sight_suggestion(sight: Sight, origin: HasPosition, country_code: str) -> Suggestion:
+    zero_price = PriceHint.model_validate(convert_euros(0, country_code))
     return Suggestion(
         kind=SuggestionKind.ACTIVITY,
         title=sight.title,
@@ -68,11 +70,11 @@ def _describe_sight(sight: Sight, origin: HasPosition, country_code: str) -> Sug
         lat=sight.lat,
         lng=sight.lng,
         distance_meters=round(calculate_distance_meters(origin, sight)),
-        price_hint=no_charge if sight.is_free else None,
+        price_hint=zero_price if sight.is_free else None,
     )
 
 
-def _describe_ride(ride: SuggestedRide) -> Suggestion:
+def _create_ride_suggestion(ride: SuggestedRide) -> Suggestion:
     distance_meters = calculate_distance_meters(ride.pickup, ride.drop_off)
     fare = estimate_taxi_fare(distance_meters, find_nearest_city(ride.pickup).country_code)
     return Suggestion(

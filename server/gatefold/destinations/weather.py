@@ -10,9 +10,9 @@ from gatefold.locations.geometry import HasPosition
 
 EQUATOR_MEAN_CELSIUS = 27
 COOLING_PER_SQUARED_DEGREE = 0.0062
-NORTHERN_SEASONAL_SWING_PER_DEGREE = 0.19
+NORTHERN_AMPLITUDE_PER_DEGREE = 0.19
 # The southern hemisphere is mostly ocean, so its seasons are milder, and they are reversed.
-SOUTHERN_SEASONAL_SWING_PER_DEGREE = -0.14
+SOUTHERN_AMPLITUDE_PER_DEGREE = -0.14
 WARMEST_NORTHERN_DAY_OF_YEAR = 200
 MAX_SNOW_CELSIUS = 2
 
@@ -37,17 +37,19 @@ class SampleWeatherProvider:
     """Derives weather from latitude and season. A position and date always give the same day."""
 
     def get_forecast(self, position: HasPosition, dates: list[date]) -> Forecast:
-        return Forecast(items=[_sample_day(position, day) for day in dates], is_sample=True)
+        return Forecast(
+            items=[_generate_daily_weather(position, day) for day in dates], is_sample=True
+        )
 
 
 def _calculate_mean_celsius(lat: float, day: date) -> float:
     annual_mean = EQUATOR_MEAN_CELSIUS - COOLING_PER_SQUARED_DEGREE * lat**2
-    swing = NORTHERN_SEASONAL_SWING_PER_DEGREE if lat >= 0 else SOUTHERN_SEASONAL_SWING_PER_DEGREE
+    amplitude = NORTHERN_AMPLITUDE_PER_DEGREE if lat >= 0 else SOUTHERN_AMPLITUDE_PER_DEGREE
     year_fraction = (day.timetuple().tm_yday - WARMEST_NORTHERN_DAY_OF_YEAR) / 365
-    return annual_mean + swing * abs(lat) * math.cos(math.tau * year_fraction)
+    return annual_mean + amplitude * abs(lat) * math.cos(math.tau * year_fraction)
 
 
-def _sample_day(position: HasPosition, day: date) -> DailyWeather:
+def _generate_daily_weather(position: HasPosition, day: date) -> DailyWeather:
     generator = Random(f"{position.lat:.1f},{position.lng:.1f},{day}")
     [icon] = generator.choices(list(ICON_WEIGHTS), list(ICON_WEIGHTS.values()))
     mean = _calculate_mean_celsius(position.lat, day) + generator.uniform(-2, 2)

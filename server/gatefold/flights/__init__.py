@@ -1,0 +1,1 @@
+"""Flight details, status polling and the rules that decide on an alert."""

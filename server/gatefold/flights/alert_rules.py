@@ -1,4 +1,4 @@
-"""Applies a feed observation to one segment's flight and decides what is worth an alert."""
+"""Applies a feed observation to one segment's flight and selects the changes to alert."""
 
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo

@@ -17,7 +17,7 @@ from gatefold.locations.geocoder import Geocoder
 from gatefold.locations.router import Router
 from gatefold.locations.schemas import Address, AddressList, Position, Route, RouteMode
 
-Result = TypeVar("Result", bound=BaseModel)
+ResultT = TypeVar("ResultT", bound=BaseModel)
 
 REDIS_TIMEOUT_SECONDS = 0.25
 ADDRESS_TTL = timedelta(days=1)
@@ -46,11 +46,11 @@ class ResultCache:
 
     def get_or_load(
         self,
-        schema: type[Result],
+        schema: type[ResultT],
         arguments: Sequence[object],
         ttl: timedelta,
-        load: Callable[[], Result],
-    ) -> Result:
+        load: Callable[[], ResultT],
+    ) -> ResultT:
         digest = hashlib.sha256(json.dumps(arguments).encode()).hexdigest()
         key = f"locations:{schema.__name__}:{digest}"
         try:

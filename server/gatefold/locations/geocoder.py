@@ -14,4 +14,3 @@ class GeocoderUnavailableError(ApiError):
 class Geocoder(Protocol):
     def search_addresses(self, query: str, near: Position | None) -> list[Address]:
         """Return the matches for `query`, best first, or raise GeocoderUnavailableError."""
-        ...

@@ -76,7 +76,7 @@ def geocode_segment(segment_id: str) -> None:
 
 
 def enqueue_due_segments() -> None:
-    """Retry the segments whose task was lost or met an unavailable geocoder."""
+    """Retry the segments whose task was lost or failed with GeocoderUnavailableError."""
     now = get_current_time()
     due_ids = (
         select(Segment.id)
@@ -118,6 +118,10 @@ def apply_addresses(segment: Segment, start: Address | None, end: Address | None
     segment.start_at, segment.start_time_zone = start_at, start_zone
 
 
-def replace_time_zone(instant: datetime, old_zone: str, new_zone: str) -> datetime:
-    """Return the instant at which `new_zone` shows the wall time that `old_zone` shows."""
-    return instant.astimezone(ZoneInfo(old_zone)).replace(tzinfo=ZoneInfo(new_zone)).astimezone(UTC)
+def replace_time_zone(instant: datetime, source_zone: str, target_zone: str) -> datetime:
+    """Return the instant at which `target_zone` shows the wall time that `source_zone` shows."""
+    return (
+        instant.astimezone(ZoneInfo(source_zone))
+        .replace(tzinfo=ZoneInfo(target_zone))
+        .astimezone(UTC)
+    )

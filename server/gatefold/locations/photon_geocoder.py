@@ -96,10 +96,10 @@ def format_address(properties: PhotonProperties) -> str:
         city_parts.reverse()
 
     has_street_line = properties.street and not is_area(properties)
-    first_line = join_words(street_parts) if has_street_line else properties.name
-    lines = [first_line, join_words(city_parts), properties.country]
+    first_line = join_address_parts(street_parts) if has_street_line else properties.name
+    lines = [first_line, join_address_parts(city_parts), properties.country]
     return ", ".join(dict.fromkeys(filter(None, lines)))
 
 
-def join_words(words: list[str | None]) -> str:
-    return " ".join(filter(None, words))
+def join_address_parts(parts: list[str | None]) -> str:
+    return " ".join(filter(None, parts))

@@ -31,4 +31,3 @@ class Router(Protocol):
 
         `mode` is one of `modes`. `language` is the BCP 47 tag for the instructions.
         """
-        ...

@@ -11,7 +11,7 @@ from typing import Generic, TypeVar
 
 from anyascii import anyascii
 
-Record = TypeVar("Record")
+RecordT = TypeVar("RecordT")
 
 RESULT_LIMIT = 12
 WORD_PATTERN = re.compile(r"[^\W_]+")
@@ -45,14 +45,14 @@ def has_word_prefixes(text: str, prefixes: Iterable[str]) -> bool:
 
 
 @dataclass(frozen=True)
-class SearchDocument(Generic[Record]):
+class SearchDocument(Generic[RecordT]):
     """A record and the text that finds it.
 
     `names` and `aliases` match from their first character, `phrases` from the start of any word.
     `qualifiers` only narrow a match, as "Maine" does in "Portland, Maine".
     """
 
-    record: Record
+    record: RecordT
     weight: float
     names: Sequence[str]
     aliases: Sequence[str]
@@ -60,37 +60,37 @@ class SearchDocument(Generic[Record]):
     phrases: Sequence[str] = ()
 
 
-class SearchIndex(Generic[Record]):
-    def __init__(self, documents: Iterable[SearchDocument[Record]]) -> None:
-        self.records: list[Record] = []
+class SearchIndex(Generic[RecordT]):
+    def __init__(self, documents: Iterable[SearchDocument[RecordT]]) -> None:
+        self.records: list[RecordT] = []
         self._qualifiers: list[str] = []
         entries: list[tuple[str, int, float]] = []
         for record_index, document in enumerate(documents):
             self.records.append(document.record)
             self._qualifiers.append(sys.intern(document.qualifiers))
             entries.extend(
-                (key, record_index, score) for key, score in score_keys(document).items()
+                (key, record_index, score) for key, score in calculate_key_scores(document).items()
             )
         entries.sort()
         self._keys = [key for key, _, _ in entries]
         self._record_indexes = [record_index for _, record_index, _ in entries]
         self._scores = [score for _, _, score in entries]
-        self._records_by_short_prefix: dict[str, list[Record]] = {}
+        self._records_by_short_prefix: dict[str, list[RecordT]] = {}
 
-    def search(self, query: str) -> list[Record]:
+    def search(self, query: str) -> list[RecordT]:
         """Return up to RESULT_LIMIT records that start with `query`, best match first."""
         words = split_words(query)
         if not words:
             return []
         return self._search_prefix("".join(words)) or self._search_qualified(words)
 
-    def search_exact(self, query: str) -> list[Record]:
+    def search_exact(self, query: str) -> list[RecordT]:
         """Return the records that `query` names in full, with or without qualifiers."""
         words = split_words(query)
         key = "".join(words)
         return self._rank_entries(self._find_entries(key), key) or self._search_qualified(words)
 
-    def _search_prefix(self, prefix: str) -> list[Record]:
+    def _search_prefix(self, prefix: str) -> list[RecordT]:
         if prefix in self._records_by_short_prefix:
             return self._records_by_short_prefix[prefix]
         start = bisect_left(self._keys, prefix)
@@ -100,7 +100,7 @@ class SearchIndex(Generic[Record]):
             self._records_by_short_prefix[prefix] = records
         return records
 
-    def _search_qualified(self, words: list[str]) -> list[Record]:
+    def _search_qualified(self, words: list[str]) -> list[RecordT]:
         """Read `words` as a complete key followed by qualifiers, longest key first."""
         for key_word_count in range(len(words) - 1, 0, -1):
             key = "".join(words[:key_word_count])
@@ -118,7 +118,7 @@ class SearchIndex(Generic[Record]):
     def _find_entries(self, key: str) -> range:
         return range(bisect_left(self._keys, key), bisect_right(self._keys, key))
 
-    def _rank_entries(self, entry_indexes: Iterable[int], key: str) -> list[Record]:
+    def _rank_entries(self, entry_indexes: Iterable[int], key: str) -> list[RecordT]:
         scores: dict[int, float] = {}
         for entry_index in entry_indexes:
             record_index = self._record_indexes[entry_index]
@@ -129,7 +129,7 @@ class SearchIndex(Generic[Record]):
         return [self.records[record_index] for record_index in best_indexes]
 
 
-def score_keys(document: SearchDocument[Record]) -> dict[str, float]:
+def calculate_key_scores(document: SearchDocument[RecordT]) -> dict[str, float]:
     """Map each key of `document` to its score. A later, higher score replaces an earlier one."""
     phrase_keys = (key for phrase in document.phrases for key in iterate_suffix_keys(phrase))
     scores = (

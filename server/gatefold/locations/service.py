@@ -44,7 +44,7 @@ def get_distance_band(address: Address, near: Position) -> int:
     return bisect_left(DISTANCE_BANDS_METERS, calculate_distance_meters(address, near))
 
 
-def find_route(start: Position, end: Position, mode: RouteMode, language: str = "en") -> Route:
+def find_route(start: Position, end: Position, mode: RouteMode, language: str) -> Route:
     router = get_router()
     if mode not in router.modes:
         raise ModeUnavailableError(mode)

@@ -1,0 +1,1 @@
+"""Alerts, their delivery, and each user's settings for them."""

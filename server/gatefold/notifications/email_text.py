@@ -1,4 +1,4 @@
-"""Words an alert as an e-mail in the user's language."""
+"""Composes an alert's e-mail in the user's language."""
 
 from collections.abc import Iterator
 from functools import partial
@@ -16,7 +16,7 @@ FEATURE = "notifications"
 def compose_alert_email(
     notification: NotificationSchema, recipient: str, locale: str
 ) -> MailMessage:
-    translate = partial(format_message, FEATURE)
+    format_text = partial(format_message, FEATURE)
     flight = notification.flight
     language = resolve_language(FEATURE, locale).replace("-", "_")
     flight_values = {
@@ -28,13 +28,13 @@ def compose_alert_email(
     descriptions = list(_describe_changes(notification.changes))
     main_key, main_values = descriptions[0]
     paragraphs = [
-        translate("introduction", locale, **flight_values),
-        "\n".join(translate(f"{key}.body", locale, **values) for key, values in descriptions),
-        translate("footer", locale),
+        format_text("introduction", locale, **flight_values),
+        "\n".join(format_text(f"{key}.body", locale, **values) for key, values in descriptions),
+        format_text("footer", locale),
     ]
     return MailMessage(
         recipient=recipient,
-        subject=translate(f"{main_key}.subject", locale, **flight_values, **main_values),
+        subject=format_text(f"{main_key}.subject", locale, **flight_values, **main_values),
         body="\n\n".join(paragraphs),
     )
 
