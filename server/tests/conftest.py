@@ -1,5 +1,6 @@
 import os
 import socket
+from datetime import timedelta
 
 import pytest
 from flask import has_app_context
@@ -14,8 +15,9 @@ from gatefold.auth.sessions import create_session
 from gatefold.database import db
 from gatefold.providers import Providers
 from gatefold.settings import Settings
-from tests.factories import create_user
+from tests.factories import create_flight, create_user
 from tests.fakes import FakeClock, FakeMailer, FakeTaskQueue
+from tests.flights.support import DEPARTURE_AT, FakeFlightFeed, poll_next_tick
 from tests.smtp_server import SmtpServer
 
 DATABASE_URL = os.environ.get(
@@ -180,3 +182,25 @@ def closed_port():
 def smtp_server():
     with SmtpServer() as server:
         yield server
+
+
+@pytest.fixture
+def httpserver_url(httpserver):
+    """The base URL of `httpserver`, as an adapter takes it: without a trailing slash."""
+    return httpserver.url_for("").rstrip("/")
+
+
+@pytest.fixture
+def feed(providers, clock):
+    """Configures a flight feed, and sets the clock to 30 hours before departure."""
+    clock.now = DEPARTURE_AT - timedelta(hours=30)
+    providers.flight_feed = FakeFlightFeed(clock)
+    return providers.flight_feed
+
+
+@pytest.fixture
+def observed_segment(feed, client):
+    """A flight whose baseline is on time at gate B12."""
+    segment = create_flight(client)
+    poll_next_tick(feed, gate="B12")
+    return segment

@@ -85,6 +85,14 @@ def create_hotel(client, trip_id=None, **overrides):
     return create_record(client, "/segments", build_hotel(trip_id, **overrides))
 
 
+def create_car(client, trip_id=None, **overrides):
+    return create_hotel(client, trip_id, type="car", title="Rental car", **overrides)
+
+
+def create_taxi(client, trip_id=None, **overrides):
+    return create_hotel(client, trip_id, type="taxi", title="Taxi", **overrides)
+
+
 def create_flight(client, trip_id=None, **overrides):
     trip_id = trip_id or create_trip(client)["id"]
     return create_record(client, "/segments", build_flight(trip_id, **overrides))

@@ -11,6 +11,7 @@ from gatefold.flights.checkin_reminders import create_due_reminders
 from tests.bookings.factories import build_booking, create_booking, list_offers
 from tests.bookings.fakes import FakeOfferProvider, FakePaymentGateway, Hooks
 from tests.factories import build_hotel, create_flight, create_hotel
+from tests.queries import list_owned_tables
 
 PUBLIC_ROUTES = {
     "POST /auth/code",
@@ -33,8 +34,10 @@ def list_routes(app):
 
 def read_owned_rows(user):
     """Every row of `user`, from every table that has an owner column."""
-    tables = [table for table in db.metadata.sorted_tables if "user_id" in table.c]
-    statements = [select(t).where(t.c.user_id == user.id).order_by(*t.primary_key) for t in tables]
+    statements = [
+        select(table).where(table.c.user_id == user.id).order_by(*table.primary_key)
+        for table in list_owned_tables()
+    ]
     return [db.session.execute(statement).all() for statement in statements]
 
 

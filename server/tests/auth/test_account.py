@@ -1,8 +1,6 @@
-from sqlalchemy import func, select
-
-from gatefold.database import db
 from gatefold.flights.models import FlightInfo
 from tests.factories import create_flight, create_hotel, create_trip
+from tests.queries import count_rows, list_owned_tables
 
 
 def test_display_name_is_trimmed_and_stored(client):
@@ -40,9 +38,8 @@ def test_delete_removes_all_rows_of_the_user(client):
 
     client.delete("/me")
 
-    tables = [table for table in db.metadata.sorted_tables if "user_id" in table.c]
-    tables.append(FlightInfo.__table__)
-    assert [t.name for t in tables if db.session.scalar(select(func.count()).select_from(t))] == []
+    tables = [*list_owned_tables(), FlightInfo.__table__]
+    assert [table.name for table in tables if count_rows(table)] == []
 
 
 def test_delete_keeps_other_users_data(client, other_client):

@@ -1,14 +1,9 @@
 import pytest
 from pydantic import SecretStr
-from sqlalchemy import func, select
 
 from gatefold.auth.models import SignInCode, UserSession
 from gatefold.auth.tasks import purge_expired_credentials
-from gatefold.database import db
-
-
-def count_rows(model):
-    return db.session.scalar(select(func.count()).select_from(model))
+from tests.queries import count_rows
 
 
 @pytest.mark.parametrize("header", ["", "Bearer", "Bearer a.b.c", "Bearer é", "Basic YTpi"])

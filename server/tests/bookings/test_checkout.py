@@ -20,6 +20,7 @@ from tests.bookings.factories import (
 )
 from tests.bookings.fakes import DECLINED_TOKEN, PROVIDER_REF
 from tests.factories import create_trip
+from tests.queries import count_rows
 
 CONCURRENT_REQUEST_COUNT = 20
 
@@ -46,7 +47,7 @@ def test_booked_flight_keeps_the_offered_local_times(client):
 def test_booked_flight_is_tracked(client):
     create_booking(client)
 
-    assert db.session.query(TrackedFlight).count() == 1
+    assert count_rows(TrackedFlight) == 1
 
 
 def test_return_flight_adds_two_segments_and_links_the_first(client):

@@ -10,7 +10,7 @@ from gatefold.destinations.sights import SIGHTS_PATH, BundledSightProvider, load
 from gatefold.flights.models import FlightInfo
 from gatefold.flights.status import FlightStatus
 from gatefold.locations.cities import find_city
-from tests.factories import create_flight, create_hotel, create_trip
+from tests.factories import create_flight, create_hotel, create_taxi, create_trip
 
 
 @pytest.fixture
@@ -102,14 +102,7 @@ def test_departure_suggests_a_ride_from_the_hotel(client, trip_id):
 def test_arranged_taxi_removes_the_suggested_ride(client, trip_id):
     create_flight(client, trip_id)
     create_hotel(client, trip_id)
-    create_hotel(
-        client,
-        trip_id,
-        type="taxi",
-        startAt="2027-05-10T16:30:00+01:00",
-        endAt=None,
-        endTimeZone=None,
-    )
+    create_taxi(client, trip_id, startAt="2027-05-10T16:30:00+01:00", endAt=None, endTimeZone=None)
 
     assert list_suggestions(client, trip_id, "taxi") == []
 

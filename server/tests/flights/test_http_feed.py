@@ -13,21 +13,12 @@ OBSERVATION = {"observedAt": "2027-05-10T09:00:00Z", "status": "boarding", "gate
 
 
 @pytest.fixture
-def http_feed(httpserver):
-    return HttpFlightStatusFeed(httpserver.url_for("").rstrip("/"))
+def http_feed(httpserver_url):
+    return HttpFlightStatusFeed(httpserver_url)
 
 
-@pytest.fixture
-def bound_socket():
-    """Refuses connections until `listen` is called, and never answers afterwards."""
-    with socket.socket() as server_socket:
-        server_socket.bind(("127.0.0.1", 0))
-        yield server_socket
-
-
-def create_feed_for_socket(server_socket):
-    url = f"http://127.0.0.1:{server_socket.getsockname()[1]}"
-    return HttpFlightStatusFeed(url, timeout_seconds=0.1)
+def create_feed_for_port(port):
+    return HttpFlightStatusFeed(f"http://127.0.0.1:{port}", timeout_seconds=0.1)
 
 
 def test_observation_is_parsed(httpserver, http_feed):
@@ -77,16 +68,17 @@ def test_body_that_is_not_json_raises(httpserver, http_feed):
         http_feed.fetch_observation(FLIGHT_KEY)
 
 
-def test_unreachable_feed_raises(bound_socket):
+def test_unreachable_feed_raises(closed_port):
     with pytest.raises(FlightFeedError, match="Connect"):
-        create_feed_for_socket(bound_socket).fetch_observation(FLIGHT_KEY)
+        create_feed_for_port(closed_port).fetch_observation(FLIGHT_KEY)
 
 
-def test_feed_that_never_answers_times_out(bound_socket):
-    bound_socket.listen()
+def test_feed_that_never_answers_times_out():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        feed = create_feed_for_port(listener.getsockname()[1])
 
-    with pytest.raises(FlightFeedError, match="Timeout"):
-        create_feed_for_socket(bound_socket).fetch_observation(FLIGHT_KEY)
+        with pytest.raises(FlightFeedError, match="Timeout"):
+            feed.fetch_observation(FLIGHT_KEY)
 
 
 def test_scheduled_legs_are_parsed(httpserver, http_feed):

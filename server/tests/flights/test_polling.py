@@ -1,7 +1,7 @@
 import threading
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from gatefold.database import db
 from gatefold.flights.models import FlightInfo, TrackedFlight
@@ -17,6 +17,7 @@ from tests.flights.support import (
     poll_next_tick,
     run_task,
 )
+from tests.queries import count_rows
 
 OTHER_KEY = FLIGHT_KEY._replace(flight_number="575")
 DEADLOCK_TIMEOUT_SECONDS = 20
@@ -136,7 +137,7 @@ def test_polling_ends_3_hours_after_arrival(feed, clock, observed_segment):
     run_task(poll_flights)
 
     assert len(feed.polled_keys) == 1
-    assert db.session.scalar(select(func.count()).select_from(TrackedFlight)) == 0
+    assert count_rows(TrackedFlight) == 0
 
 
 def test_delay_extends_the_window(feed, clock, observed_segment):

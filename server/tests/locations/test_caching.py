@@ -77,8 +77,8 @@ def test_entry_of_an_older_schema_is_a_miss(caching_geocoder, redis):
     assert caching_geocoder.search_addresses("casa", None) == [build_address()]
 
 
-def test_search_works_while_redis_is_down(source_geocoder, refusing_port):
-    cache = ResultCache(f"redis://127.0.0.1:{refusing_port}/0")
+def test_search_works_while_redis_is_down(source_geocoder, closed_port):
+    cache = ResultCache(f"redis://127.0.0.1:{closed_port}/0")
 
     addresses = CachingGeocoder(source_geocoder, cache).search_addresses("casa", None)
 
@@ -106,9 +106,9 @@ def test_route_is_cached_by_position_mode_and_language(
     assert len(source_router.requests) == expected_request_count
 
 
-def test_configured_photon_is_cached(settings, redis, httpserver):
+def test_configured_photon_is_cached(settings, redis, httpserver, httpserver_url):
     httpserver.expect_request("/api").respond_with_json({"features": []})
-    settings.photon_url = httpserver.url_for("").rstrip("/")
+    settings.photon_url = httpserver_url
     geocoder = create_geocoder(settings)
 
     geocoder.search_addresses("casa", None)

@@ -1,7 +1,7 @@
 import pytest
 
 from gatefold.locations.tasks import retry_geocoding
-from tests.factories import create_hotel
+from tests.factories import create_car, create_hotel, create_taxi
 from tests.locations.fakes import build_address
 
 MADRID_ADDRESS = build_address(
@@ -14,7 +14,7 @@ MADRID_ADDRESS = build_address(
 
 
 @pytest.fixture(autouse=True)
-def _known_addresses(geocoder):
+def set_known_addresses(geocoder):
     geocoder.addresses = [build_address(), MADRID_ADDRESS]
 
 
@@ -65,7 +65,7 @@ def test_wall_times_stay_when_the_zone_changes(client, task_queue):
 
 
 def test_end_address_changes_only_the_end(client, task_queue):
-    car = create_hotel(client, type="car", endAddress="Calle de Atocha 34, Madrid")
+    car = create_car(client, endAddress="Calle de Atocha 34, Madrid")
 
     task_queue.run_all()
 
@@ -78,9 +78,8 @@ def test_end_address_changes_only_the_end(client, task_queue):
 
 
 def test_times_stay_if_the_new_zone_would_put_the_end_first(client, task_queue):
-    taxi = create_hotel(
+    taxi = create_taxi(
         client,
-        type="taxi",
         endAddress="Calle de Atocha 34, Madrid",
         endAt="2027-05-10T15:30:00+01:00",
     )

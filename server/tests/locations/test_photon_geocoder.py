@@ -10,8 +10,8 @@ LISBON_PROPERTIES = {"city": "Lisboa", "country": "Portugal", "countrycode": "PT
 
 
 @pytest.fixture
-def photon(httpserver):
-    return PhotonGeocoder(httpserver.url_for("").rstrip("/"))
+def photon(httpserver_url):
+    return PhotonGeocoder(httpserver_url)
 
 
 @pytest.fixture
@@ -90,10 +90,10 @@ def test_invalid_response_is_unavailable(httpserver, photon, body, status):
         photon.search_addresses("hotel", None)
 
 
-def test_connection_error_does_not_reveal_the_query(refusing_port):
+def test_connection_error_does_not_reveal_the_query(closed_port):
     query = "Miradouro"
 
     with pytest.raises(GeocoderUnavailableError) as raised:
-        PhotonGeocoder(f"http://127.0.0.1:{refusing_port}").search_addresses(query, None)
+        PhotonGeocoder(f"http://127.0.0.1:{closed_port}").search_addresses(query, None)
 
     assert query not in "".join(traceback.format_exception(raised.value))

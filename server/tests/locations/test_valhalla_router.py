@@ -18,10 +18,10 @@ def build_response(*maneuvers):
 
 
 @pytest.fixture
-def find_route(httpserver):
+def find_route(httpserver, httpserver_url):
     def find(body, mode=RouteMode.DRIVING, status=200):
         httpserver.expect_request("/route", method="POST").respond_with_json(body, status)
-        router = ValhallaRouter(httpserver.url_for("").rstrip("/"))
+        router = ValhallaRouter(httpserver_url)
         return router.find_route(LISBON_AIRPORT, LISBON, mode, "de")
 
     return find
@@ -105,8 +105,8 @@ def test_invalid_response_is_unavailable(find_route, status):
         find_route({}, status=status)
 
 
-def test_connection_error_is_unavailable(refusing_port):
-    router = ValhallaRouter(f"http://127.0.0.1:{refusing_port}")
+def test_connection_error_is_unavailable(closed_port):
+    router = ValhallaRouter(f"http://127.0.0.1:{closed_port}")
 
     with pytest.raises(RouterUnavailableError):
         router.find_route(LISBON_AIRPORT, LISBON, RouteMode.DRIVING, "en")
