@@ -3,15 +3,9 @@ from datetime import datetime, timedelta
 import pytest
 
 from dev.demo import DEMO_EMAIL, create_demo_account
-from dev.flight_feed import ScriptedFlightFeed
 from gatefold.auth.service import find_user
 
-
-@pytest.fixture(autouse=True)
-def use_scripted_feed(providers, settings, clock):
-    providers.flight_feed = ScriptedFlightFeed(settings.redis_url, clock)
-    yield
-    providers.flight_feed.clear_reports()
+pytestmark = pytest.mark.usefixtures("scripted_feed")
 
 
 def read_demo_account(create_client):
@@ -34,7 +28,8 @@ def test_current_trip_has_every_segment_type(create_client, clock, hour):
 def test_flight_leaves_in_a_few_hours_from_gate_b12(create_client, clock):
     create_demo_account()
 
-    [segment] = [s for s in read_demo_account(create_client)["segments"] if s["title"] == "TP 573"]
+    segments = read_demo_account(create_client)["segments"]
+    [segment] = [segment for segment in segments if segment["title"] == "TP 573"]
     assert datetime.fromisoformat(segment["startAt"]) - clock.now == timedelta(hours=4, minutes=35)
     assert segment["flight"]["gate"] == "B12"
 
