@@ -9,7 +9,7 @@ from sqlalchemy import select
 from gatefold.database import db
 from gatefold.flights.checkin_reminders import create_due_reminders
 from tests.bookings.factories import build_booking, create_booking, list_offers
-from tests.bookings.fakes import FakeOfferProvider, FakePaymentGateway, Hooks
+from tests.bookings.fakes import FakeOfferProvider, FakePaymentGateway, ProviderHooks
 from tests.factories import build_hotel, create_flight, create_hotel
 from tests.queries import list_owned_tables
 
@@ -44,8 +44,8 @@ def read_owned_rows(user):
 @pytest.fixture
 def records(client, providers, clock):
     """One record of each type, by the name of its collection."""
-    providers.payment_gateway = FakePaymentGateway(Hooks())
-    providers.offer_provider = FakeOfferProvider(Hooks())
+    providers.payment_gateway = FakePaymentGateway(ProviderHooks())
+    providers.offer_provider = FakeOfferProvider(ProviderHooks())
     clock.advance(days=38, hours=12)
     create_flight(client)
     create_due_reminders()

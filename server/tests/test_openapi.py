@@ -11,7 +11,7 @@ from schemathesis.specs.openapi.checks import (
 from dev.flight_feed import ScriptedFlightFeed
 from dev.locations import SampleGeocoder, SampleRouter
 from dev.openapi import OPENAPI_PATH, render_openapi
-from tests.bookings.fakes import FakeOfferProvider, FakePaymentGateway, Hooks
+from tests.bookings.fakes import FakeOfferProvider, FakePaymentGateway, ProviderHooks
 
 CHECKS = [
     not_a_server_error,
@@ -33,8 +33,8 @@ def all_providers(providers, base_settings):
     providers.flight_feed = ScriptedFlightFeed(base_settings.redis_url)
     providers.geocoder = SampleGeocoder()
     providers.router = SampleRouter()
-    providers.offer_provider = FakeOfferProvider(Hooks())
-    providers.payment_gateway = FakePaymentGateway(Hooks())
+    providers.offer_provider = FakeOfferProvider(ProviderHooks())
+    providers.payment_gateway = FakePaymentGateway(ProviderHooks())
 
 
 def test_openapi_file_matches_the_routes(app):

@@ -54,6 +54,8 @@ def test_stored_session_reads_the_same_records(upgraded_client):
 def test_stored_segments_can_be_saved(upgraded_client):
     segments = EXPECTED["responses"]["/sync"]["segments"]
 
-    responses = [upgraded_client.put(f"/segments/{s['id']}", json=s) for s in segments]
+    responses = [
+        upgraded_client.put(f"/segments/{segment['id']}", json=segment) for segment in segments
+    ]
 
     assert {response.status_code for response in responses} == {200}

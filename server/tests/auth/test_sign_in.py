@@ -13,7 +13,7 @@ CODE = "004217"
 
 
 @pytest.fixture(autouse=True)
-def fix_code(providers):
+def use_fixed_code(providers):
     providers.generate_sign_in_code = lambda: CODE
 
 

@@ -2,12 +2,12 @@ import pytest
 
 from gatefold.bookings.reconciliation import ATTEMPT_LEASE
 from gatefold.bookings.tasks import enqueue_due_bookings
-from tests.bookings.fakes import FakeOfferProvider, FakePaymentGateway, Hooks
+from tests.bookings.fakes import FakeOfferProvider, FakePaymentGateway, ProviderHooks
 
 
 @pytest.fixture
 def hooks():
-    return Hooks()
+    return ProviderHooks()
 
 
 @pytest.fixture(autouse=True)

@@ -9,7 +9,7 @@ DECLINED_TOKEN = "declined"
 PROVIDER_REF = "X7K2QP"
 
 
-class Hooks:
+class ProviderHooks:
     """Callbacks that each run once, before or after the effect of a provider call."""
 
     def __init__(self):

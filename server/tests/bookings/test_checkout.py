@@ -53,12 +53,14 @@ def test_booked_flight_is_tracked(client):
 def test_return_flight_adds_two_segments_and_links_the_first(client):
     booking = create_booking(client, list_offers(client, "flights", returnDate="2027-05-14")[0])
 
-    ids_by_origin = {s["flight"]["depIata"]: s["id"] for s in list_segments(client)}
+    ids_by_origin = {
+        segment["flight"]["depIata"]: segment["id"] for segment in list_segments(client)
+    }
     assert ids_by_origin.keys() == {"FRA", "LIS"}
     assert booking["segmentId"] == ids_by_origin["FRA"]
 
 
-def test_the_held_price_is_charged_whatever_the_client_sends(client, gateway):
+def test_stored_price_is_charged_whatever_the_client_sends(client, gateway):
     offer = list_offers(client, "flights")[0]
 
     create_booking(client, offer, amountMinor=1, currency="JPY")
@@ -186,10 +188,15 @@ def test_another_users_trip_is_not_found(client, other_client):
     assert client.post("/bookings", json=body).status_code == 404
 
 
-def test_another_users_booking_is_not_visible(client, other_client):
+def test_another_users_booking_is_not_found(client, other_client):
     booking = create_booking(client)
 
     assert other_client.get(f"/bookings/{booking['id']}").status_code == 404
+
+
+def test_another_users_booking_is_not_listed(client, other_client):
+    create_booking(client)
+
     assert list_bookings(other_client) == []
 
 

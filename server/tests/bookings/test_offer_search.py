@@ -86,7 +86,7 @@ def test_provider_outage_is_reported(client, hooks):
 
 
 @pytest.mark.parametrize(("age_hours", "expected_status"), [(23, 201), (25, 404)])
-def test_offers_are_held_for_a_day(client, clock, age_hours, expected_status):
+def test_offers_are_stored_for_a_day(client, clock, age_hours, expected_status):
     body = build_booking(client)
     clock.advance(hours=age_hours)
 

@@ -5,7 +5,6 @@ import pytest
 from hypothesis import assume, given
 from hypothesis import strategies as st
 
-from gatefold.bookings.currency import get_country_currency
 from gatefold.bookings.offer_provider import FlightSearch
 from gatefold.bookings.samples.flights import generate_flight_offers
 from gatefold.bookings.samples.prices import SamplePrice, convert_euros
@@ -64,7 +63,9 @@ def test_same_day_return_leaves_after_the_outbound_arrives():
     offers = generate_offers("FRA", "LIS", return_date=date(2027, 5, 10))
 
     assert offers
-    assert all(o.details.inbound.departure_at > o.details.outbound.arrival_at for o in offers)
+    assert all(
+        offer.details.inbound.departure_at > offer.details.outbound.arrival_at for offer in offers
+    )
 
 
 def test_flight_price_covers_every_passenger():
@@ -111,8 +112,3 @@ def test_no_taxi_is_offered_across_a_continent(client):
 )
 def test_prices_use_the_iso_4217_exponent(country_code, expected):
     assert convert_euros(100, country_code) == expected
-
-
-@pytest.mark.parametrize(("country_code", "expected"), [("CZ", "CZK"), ("AQ", None), ("ZZ", None)])
-def test_country_currency(country_code, expected):
-    assert get_country_currency(country_code) == expected

@@ -23,12 +23,17 @@ OTHER_KEY = FLIGHT_KEY._replace(flight_number="575")
 DEADLOCK_TIMEOUT_SECONDS = 20
 
 
-def test_gate_change_updates_the_flight_and_creates_a_notification(feed, client, observed_segment):
+def test_gate_change_updates_the_flight(feed, client, observed_segment):
     poll_next_tick(feed, gate="C4")
 
     flight = get_flight(client, observed_segment)
-    [notification] = list_notifications(client)
     assert (flight["gate"], flight["previousGate"]) == ("C4", "B12")
+
+
+def test_gate_change_creates_a_notification(feed, client, observed_segment):
+    poll_next_tick(feed, gate="C4")
+
+    [notification] = list_notifications(client)
     assert notification["kind"] == "gate_change"
     assert notification["changes"]["gate"] == {"previous": "B12", "current": "C4"}
 

@@ -16,13 +16,13 @@ def photon(httpserver_url):
 
 @pytest.fixture
 def search_feature(httpserver, photon):
-    def search(**properties):
+    def search_with_properties(**properties):
         geometry = {"type": "Point", "coordinates": [-9.1303, 38.7133]}
         feature = {"type": "Feature", "geometry": geometry, "properties": properties}
         httpserver.expect_request("/api").respond_with_json({"features": [feature]})
         return photon.search_addresses("query", None)[0]
 
-    return search
+    return search_with_properties
 
 
 def test_query_and_bias_are_sent_as_parameters(httpserver, photon):

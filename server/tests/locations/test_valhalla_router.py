@@ -19,12 +19,12 @@ def build_response(*maneuvers):
 
 @pytest.fixture
 def find_route(httpserver, httpserver_url):
-    def find(body, mode=RouteMode.DRIVING, status=200):
+    def find_route_with_response(body, mode=RouteMode.DRIVING, status=200):
         httpserver.expect_request("/route", method="POST").respond_with_json(body, status)
         router = ValhallaRouter(httpserver_url)
         return router.find_route(LISBON_AIRPORT, LISBON, mode, "de")
 
-    return find
+    return find_route_with_response
 
 
 def test_request_names_the_ends_costing_and_language(httpserver, find_route):
@@ -49,15 +49,17 @@ def test_shape_is_decoded_with_six_digits(find_route):
     assert find_route(build_response()).points == [LISBON_AIRPORT, LISBON]
 
 
-def test_maneuver_types_are_mapped_and_an_unknown_one_is_straight(find_route):
-    route = find_route(build_response(*map(build_maneuver, (1, 15, 99, 4))))
+def test_maneuver_types_are_mapped(find_route):
+    route = find_route(build_response(*map(build_maneuver, (1, 15, 4))))
 
-    assert [step.maneuver for step in route.steps] == [
-        Maneuver.DEPART,
-        Maneuver.LEFT,
-        Maneuver.STRAIGHT,
-        Maneuver.ARRIVE,
-    ]
+    maneuvers = [step.maneuver for step in route.steps]
+    assert maneuvers == [Maneuver.DEPART, Maneuver.LEFT, Maneuver.ARRIVE]
+
+
+def test_unknown_maneuver_type_is_straight(find_route):
+    [step] = find_route(build_response(build_maneuver(99))).steps
+
+    assert step.maneuver is Maneuver.STRAIGHT
 
 
 def test_summary_is_the_street_followed_the_farthest(find_route):

@@ -58,7 +58,7 @@ def test_subject_names_the_change(changes, expected_summary):
 
 
 @pytest.mark.parametrize("language", load_catalogs("notifications"))
-def test_every_language_words_every_change(language):
+def test_every_language_has_a_message_for_every_change(language):
     messages = [compose_email(language, **changes) for changes, _ in SUBJECTS_BY_CHANGES]
 
     assert all("TP 573" in message.subject and "FRA" in message.body for message in messages)

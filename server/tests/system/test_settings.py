@@ -18,10 +18,16 @@ def set_required_variables(monkeypatch):
         monkeypatch.setenv(name, value)
 
 
-def test_defaults_encrypt_mail_and_trust_no_proxy():
-    settings, smtp_settings = load_settings()
+def test_mail_is_encrypted_by_default():
+    _, smtp_settings = load_settings()
 
-    assert (smtp_settings.smtp_security, settings.trusted_proxy_count) == ("starttls", 0)
+    assert smtp_settings.smtp_security == "starttls"
+
+
+def test_no_proxy_is_trusted_by_default():
+    settings, _ = load_settings()
+
+    assert settings.trusted_proxy_count == 0
 
 
 @pytest.mark.parametrize("name", REQUIRED_VARIABLES)

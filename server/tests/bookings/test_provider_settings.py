@@ -17,15 +17,23 @@ def build_settings(base_settings, **overrides):
     return Settings(**{**base_settings.model_dump(), **overrides})
 
 
-def test_default_is_samples_without_a_gateway(base_settings):
+def test_default_offers_are_samples(base_settings):
     assert create_offer_provider(base_settings).is_sample
+
+
+def test_default_has_no_gateway(base_settings):
     assert create_payment_gateway(base_settings) is None
 
 
-def test_settings_select_the_http_adapters(base_settings):
+def test_settings_select_the_http_offer_provider(base_settings):
     settings = build_settings(base_settings, **BOOKING_SETTINGS)
 
     assert not create_offer_provider(settings).is_sample
+
+
+def test_settings_select_the_http_gateway(base_settings):
+    settings = build_settings(base_settings, **BOOKING_SETTINGS)
+
     assert create_payment_gateway(settings).tokenization_url == "https://gateway.test/tokens"
 
 
