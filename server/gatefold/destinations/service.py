@@ -3,7 +3,6 @@
 from datetime import UTC, timedelta
 from zoneinfo import ZoneInfo
 
-from gatefold.bookings.currency import get_country_currency
 from gatefold.clock import get_current_time
 from gatefold.destinations.schemas import (
     Country,
@@ -11,6 +10,7 @@ from gatefold.destinations.schemas import (
 )
 from gatefold.destinations.weather import WeatherUnavailableError
 from gatefold.errors import ApiError
+from gatefold.locations.countries import get_country_currency
 from gatefold.locations.geometry import HasPosition
 from gatefold.locations.time_zones import find_time_zone
 from gatefold.providers import get_providers

@@ -1,8 +1,9 @@
-"""Country names, from the CLDR data in Babel."""
+"""Country names and currencies, from the CLDR data in Babel."""
 
 from functools import cache
 
 from babel import Locale
+from babel.numbers import get_territory_currencies
 
 from gatefold.locations.search_index import create_search_key
 
@@ -16,6 +17,14 @@ SEARCH_LOCALES = [
 
 def get_country_name(country_code: str) -> str:
     return str(ENGLISH_COUNTRY_NAMES.get(country_code, country_code))
+
+
+def get_country_currency(country_code: str) -> str | None:
+    """Return the ISO 4217 code of the country's main currency, or None if it has none."""
+    currencies = get_territory_currencies(country_code)
+    # A national currency's code starts with its country's: Namibia has NAD beside ZAR.
+    national_currencies = [code for code in currencies if code.startswith(country_code)]
+    return next(iter(national_currencies or currencies), None)
 
 
 def list_country_names(country_code: str) -> set[str]:

@@ -1,6 +1,6 @@
 import pytest
 
-from gatefold.bookings.currency import get_country_currency
+from gatefold.locations.countries import get_country_currency
 
 
 def test_country_has_its_currency(client):

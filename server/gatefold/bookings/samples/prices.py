@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from iso4217 import Currency
 
-from gatefold.bookings.currency import get_country_currency
+from gatefold.locations.countries import get_country_currency
 
 FALLBACK_CURRENCY = "USD"
 
