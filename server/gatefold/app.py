@@ -49,7 +49,7 @@ def create_app(settings: Settings, providers: Providers) -> Flask:
     create_celery(app, settings.redis_url, BEAT_SCHEDULE)
     create_socket_server(app, settings)
 
-    app.after_request(forbid_caching)
+    app.after_request(_forbid_caching)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
@@ -59,7 +59,7 @@ def create_app(settings: Settings, providers: Providers) -> Flask:
     return app
 
 
-def forbid_caching(response: Response) -> Response:
+def _forbid_caching(response: Response) -> Response:
     """A phone's HTTP cache would otherwise keep a user's data after sign-out."""
     response.headers["Cache-Control"] = "no-store"
     return response

@@ -12,7 +12,7 @@ AFTER_COMMIT_CALLBACKS = "after_commit_callbacks"
 DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 
-def get_enum_values(enum_class: type[StrEnum]) -> list[str]:
+def _get_enum_values(enum_class: type[StrEnum]) -> list[str]:
     return [member.value for member in enum_class]
 
 
@@ -31,7 +31,7 @@ class Base(DeclarativeBase):
         type_annotation_map={
             str: Text,
             datetime: DateTime(timezone=True),
-            StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=get_enum_values),
+            StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=_get_enum_values),
         },
     )
 

@@ -7,7 +7,7 @@ from psycopg2 import OperationalError, extensions
 DATABASE_TIMEOUT_SECONDS = 20
 
 
-def wait_for_database(connection: extensions.connection) -> None:
+def _wait_for_database(connection: extensions.connection) -> None:
     while (state := connection.poll()) != extensions.POLL_OK:
         wait = wait_read if state == extensions.POLL_READ else wait_write
         try:
@@ -18,4 +18,4 @@ def wait_for_database(connection: extensions.connection) -> None:
 
 
 def install_wait_callback() -> None:
-    extensions.set_wait_callback(wait_for_database)
+    extensions.set_wait_callback(_wait_for_database)

@@ -19,7 +19,7 @@ class DefaultTimeoutAdapter(HTTPAdapter):
         return super().send(request, *args, **options)
 
 
-def create_http_client() -> requests.Session:
+def _create_http_client() -> requests.Session:
     client = requests.Session()
     client.headers["User-Agent"] = "Gatefold/1.0"
     # The client serves all users, so it must not carry cookies from one call to the next.
@@ -29,4 +29,4 @@ def create_http_client() -> requests.Session:
     return client
 
 
-http_client = create_http_client()
+http_client = _create_http_client()

@@ -67,7 +67,7 @@ class VerifiedConnection(flask_mail.Connection):
         return host
 
 
-def encode_recipient(address: str) -> str:
+def _encode_recipient(address: str) -> str:
     """Encode the domain by IDNA 2008. Flask-Mail's IDNA 2003 sends straße.de to strasse.de."""
     validated = validate_email(address, check_deliverability=False)
     return f"{validated.local_part}@{validated.ascii_domain}"
@@ -81,7 +81,7 @@ class SmtpMailer:
         mail_message = flask_mail.Message(
             # A subject may quote users' text, and a header cannot contain a line break.
             subject=" ".join(message.subject.split()),
-            recipients=[encode_recipient(message.recipient)],
+            recipients=[_encode_recipient(message.recipient)],
             body=message.body,
             sender=self._settings.smtp_sender,
         )

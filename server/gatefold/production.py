@@ -22,7 +22,7 @@ class InvalidSettingsError(Exception):
     """A required environment variable is missing, or one is invalid."""
 
 
-def create_providers(settings: Settings, smtp_settings: SmtpSettings) -> Providers:
+def _create_providers(settings: Settings, smtp_settings: SmtpSettings) -> Providers:
     feed_url = settings.flight_feed_url
     return Providers(
         mailer=SmtpMailer(smtp_settings),
@@ -47,7 +47,7 @@ def load_settings() -> tuple[Settings, SmtpSettings]:
 def create_production_app() -> Flask:
     settings, smtp_settings = load_settings()
     configure_logging()
-    return create_app(settings, create_providers(settings, smtp_settings))
+    return create_app(settings, _create_providers(settings, smtp_settings))
 
 
 def _read_settings(settings_class: type[SettingsT], problems: list[str]) -> SettingsT | None:

@@ -64,7 +64,7 @@ class ErrorSchema(Schema):
     fields: dict[str, str] = Field(description="Error codes by field path, such as flight.depIata")
 
 
-def check_time_zone(name: str) -> str:
+def _check_time_zone(name: str) -> str:
     if name not in TIME_ZONE_NAMES:
         raise PydanticCustomError("unknown_time_zone", "Value must be an IANA time zone name")
     return name
@@ -78,15 +78,15 @@ def check_year(value: DateT) -> DateT:
     return value
 
 
-def convert_to_utc(instant: datetime) -> datetime:
+def _convert_to_utc(instant: datetime) -> datetime:
     return instant.astimezone(UTC)
 
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
-TimeZoneName = Annotated[str, AfterValidator(check_time_zone)]
+TimeZoneName = Annotated[str, AfterValidator(_check_time_zone)]
 CountryCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z]{2}$", to_upper=True)]
 IataCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z]{3}$", to_upper=True)]
 LanguageTag = Annotated[str, StringConstraints(pattern=r"^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,3}$")]
 CalendarDate = Annotated[date, AfterValidator(check_year)]
-Instant = Annotated[AwareDatetime, AfterValidator(check_year), AfterValidator(convert_to_utc)]
+Instant = Annotated[AwareDatetime, AfterValidator(check_year), AfterValidator(_convert_to_utc)]

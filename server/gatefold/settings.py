@@ -15,11 +15,11 @@ from pydantic import (
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
-def normalize_base_url(url: str) -> str:
+def _normalize_base_url(url: str) -> str:
     return str(HttpUrl(url)).rstrip("/")
 
 
-BaseUrl = Annotated[str, AfterValidator(normalize_base_url)]
+BaseUrl = Annotated[str, AfterValidator(_normalize_base_url)]
 
 
 class Settings(BaseSettings):

@@ -10,11 +10,11 @@ from gatefold.schemas import InputSchema, LanguageTag, Schema
 MAX_DISPLAY_NAME_LENGTH = 80
 
 
-def remove_whitespace(value: object) -> object:
+def _remove_whitespace(value: object) -> object:
     return "".join(value.split()) if isinstance(value, str) else value
 
 
-def require_ascii_local_part(address: str) -> str:
+def _require_ascii_local_part(address: str) -> str:
     """Flask-Mail cannot send to an address that needs SMTPUTF8."""
     if not address.rpartition("@")[0].isascii():
         raise ValueError("The part before the @ must be ASCII")
@@ -22,10 +22,10 @@ def require_ascii_local_part(address: str) -> str:
 
 
 EmailAddress = Annotated[
-    EmailStr, AfterValidator(require_ascii_local_part), AfterValidator(str.lower)
+    EmailStr, AfterValidator(_require_ascii_local_part), AfterValidator(str.lower)
 ]
 Code = Annotated[
-    str, Field(pattern=rf"^[0-9]{{{CODE_LENGTH}}}$"), BeforeValidator(remove_whitespace)
+    str, Field(pattern=rf"^[0-9]{{{CODE_LENGTH}}}$"), BeforeValidator(_remove_whitespace)
 ]
 
 

@@ -42,7 +42,7 @@ def add_booked_segments(booking: Booking, provider_ref: str) -> list[UUID]:
             updated_at=get_current_time(),
             **fields,
         )
-        for fields in build_segment_fields(offer_details_adapter.validate_python(booking.details))
+        for fields in _build_segment_fields(offer_details_adapter.validate_python(booking.details))
     ]
     try:
         for segment_input in segment_inputs:
@@ -54,17 +54,17 @@ def add_booked_segments(booking: Booking, provider_ref: str) -> list[UUID]:
     return [segment_input.id for segment_input in segment_inputs]
 
 
-def build_segment_fields(details: OfferDetails) -> list[SegmentFields]:
+def _build_segment_fields(details: OfferDetails) -> list[SegmentFields]:
     match details:
         case FlightDetails():
-            return [build_flight_fields(leg) for leg in (details.outbound, details.inbound) if leg]
+            return [_build_flight_fields(leg) for leg in (details.outbound, details.inbound) if leg]
         case HotelDetails():
-            return [build_hotel_fields(details)]
+            return [_build_hotel_fields(details)]
         case TaxiDetails():
-            return [build_taxi_fields(details)]
+            return [_build_taxi_fields(details)]
 
 
-def build_flight_fields(leg: FlightLeg) -> SegmentFields:
+def _build_flight_fields(leg: FlightLeg) -> SegmentFields:
     return {
         "type": SegmentType.FLIGHT,
         "title": f"{leg.carrier_code} {leg.flight_number}",
@@ -76,7 +76,7 @@ def build_flight_fields(leg: FlightLeg) -> SegmentFields:
     }
 
 
-def build_hotel_fields(hotel: HotelDetails) -> SegmentFields:
+def _build_hotel_fields(hotel: HotelDetails) -> SegmentFields:
     return {
         "type": SegmentType.HOTEL,
         "title": hotel.name,
@@ -89,7 +89,7 @@ def build_hotel_fields(hotel: HotelDetails) -> SegmentFields:
     }
 
 
-def build_taxi_fields(taxi: TaxiDetails) -> SegmentFields:
+def _build_taxi_fields(taxi: TaxiDetails) -> SegmentFields:
     return {
         "type": SegmentType.TAXI,
         "title": taxi.drop_off.name,
@@ -97,15 +97,15 @@ def build_taxi_fields(taxi: TaxiDetails) -> SegmentFields:
         "start_time_zone": taxi.pickup.time_zone,
         "end_at": taxi.pickup_at + timedelta(minutes=taxi.duration_minutes),
         "end_time_zone": taxi.drop_off.time_zone,
-        "address": format_stop_address(taxi.pickup),
+        "address": _format_stop_address(taxi.pickup),
         "lat": taxi.pickup.lat,
         "lng": taxi.pickup.lng,
-        "end_address": format_stop_address(taxi.drop_off),
+        "end_address": _format_stop_address(taxi.drop_off),
         "end_lat": taxi.drop_off.lat,
         "end_lng": taxi.drop_off.lng,
     }
 
 
-def format_stop_address(stop: TaxiStop) -> str:
+def _format_stop_address(stop: TaxiStop) -> str:
     address = stop.address if stop.name in stop.address else f"{stop.name}, {stop.address}"
     return address[:MAX_ADDRESS_LENGTH]

@@ -39,7 +39,7 @@ class VehicleClass(StrEnum):
     VAN = "van"
 
 
-def get_airport_city(iata: str) -> str:
+def _get_airport_city(iata: str) -> str:
     airport = find_airport(iata)
     return airport.city if airport else iata
 
@@ -57,12 +57,12 @@ class FlightLeg(InputSchema):
     @computed_field  # type: ignore[prop-decorator]
     @property
     def dep_city(self) -> str:
-        return get_airport_city(self.dep_iata)
+        return _get_airport_city(self.dep_iata)
 
     @computed_field  # type: ignore[prop-decorator]
     @property
     def arr_city(self) -> str:
-        return get_airport_city(self.arr_iata)
+        return _get_airport_city(self.arr_iata)
 
     @model_validator(mode="after")
     def check_time_order(self) -> Self:

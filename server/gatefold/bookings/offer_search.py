@@ -40,7 +40,7 @@ def search_flight_offers(user_id: UUID, query: FlightOfferQuery) -> OfferList:
     destination = require_airport("destination", query.destination)
     if origin.iata == destination.iata:
         raise FieldError("destination", "same_as_origin", "must differ from origin")
-    reject_past_date("departureDate", query.departure_date, origin.time_zone)
+    _reject_past_date("departureDate", query.departure_date, origin.time_zone)
     if query.return_date and query.return_date < query.departure_date:
         raise FieldError("returnDate", "end_before_start", "must not be before departureDate")
 
@@ -51,13 +51,13 @@ def search_flight_offers(user_id: UUID, query: FlightOfferQuery) -> OfferList:
         return_date=query.return_date,
         passenger_count=query.passenger_count,
     )
-    offers = fetch_offers(get_providers().offer_provider.search_flights, search)
-    future_offers = [offer for offer in offers if not has_departed(offer)]
-    return store_offers(user_id, future_offers, find_airport_city(destination))
+    offers = _fetch_offers(get_providers().offer_provider.search_flights, search)
+    future_offers = [offer for offer in offers if not _has_departed(offer)]
+    return store_offers(user_id, future_offers, _find_airport_city(destination))
 
 
 def search_hotel_offers(user_id: UUID, query: HotelOfferQuery) -> OfferList:
-    reject_past_date("checkInDate", query.check_in_date, query.time_zone)
+    _reject_past_date("checkInDate", query.check_in_date, query.time_zone)
     if not 1 <= (query.check_out_date - query.check_in_date).days <= MAX_NIGHT_COUNT:
         message = f"must be 1 to {MAX_NIGHT_COUNT} days after checkInDate"
         raise FieldError("checkOutDate", "invalid_night_count", message)
@@ -76,7 +76,7 @@ def search_hotel_offers(user_id: UUID, query: HotelOfferQuery) -> OfferList:
         check_out_date=query.check_out_date,
         guest_count=query.guest_count,
     )
-    offers = fetch_offers(get_providers().offer_provider.search_hotels, search)
+    offers = _fetch_offers(get_providers().offer_provider.search_hotels, search)
     return store_offers(user_id, offers, city)
 
 
@@ -88,19 +88,19 @@ def search_taxi_offers(user_id: UUID, query: TaxiOfferQuery) -> OfferList:
         raise FieldError("dropOffAddress", "same_as_origin", message)
 
     city = find_nearest_city(start)
-    pickup = create_taxi_stop(query.pickup_name, query.pickup_address, start, city)
+    pickup = _create_taxi_stop(query.pickup_name, query.pickup_address, start, city)
     search = TaxiSearch(
         pickup=pickup,
-        drop_off=create_taxi_stop(query.drop_off_name, query.drop_off_address, end, city),
+        drop_off=_create_taxi_stop(query.drop_off_name, query.drop_off_address, end, city),
         country_code=city.country_code,
-        pickup_at=resolve_pickup_time(query, ZoneInfo(pickup.time_zone)),
+        pickup_at=_resolve_pickup_time(query, ZoneInfo(pickup.time_zone)),
         passenger_count=query.passenger_count,
     )
-    offers = fetch_offers(get_providers().offer_provider.search_taxis, search)
+    offers = _fetch_offers(get_providers().offer_provider.search_taxis, search)
     return store_offers(user_id, offers, city)
 
 
-def find_airport_city(airport: Airport) -> City:
+def _find_airport_city(airport: Airport) -> City:
     """Return the city that `airport` is named for, which need not be the nearest one."""
     city = find_city(airport.city)
     if city and calculate_distance_meters(city, airport) <= MAX_AIRPORT_CITY_METERS:
@@ -108,17 +108,17 @@ def find_airport_city(airport: Airport) -> City:
     return find_nearest_city(airport)
 
 
-def reject_past_date(field: str, local_date: date, time_zone: str) -> None:
+def _reject_past_date(field: str, local_date: date, time_zone: str) -> None:
     if local_date < get_current_time().astimezone(ZoneInfo(time_zone)).date():
         raise FieldError(field, "in_past", f"{local_date} has passed in {time_zone}")
 
 
-def has_departed(offer: ProviderOffer) -> bool:
+def _has_departed(offer: ProviderOffer) -> bool:
     details = offer.details
     return isinstance(details, FlightDetails) and details.outbound.departure_at < get_current_time()
 
 
-def create_taxi_stop(name: str, address: str, position: Position, nearest_city: City) -> TaxiStop:
+def _create_taxi_stop(name: str, address: str, position: Position, nearest_city: City) -> TaxiStop:
     return TaxiStop(
         name=name,
         address=address,
@@ -128,7 +128,7 @@ def create_taxi_stop(name: str, address: str, position: Position, nearest_city: 
     )
 
 
-def resolve_pickup_time(query: TaxiOfferQuery, time_zone: ZoneInfo) -> datetime:
+def _resolve_pickup_time(query: TaxiOfferQuery, time_zone: ZoneInfo) -> datetime:
     requested_at = datetime.combine(query.pickup_date, query.pickup_time, time_zone)
     pickup_at = requested_at.astimezone(UTC).astimezone(time_zone)
     if pickup_at.time() != requested_at.time():
@@ -138,7 +138,7 @@ def resolve_pickup_time(query: TaxiOfferQuery, time_zone: ZoneInfo) -> datetime:
     return pickup_at
 
 
-def fetch_offers(
+def _fetch_offers(
     search_offers: Callable[[SearchT], Sequence[ProviderOffer]], search: SearchT
 ) -> Sequence[ProviderOffer]:
     try:

@@ -44,13 +44,13 @@ def get_booking(user_id: UUID, booking_id: UUID) -> Booking:
 def book_offer(user_id: UUID, booking_input: BookingInput) -> Booking:
     """Pay for an offer. A repeated idempotency key returns the first booking as it now stands."""
     revision = increment_revision(user_id)
-    if repeated_booking := find_repeated_booking(user_id, booking_input):
+    if repeated_booking := _find_repeated_booking(user_id, booking_input):
         db.session.rollback()
         return repeated_booking
 
     require_payment_gateway()
     # The booking commits before any provider call, so that the worker can finish it after a crash.
-    booking = create_pending_booking(user_id, booking_input, revision)
+    booking = _create_pending_booking(user_id, booking_input, revision)
     db.session.add(booking)
     db.session.commit()
 
@@ -80,7 +80,7 @@ def cancel_booking(booking_id: UUID) -> None:
     db.session.commit()
 
 
-def find_repeated_booking(user_id: UUID, booking_input: BookingInput) -> Booking | None:
+def _find_repeated_booking(user_id: UUID, booking_input: BookingInput) -> Booking | None:
     key = booking_input.idempotency_key
     booking = db.session.scalar(
         select(Booking).where(Booking.user_id == user_id, Booking.idempotency_key == key)
@@ -91,7 +91,7 @@ def find_repeated_booking(user_id: UUID, booking_input: BookingInput) -> Booking
     return booking
 
 
-def reject_duplicate_booking(offer: Offer) -> None:
+def _reject_duplicate_booking(offer: Offer) -> None:
     """Raise 409 if the user has already booked the offer's details, under any idempotency key."""
     is_duplicate = exists().where(
         Booking.user_id == offer.user_id,
@@ -103,7 +103,7 @@ def reject_duplicate_booking(offer: Offer) -> None:
         raise ApiError(409, "duplicate_booking", message)
 
 
-def create_pending_booking(user_id: UUID, booking_input: BookingInput, revision: int) -> Booking:
+def _create_pending_booking(user_id: UUID, booking_input: BookingInput, revision: int) -> Booking:
     offer = db.session.get(Offer, booking_input.offer_id)
     if offer is None or offer.user_id != user_id:
         raise ApiError(404, "offer_not_found", f"offer {booking_input.offer_id} was not found")
@@ -116,7 +116,7 @@ def create_pending_booking(user_id: UUID, booking_input: BookingInput, revision:
     if len(booking_input.traveller_names) != name_count:
         raise FieldError("travellerNames", "wrong_count", f"must have {name_count} item(s)")
     if not booking_input.allows_duplicate:
-        reject_duplicate_booking(offer)
+        _reject_duplicate_booking(offer)
 
     now = get_current_time()
     return Booking(

@@ -47,17 +47,17 @@ def settle_booking(booking: Booking) -> None:
         provider_ref = get_providers().offer_provider.reserve_offer(
             booking.id, booking.offer_ref, booking.traveller_names
         )
-        complete_booking(booking, provider_ref)
+        _complete_booking(booking, provider_ref)
     except BookingRefusedError as refusal:
         db.session.rollback()
         fail_booking(booking, refusal.failure_code)
     except ProviderUnavailableError as error:
         db.session.rollback()
         logger.warning("Booking %s stays pending: %s", booking.id, error)
-        schedule_retry(booking)
+        _schedule_retry(booking)
 
 
-def schedule_retry(booking: Booking) -> None:
+def _schedule_retry(booking: Booking) -> None:
     db.session.execute(
         update(Booking)
         .where(Booking.id == booking.id, Booking.state == BookingState.PENDING)
@@ -66,7 +66,7 @@ def schedule_retry(booking: Booking) -> None:
     db.session.commit()
 
 
-def complete_booking(booking: Booking, provider_ref: str) -> None:
+def _complete_booking(booking: Booking, provider_ref: str) -> None:
     """Capture the payment, and commit `paid` together with the new segments.
 
     The user's lock is held across the capture, so the trip cannot be deleted in between.

@@ -12,14 +12,14 @@ from gatefold.schemas import CalendarDate, IataCode, InputSchema, ItemList, Sche
 MAX_CHECKIN_URL_LENGTH = 2000
 
 
-def normalize_flight_number(flight_number: str) -> str:
+def _normalize_flight_number(flight_number: str) -> str:
     significant_digits = flight_number.lstrip("0")
     if not significant_digits:
         raise ValueError("flightNumber must be between 1 and 9999")
     return significant_digits
 
 
-def normalize_checkin_url(checkin_url: str) -> str | None:
+def _normalize_checkin_url(checkin_url: str) -> str | None:
     """Return an absolute HTTP(S) URL, assuming https for a bare host, or None for ""."""
     if not checkin_url:
         return None
@@ -34,12 +34,12 @@ CarrierCode = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z
 FlightNumber = Annotated[
     str,
     StringConstraints(pattern=r"^[0-9]{1,4}$"),
-    AfterValidator(normalize_flight_number),
+    AfterValidator(_normalize_flight_number),
 ]
 CheckinUrl = Annotated[
     str,
     StringConstraints(max_length=MAX_CHECKIN_URL_LENGTH),
-    AfterValidator(normalize_checkin_url),
+    AfterValidator(_normalize_checkin_url),
 ]
 
 

@@ -15,10 +15,10 @@ WORD_WITH_DIGIT_PATTERN = re.compile(r"[^\s\d,]*\d[^\s,]*")
 
 def find_city_in_address(address: str, near: Position | None) -> City | None:
     text = WORD_WITH_DIGIT_PATTERN.sub("", address)
-    return find_trailing_city(text) or find_embedded_city(split_words(text), near)
+    return _find_trailing_city(text) or _find_embedded_city(split_words(text), near)
 
 
-def find_trailing_city(text: str) -> City | None:
+def _find_trailing_city(text: str) -> City | None:
     """Find Lisbon in "Rua Augusta, Lisboa, Portugal" by dropping leading parts."""
     parts = text.split(",")
     endings = (" ".join(parts[part_index:]) for part_index in range(len(parts)))
@@ -27,9 +27,9 @@ def find_trailing_city(text: str) -> City | None:
     return next(filter(None, cities), None)
 
 
-def find_embedded_city(words: list[str], near: Position | None) -> City | None:
+def _find_embedded_city(words: list[str], near: Position | None) -> City | None:
     """Return the last city in `words` that is around `near` or in the country that ends them."""
-    for name in iterate_phrases_backwards(words):
+    for name in _iterate_phrases_backwards(words):
         for city in find_cities(name):
             is_in_country = words[-1] in split_words(get_country_search_text(city.country_code))
             if is_in_country or (near and is_in_local_area(city, near)):
@@ -37,7 +37,7 @@ def find_embedded_city(words: list[str], near: Position | None) -> City | None:
     return None
 
 
-def iterate_phrases_backwards(words: list[str]) -> Iterator[str]:
+def _iterate_phrases_backwards(words: list[str]) -> Iterator[str]:
     """Yield "new york", "york" and "new" for ["new", "york"]."""
     for end in range(len(words), 0, -1):
         for start in range(max(0, end - MAX_CITY_WORD_COUNT), end):

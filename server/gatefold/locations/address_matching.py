@@ -12,15 +12,15 @@ def select_certain_match(
 ) -> Address | None:
     """Return the candidate that `text` names, or None if it names none or several."""
     words = set(split_words(text))
-    if any(is_area_named(candidate, words) for candidate in candidates):
+    if any(_is_area_named(candidate, words) for candidate in candidates):
         return None
     matches = [
         candidate
         for candidate in candidates
-        if is_building_named(candidate, words)
-        and (is_locality_named(candidate, words) or (near and is_in_local_area(candidate, near)))
+        if _is_building_named(candidate, words)
+        and (_is_locality_named(candidate, words) or (near and is_in_local_area(candidate, near)))
     ]
-    matches = [match for match in matches if is_locality_named(match, words)] or matches
+    matches = [match for match in matches if _is_locality_named(match, words)] or matches
     if matches and all(
         calculate_distance_meters(match, matches[0]) <= SAME_LOCATION_METERS for match in matches
     ):
@@ -28,12 +28,12 @@ def select_certain_match(
     return None
 
 
-def is_area_named(candidate: Address, words: set[str]) -> bool:
+def _is_area_named(candidate: Address, words: set[str]) -> bool:
     """Return whether `words` say no more than the area does, as in "Lisbon, Portugal"."""
     return candidate.is_approximate and words <= set(split_words(candidate.address))
 
 
-def is_building_named(candidate: Address, words: set[str]) -> bool:
+def _is_building_named(candidate: Address, words: set[str]) -> bool:
     """Return whether `words` hold the candidate's whole name, or its street and number."""
     if candidate.is_approximate:
         return False
@@ -43,7 +43,7 @@ def is_building_named(candidate: Address, words: set[str]) -> bool:
     return any(set(split_words(label)) <= words for label in labels if label)
 
 
-def is_locality_named(candidate: Address, words: set[str]) -> bool:
+def _is_locality_named(candidate: Address, words: set[str]) -> bool:
     """Return whether `words` hold the candidate's postcode, city or country."""
     street_line, _, locality = candidate.address.partition(",")
     building_words = split_words(f"{candidate.name or ''} {street_line}")

@@ -26,8 +26,8 @@ def load_airports() -> dict[str, Airport]:
     return {
         iata: Airport(
             iata=iata,
-            name=get_airport_names(iata).name or shorten_airport_name(row["name"]),
-            city=get_airport_names(iata).city or shorten_city_name(row["city"] or row["name"]),
+            name=get_airport_names(iata).name or _shorten_airport_name(row["name"]),
+            city=get_airport_names(iata).city or _shorten_city_name(row["city"] or row["name"]),
             country_code=row["country"],
             lat=row["lat"],
             lng=row["lon"],
@@ -37,10 +37,10 @@ def load_airports() -> dict[str, Airport]:
     }
 
 
-def shorten_airport_name(name: str) -> str:
+def _shorten_airport_name(name: str) -> str:
     return " ".join(name.split()).replace(" International Airport", " Airport")
 
 
-def shorten_city_name(name: str) -> str:
+def _shorten_city_name(name: str) -> str:
     """Return "Lille" for "Lille/Lesquin", and "Kiruna" for "Kiruna Airport"."""
-    return shorten_airport_name(name.partition("/")[0]).removesuffix(" Airport")
+    return _shorten_airport_name(name.partition("/")[0]).removesuffix(" Airport")

@@ -11,11 +11,11 @@ AIRPORT_LIMIT = 4
 class BundledGeocoder:
     def search_addresses(self, query: str, near: Position | None) -> list[Address]:
         city = find_city_in_address(query, near)
-        city_addresses = [convert_city(city)] if city else []
-        return [*map(convert_airport, search_airports(query)[:AIRPORT_LIMIT]), *city_addresses]
+        city_addresses = [_convert_city(city)] if city else []
+        return [*map(_convert_airport, search_airports(query)[:AIRPORT_LIMIT]), *city_addresses]
 
 
-def convert_airport(airport: Airport) -> Address:
+def _convert_airport(airport: Airport) -> Address:
     return Address(
         name=airport.name,
         address=f"{airport.name}, {airport.city}, {get_country_name(airport.country_code)}",
@@ -27,7 +27,7 @@ def convert_airport(airport: Airport) -> Address:
     )
 
 
-def convert_city(city: City) -> Address:
+def _convert_city(city: City) -> Address:
     parts = [city.name, city.region, get_country_name(city.country_code)]
     return Address(
         name=None,

@@ -77,7 +77,7 @@ class CachingGeocoder:
     def search_addresses(self, query: str, near: Position | None) -> list[Address]:
         return self._cache.get_or_load(
             AddressList,
-            [query.casefold(), near and round_position(near, BIAS_DECIMAL_COUNT)],
+            [query.casefold(), near and _round_position(near, BIAS_DECIMAL_COUNT)],
             ADDRESS_TTL,
             lambda: AddressList(items=self._geocoder.search_addresses(query, near)),
         ).items
@@ -90,7 +90,7 @@ class CachingRouter:
         self._cache = cache
 
     def find_route(self, start: Position, end: Position, mode: RouteMode, language: str) -> Route:
-        ends = [round_position(position, ROUTE_DECIMAL_COUNT) for position in (start, end)]
+        ends = [_round_position(position, ROUTE_DECIMAL_COUNT) for position in (start, end)]
         return self._cache.get_or_load(
             Route,
             [ends, mode, language],
@@ -99,5 +99,5 @@ class CachingRouter:
         )
 
 
-def round_position(position: Position, decimal_count: int) -> tuple[float, float]:
+def _round_position(position: Position, decimal_count: int) -> tuple[float, float]:
     return round(position.lat, decimal_count), round(position.lng, decimal_count)

@@ -27,7 +27,7 @@ def get_country_currency(country_code: str) -> str | None:
     return next(iter(national_currencies or currencies), None)
 
 
-def list_country_names(country_code: str) -> set[str]:
+def _list_country_names(country_code: str) -> set[str]:
     names = {str(locale.territories.get(country_code, country_code)) for locale in SEARCH_LOCALES}
     return names.union(COMMON_ALIASES.get(country_code, []))
 
@@ -35,17 +35,17 @@ def list_country_names(country_code: str) -> set[str]:
 @cache
 def get_country_search_text(country_code: str) -> str:
     """Return the words by which a query may name the country."""
-    return " ".join([country_code, *sorted(list_country_names(country_code))])
+    return " ".join([country_code, *sorted(_list_country_names(country_code))])
 
 
 def is_country_name(text: str) -> bool:
-    return create_search_key(text) in load_country_keys()
+    return create_search_key(text) in _load_country_keys()
 
 
 @cache
-def load_country_keys() -> set[str]:
+def _load_country_keys() -> set[str]:
     return {
         create_search_key(name)
         for country_code in ENGLISH_COUNTRY_NAMES
-        for name in list_country_names(str(country_code))
+        for name in _list_country_names(str(country_code))
     }

@@ -63,16 +63,16 @@ class PhotonGeocoder:
         except (requests.RequestException, ValidationError) as error:
             # The exception's text holds the URL, and so the user's query: keep it out of logs.
             raise GeocoderUnavailableError(type(error).__name__) from None
-        return [address for address in map(convert_feature, features) if address.address]
+        return [address for address in map(_convert_feature, features) if address.address]
 
 
-def convert_feature(feature: PhotonFeature) -> Address:
+def _convert_feature(feature: PhotonFeature) -> Address:
     properties = feature.properties
     lng, lat = feature.geometry.coordinates
-    is_approximate = is_area(properties)
+    is_approximate = _is_area(properties)
     return Address(
         name=None if is_approximate else properties.name,
-        address=format_address(properties),
+        address=_format_address(properties),
         lat=lat,
         lng=lng,
         time_zone=find_time_zone(Position(lat=lat, lng=lng)),
@@ -81,13 +81,13 @@ def convert_feature(feature: PhotonFeature) -> Address:
     )
 
 
-def is_area(properties: PhotonProperties) -> bool:
+def _is_area(properties: PhotonProperties) -> bool:
     """Photon puts postcodes and islands in the layer `other`, under the key `place`."""
     is_unnumbered_area = properties.osm_key in {"place", "boundary"} and not properties.housenumber
     return properties.type in AREA_LAYERS or is_unnumbered_area
 
 
-def format_address(properties: PhotonProperties) -> str:
+def _format_address(properties: PhotonProperties) -> str:
     street_parts = [properties.street, properties.housenumber]
     if properties.countrycode in NUMBER_FIRST_COUNTRY_CODES:
         street_parts.reverse()
@@ -95,11 +95,11 @@ def format_address(properties: PhotonProperties) -> str:
     if properties.countrycode in CITY_FIRST_COUNTRY_CODES:
         city_parts.reverse()
 
-    has_street_line = properties.street and not is_area(properties)
-    first_line = join_address_parts(street_parts) if has_street_line else properties.name
-    lines = [first_line, join_address_parts(city_parts), properties.country]
+    has_street_line = properties.street and not _is_area(properties)
+    first_line = _join_address_parts(street_parts) if has_street_line else properties.name
+    lines = [first_line, _join_address_parts(city_parts), properties.country]
     return ", ".join(dict.fromkeys(filter(None, lines)))
 
 
-def join_address_parts(parts: list[str | None]) -> str:
+def _join_address_parts(parts: list[str | None]) -> str:
     return " ".join(filter(None, parts))

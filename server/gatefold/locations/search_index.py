@@ -69,7 +69,7 @@ class SearchIndex(Generic[RecordT]):
             self.records.append(document.record)
             self._qualifiers.append(sys.intern(document.qualifiers))
             entries.extend(
-                (key, record_index, score) for key, score in calculate_key_scores(document).items()
+                (key, record_index, score) for key, score in _calculate_key_scores(document).items()
             )
         entries.sort()
         self._keys = [key for key, _, _ in entries]
@@ -129,9 +129,9 @@ class SearchIndex(Generic[RecordT]):
         return [self.records[record_index] for record_index in best_indexes]
 
 
-def calculate_key_scores(document: SearchDocument[RecordT]) -> dict[str, float]:
+def _calculate_key_scores(document: SearchDocument[RecordT]) -> dict[str, float]:
     """Map each key of `document` to its score. A later, higher score replaces an earlier one."""
-    phrase_keys = (key for phrase in document.phrases for key in iterate_suffix_keys(phrase))
+    phrase_keys = (key for phrase in document.phrases for key in _iterate_suffix_keys(phrase))
     scores = (
         dict.fromkeys(map(create_search_key, document.aliases), document.weight - ALIAS_PENALTY)
         | dict.fromkeys(phrase_keys, document.weight - PHRASE_PENALTY)
@@ -141,7 +141,7 @@ def calculate_key_scores(document: SearchDocument[RecordT]) -> dict[str, float]:
     return scores
 
 
-def iterate_suffix_keys(phrase: str) -> Iterator[str]:
+def _iterate_suffix_keys(phrase: str) -> Iterator[str]:
     """Yield "charlesdegaulle", "degaulle" and "gaulle" for "Charles de Gaulle"."""
     words = split_words(phrase)
     for word_index in range(len(words)):

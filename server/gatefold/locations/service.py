@@ -16,7 +16,7 @@ from gatefold.providers import get_providers
 DISTANCE_BANDS_METERS = (LOCAL_AREA_RADIUS_METERS, 1_000_000)
 
 
-def get_geocoder() -> Geocoder:
+def _get_geocoder() -> Geocoder:
     return get_providers().geocoder or BundledGeocoder()
 
 
@@ -34,13 +34,13 @@ def search_addresses(query: str, near: Position | None) -> list[Address]:
     """Return the matches by distance band from `near`, in the geocoder's order within a band."""
     if not split_words(query):
         return []
-    addresses = get_geocoder().search_addresses(" ".join(query.split()), near)
+    addresses = _get_geocoder().search_addresses(" ".join(query.split()), near)
     if near is None:
         return addresses
-    return sorted(addresses, key=lambda address: get_distance_band(address, near))
+    return sorted(addresses, key=lambda address: _get_distance_band(address, near))
 
 
-def get_distance_band(address: Address, near: Position) -> int:
+def _get_distance_band(address: Address, near: Position) -> int:
     return bisect_left(DISTANCE_BANDS_METERS, calculate_distance_meters(address, near))
 
 

@@ -96,7 +96,7 @@ class ValhallaRouter:
         try:
             response = http_client.post(self._url, json=body)
             if response.status_code == HTTPStatus.BAD_REQUEST:
-                raise convert_error(ValhallaError.model_validate_json(response.content), mode)
+                raise _convert_error(ValhallaError.model_validate_json(response.content), mode)
             response.raise_for_status()
             trip = ValhallaResponse.model_validate_json(response.content).trip
         except (requests.RequestException, ValidationError) as error:
@@ -107,10 +107,10 @@ class ValhallaRouter:
             maneuver.transit_info for maneuver in trip.legs[0].maneuvers
         ):
             raise NoRouteError(mode)
-        return convert_trip(trip)
+        return _convert_trip(trip)
 
 
-def convert_error(error: ValhallaError, mode: RouteMode) -> ApiError:
+def _convert_error(error: ValhallaError, mode: RouteMode) -> ApiError:
     # Valhalla reports an area without timetables as unconnected.
     if mode is RouteMode.TRANSIT and error.error_code == UNCONNECTED_ERROR_CODE:
         return ModeUnavailableError(mode)
@@ -119,7 +119,7 @@ def convert_error(error: ValhallaError, mode: RouteMode) -> ApiError:
     return RouterUnavailableError(f"error_code={error.error_code}")
 
 
-def convert_trip(trip: ValhallaTrip) -> Route:
+def _convert_trip(trip: ValhallaTrip) -> Route:
     (leg,) = trip.legs
     return Route(
         duration_seconds=round(trip.summary.time),
@@ -136,12 +136,12 @@ def convert_trip(trip: ValhallaTrip) -> Route:
             )
             for maneuver in leg.maneuvers
         ],
-        summary=summarize_maneuvers(leg.maneuvers),
+        summary=_summarize_maneuvers(leg.maneuvers),
         is_estimate=False,
     )
 
 
-def summarize_maneuvers(maneuvers: list[ValhallaManeuver]) -> str | None:
+def _summarize_maneuvers(maneuvers: list[ValhallaManeuver]) -> str | None:
     """Return the transit lines in order, or else the street that is followed the farthest."""
     lines = [maneuver.transit_info for maneuver in maneuvers if maneuver.transit_info]
     if lines:

@@ -43,7 +43,7 @@ def create_checkin_alert(flight: FlightInfo) -> Alert:
     return Alert(flight, key, [NotificationKind.CHECKIN_OPEN], NO_CHANGES)
 
 
-def is_suppressed(alert: Alert) -> bool:
+def _is_suppressed(alert: Alert) -> bool:
     """The waitlist rule. Every channel follows it through `Notification.should_display`."""
     return alert.flight.waitlisted and NotificationKind.CANCELLATION in alert.kinds
 
@@ -57,7 +57,7 @@ def add_notifications(alerts: Sequence[Alert], revisions: Mapping[UUID, int]) ->
     for alert in alerts:
         user_id = alert.flight.segment.user_id
         kind = alert.kinds[0]
-        suppressed = is_suppressed(alert)
+        suppressed = _is_suppressed(alert)
         is_enabled = is_any_kind_enabled(settings_by_user[user_id], alert.kinds)
         should_display = is_enabled and not suppressed
         should_email = should_display and kind in EMAIL_DELAYS

@@ -35,22 +35,22 @@ def generate_flight_offers(search: FlightSearch) -> list[ProviderOffer]:
     offers = []
     for index, hour in enumerate(DEPARTURE_HOURS):
         carrier = carriers[index % len(carriers)]
-        outbound = generate_leg(carrier, origin, destination, search.departure_date, hour)
+        outbound = _generate_leg(carrier, origin, destination, search.departure_date, hour)
         inbound = None
         if search.return_date:
             return_hour = DEPARTURE_HOURS[-1 - index]
-            inbound = generate_leg(carrier, destination, origin, search.return_date, return_hour)
+            inbound = _generate_leg(carrier, destination, origin, search.return_date, return_hour)
             if inbound.departure_at - outbound.arrival_at < MIN_TURNAROUND:
                 continue
         details = FlightDetails(
             outbound=outbound, inbound=inbound, passenger_count=search.passenger_count
         )
-        fare = convert_euros(estimate_fare_euros(search, hour), origin.country_code)
+        fare = convert_euros(_estimate_fare_euros(search, hour), origin.country_code)
         offers.append(create_sample_offer(details, fare, search.passenger_count))
     return offers
 
 
-def generate_leg(
+def _generate_leg(
     carrier: Carrier, origin: Airport, destination: Airport, departure_date: date, hour: int
 ) -> FlightLeg:
     # The date is not in the seed: like a timetable, a flight keeps its number and time every day.
@@ -60,7 +60,7 @@ def generate_leg(
 
     kilometers = calculate_distance_meters(origin, destination) / 1000
     stop_count = int(kilometers // MAX_NONSTOP_KILOMETERS)
-    air_minutes = 60 * kilometers / estimate_ground_speed(origin, destination)
+    air_minutes = 60 * kilometers / _estimate_ground_speed(origin, destination)
     minutes = GROUND_MINUTES + air_minutes + stop_count * STOP_MINUTES + random.randrange(15)
     arrival_at = departure_at.astimezone(UTC) + timedelta(minutes=5 * round(minutes / 5))
 
@@ -76,14 +76,14 @@ def generate_leg(
     )
 
 
-def estimate_ground_speed(origin: Airport, destination: Airport) -> float:
+def _estimate_ground_speed(origin: Airport, destination: Airport) -> float:
     """Return kilometers per hour; the prevailing wind makes eastbound flights faster."""
     east_degrees = (destination.lng - origin.lng + 180) % 360 - 180
     heading = math.atan2(east_degrees, destination.lat - origin.lat)
     return CRUISE_KILOMETERS_PER_HOUR + WESTERLY_WIND_KILOMETERS_PER_HOUR * math.sin(heading)
 
 
-def estimate_fare_euros(search: FlightSearch, hour: int) -> int:
+def _estimate_fare_euros(search: FlightSearch, hour: int) -> int:
     random = Random(
         f"{search.origin.iata}:{search.destination.iata}:{search.departure_date}:{hour}"
     )

@@ -34,18 +34,18 @@ SAMPLE_HOTELS = (
 
 
 def generate_hotel_offers(search: HotelSearch) -> list[ProviderOffer]:
-    return [generate_hotel_offer(search, hotel) for hotel in SAMPLE_HOTELS]
+    return [_generate_hotel_offer(search, hotel) for hotel in SAMPLE_HOTELS]
 
 
-def generate_hotel_offer(search: HotelSearch, hotel: SampleHotel) -> ProviderOffer:
+def _generate_hotel_offer(search: HotelSearch, hotel: SampleHotel) -> ProviderOffer:
     city = search.city
     random = Random(f"{city.name}:{city.country_code}:{hotel.name}")
     time_zone = ZoneInfo(city.time_zone)
     details = HotelDetails(
         name=hotel.name,
         address=city.name,
-        lat=offset_coordinate(city.lat, 90, random),
-        lng=offset_coordinate(city.lng, 180, random),
+        lat=_offset_coordinate(city.lat, 90, random),
+        lng=_offset_coordinate(city.lng, 180, random),
         time_zone=city.time_zone,
         check_in_at=datetime.combine(search.check_in_date, CHECK_IN_TIME, time_zone),
         check_out_at=datetime.combine(search.check_out_date, CHECK_OUT_TIME, time_zone),
@@ -60,6 +60,6 @@ def generate_hotel_offer(search: HotelSearch, hotel: SampleHotel) -> ProviderOff
     return create_sample_offer(details, nightly_rate, night_count * room_count)
 
 
-def offset_coordinate(degrees: float, max_degrees: float, random: Random) -> float:
+def _offset_coordinate(degrees: float, max_degrees: float, random: Random) -> float:
     offset = random.uniform(-MAX_OFFSET_DEGREES, MAX_OFFSET_DEGREES)
     return round(max(-max_degrees, min(max_degrees, degrees + offset)), 5)

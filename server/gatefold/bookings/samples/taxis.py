@@ -38,7 +38,7 @@ def generate_taxi_offers(search: TaxiSearch) -> list[ProviderOffer]:
                 pickup=search.pickup,
                 drop_off=search.drop_off,
                 pickup_at=search.pickup_at,
-                duration_minutes=estimate_ride_minutes(meters),
+                duration_minutes=_estimate_ride_minutes(meters),
                 passenger_count=search.passenger_count,
             ),
             estimate_taxi_fare(meters, search.country_code, vehicle.fare_multiplier),
@@ -48,7 +48,7 @@ def generate_taxi_offers(search: TaxiSearch) -> list[ProviderOffer]:
     ]
 
 
-def estimate_ride_minutes(straight_line_meters: float) -> int:
+def _estimate_ride_minutes(straight_line_meters: float) -> int:
     kilometers = straight_line_meters * ROAD_DETOUR_FACTOR / 1000
     city_kilometers = min(kilometers, CITY_KILOMETERS)
     return round(
