@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { Capabilities } from '../domain/models';
+import { HOUR_MS } from '../domain/time';
 import { unwrapResponse } from '../services/api/apiClient';
 import { useApi } from './useApi';
 
-const STALE_TIME_MS = 60 * 60 * 1000;
+const STALE_TIME_MS = HOUR_MS;
 
 /** What this server offers; undefined until it has answered. */
 export function useCapabilities(): Capabilities | undefined {

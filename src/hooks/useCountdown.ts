@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const SECOND_MS = 1000;
+import { SECOND_MS } from '../domain/time';
 
 interface Countdown {
   remainingSeconds: number;

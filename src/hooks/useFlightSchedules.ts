@@ -7,14 +7,14 @@ import {
   type FlightCode,
 } from '../domain/flightEditor/flightCode';
 import type { FlightSchedule } from '../domain/flightEditor/flightRoute';
-import type { LocalDate } from '../domain/time';
+import { MINUTE_MS, type LocalDate } from '../domain/time';
 import { unwrapResponse } from '../services/api/apiClient';
 import { useApi } from './useApi';
 import { useCapabilities } from './useCapabilities';
 import { useIsOnline } from './useSyncStatus';
 
 const TYPING_DELAY_MS = 400;
-const STALE_TIME_MS = 10 * 60 * 1000;
+const STALE_TIME_MS = 10 * MINUTE_MS;
 
 export type ScheduleLookup =
   | { status: 'unavailable' | 'idle' | 'loading' | 'error' }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Booking, Notification, Segment, Trip } from '../domain/models';
+import { toEpochMs } from '../domain/time';
 import type { ItineraryState } from '../services/sync/itineraryState';
 import { useAppRuntime } from '../stores/AppRuntimeProvider';
 import type { ItineraryActions } from '../stores/itineraryStore';
@@ -46,7 +47,7 @@ export function useTripSegments(tripId: string | undefined): Segment[] {
 export function useBookings(): Booking[] {
   const bookings = useItinerary(({ records }) => records.bookings);
   return useMemo(
-    () => Object.values(bookings).sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+    () => Object.values(bookings).sort((a, b) => toEpochMs(b.createdAt) - toEpochMs(a.createdAt)),
     [bookings],
   );
 }
@@ -55,7 +56,7 @@ export function useBookings(): Booking[] {
 export function useNotifications(): Notification[] {
   const notifications = useItinerary(({ records }) => records.notifications);
   return useMemo(
-    () => Object.values(notifications).sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt)),
+    () => Object.values(notifications).sort((a, b) => toEpochMs(b.sentAt) - toEpochMs(a.sentAt)),
     [notifications],
   );
 }

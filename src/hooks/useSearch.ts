@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { collapseWhitespace } from '../domain/text';
+import { MINUTE_MS } from '../domain/time';
 import { useIsOnline } from './useSyncStatus';
 
 const DEBOUNCE_MS = 200;
-const STALE_TIME_MS = 10 * 60 * 1000;
+const STALE_TIME_MS = 10 * MINUTE_MS;
 
 export type SearchStatus = 'idle' | 'offline' | 'loading' | 'error' | 'ready';
 

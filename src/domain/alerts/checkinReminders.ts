@@ -1,6 +1,6 @@
 import { CHECK_IN_WINDOW_MS, isOperatingFlight } from '../flights/flightPhase';
 import type { FlightSegment, Segment } from '../models';
-import { toEpochMs } from '../time';
+import { SECOND_MS, toEpochMs } from '../time';
 
 /** Android keeps at most 50 pending triggers, and iOS 64. */
 const MAX_REMINDER_COUNT = 40;
@@ -13,7 +13,7 @@ export interface CheckinReminder {
 
 /** The server's reminder has the same key, so a device displays one of the two. */
 export function getCheckinKey({ id, startAt }: Pick<Segment, 'id' | 'startAt'>): string {
-  return `checkin:${id}:${Math.floor(toEpochMs(startAt) / 1000)}`;
+  return `checkin:${id}:${Math.floor(toEpochMs(startAt) / SECOND_MS)}`;
 }
 
 /** The reminders of the next flights to depart, soonest first. A `triggerAt` may have passed. */

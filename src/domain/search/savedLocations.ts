@@ -7,6 +7,7 @@ import {
   type Segment,
   type Trip,
 } from '../models';
+import { toEpochMs } from '../time';
 import { getTripDestination } from '../trips/destination';
 import type { AddressSelection, CitySelection } from './selections';
 
@@ -27,7 +28,7 @@ export function listSavedAirports(
 ): Airport[] {
   const flights = segments
     .filter(isFlightSegment)
-    .sort((first, second) => Date.parse(second.startAt) - Date.parse(first.startAt));
+    .sort((first, second) => toEpochMs(second.startAt) - toEpochMs(first.startAt));
   const airports = [...recentAirports, ...flights.flatMap(listFlightAirports)];
   return removeDuplicates(airports, ({ iata }) => iata);
 }

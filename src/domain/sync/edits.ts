@@ -1,4 +1,5 @@
 import type { Segment, Trip } from '../models';
+import { toEpochMs } from '../time';
 import { mergeFlightObservation } from './flightObservation';
 import { applyChanges, type RecordChanges, type Records } from './records';
 
@@ -38,7 +39,7 @@ export function isEditInTrip(edit: Edit, tripId: string): boolean {
  * `replacedRecords`, so that a slow clock cannot lose to what the user saw and changed.
  */
 export function getEditTimestamp(now: number, replacedRecords: { updatedAt: string }[]): string {
-  const earliestTimes = replacedRecords.map(({ updatedAt }) => Date.parse(updatedAt) + 1);
+  const earliestTimes = replacedRecords.map(({ updatedAt }) => toEpochMs(updatedAt) + 1);
   return new Date(Math.max(now, ...earliestTimes)).toISOString();
 }
 

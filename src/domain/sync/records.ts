@@ -1,4 +1,5 @@
 import type { Booking, Notification, Segment, Trip } from '../models';
+import { toEpochMs } from '../time';
 
 export interface RecordTypes {
   trips: Trip;
@@ -79,7 +80,7 @@ export function groupSegmentsByTrip(segments: Segment[]): Record<string, Segment
 /** Returns `segments` in order of start instant, then of id. Parses each start once. */
 export function sortSegments(segments: Segment[]): Segment[] {
   return segments
-    .map((segment) => ({ segment, startMs: Date.parse(segment.startAt) }))
+    .map((segment) => ({ segment, startMs: toEpochMs(segment.startAt) }))
     .sort((a, b) => a.startMs - b.startMs || (a.segment.id < b.segment.id ? -1 : 1))
     .map(({ segment }) => segment);
 }

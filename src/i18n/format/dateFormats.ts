@@ -2,6 +2,7 @@ import {
   getDeviceDate,
   getLocalDate,
   getLocalTime,
+  getMonthStart,
   getYear,
   toUtcMidnight,
   type LocalDate,
@@ -80,7 +81,7 @@ export function createDateFormats({ formatLocale, uses24HourClock }: Locale): Da
     const end = formatDate(endDate, style);
     if (startDate === endDate) return start;
 
-    const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+    const isSameMonth = getMonthStart(startDate) === getMonthStart(endDate);
     const startDay = formatDate(startDate, 'day');
     if (isSameMonth && start.startsWith(`${startDay}.`)) return `${startDay}.–${end}`;
     if (isSameMonth && start.startsWith(startDay)) return `${startDay}–${end}`;

@@ -1,3 +1,4 @@
+import { toEpochMs } from '../../domain/time';
 import { unwrapResponse, type ApiClient } from '../api/apiClient';
 import { isApiError } from '../api/ApiError';
 import type { Replica } from './Replica';
@@ -11,7 +12,7 @@ async function pullFromCursor(api: ApiClient, replica: Replica, cursor: string |
   const sentAt = replica.getDeviceTime();
   let page = await fetchPage(api, cursor);
   const receivedAt = replica.getDeviceTime();
-  const clockSample = { sentAt, receivedAt, serverTime: Date.parse(page.serverTime) };
+  const clockSample = { sentAt, receivedAt, serverTime: toEpochMs(page.serverTime) };
 
   const pages = [page];
   while (page.hasMore && !replica.isClosed) {

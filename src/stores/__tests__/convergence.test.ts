@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
+import { DAY_MS } from '../../domain/time';
 import { ApiError } from '../../services/api/ApiError';
 import { createTestRuntime } from '../../testing/createTestRuntime';
 import { buildSegment, buildTrip } from '../../testing/factories';
 import { FakeServer } from '../../testing/FakeServer';
 
-const DAY_MS = 86_400_000;
 const INVALID_SUFFIX = ' (invalid)';
 
 const faultArbitrary = fc.constantFrom(

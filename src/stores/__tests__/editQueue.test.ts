@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../domain/time';
 import { ApiError } from '../../services/api/ApiError';
 import { createTestRuntime } from '../../testing/createTestRuntime';
 import { buildFlight, buildSegment, buildTrip } from '../../testing/factories';
@@ -279,7 +280,6 @@ describe('refusals', () => {
 });
 
 describe('two devices', () => {
-  const DAY_MS = 86_400_000;
   let now;
 
   async function createDevices(firstClockSkewMs = 0) {

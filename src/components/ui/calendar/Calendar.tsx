@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { addMonths, buildMonthGrid, getMonthStart } from '../../../domain/calendar/monthGrid';
-import type { LocalDate } from '../../../domain/time';
+import { buildMonthGrid } from '../../../domain/calendar/monthGrid';
+import { addMonths, getMonthStart, type LocalDate } from '../../../domain/time';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useNow';
 import { useLocale } from '../../../i18n/useLocale';

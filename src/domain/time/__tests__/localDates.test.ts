@@ -1,4 +1,4 @@
-import { addDays, countLocalDaysBetween } from '..';
+import { addDays, addMonths, countLocalDaysBetween } from '..';
 
 describe('addDays', () => {
   it.each([
@@ -7,6 +7,12 @@ describe('addDays', () => {
     ['2027-03-27', 2, '2027-03-29'],
   ])('moves %s by %i to %s', (date, dayCount, expected) => {
     expect(addDays(date, dayCount)).toBe(expected);
+  });
+});
+
+describe('addMonths', () => {
+  test('the month after December is in the next year', () => {
+    expect(addMonths('2027-12-01', 1)).toBe('2028-01-01');
   });
 });
 
