@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useDiscardGuard, useSuccessFeedback } from '../components/ui';
 import {
-  createEmptyValues,
+  createFlightFormValues,
   createFlightFormSchema,
   getReusableCheckinUrl,
-  getSegmentValues,
+  toFlightFormValues,
   type FlightFormOutput,
   type FlightFormValues,
 } from '../domain/flightEditor/flightForm';
@@ -46,8 +46,8 @@ export function useFlightForm(trip: Trip, segment: FlightSegment | undefined): F
 
   const form = useForm<FlightFormValues, unknown, FlightFormOutput>({
     defaultValues: segment
-      ? getSegmentValues(segment)
-      : createEmptyValues(suggestSegmentDates('flight', trip, segments, today).startDate),
+      ? toFlightFormValues(segment)
+      : createFlightFormValues(suggestSegmentDates('flight', trip, segments, today).startDate),
     resolver: zodResolver(
       createFlightFormSchema({
         checkinUrlsByCarrier,

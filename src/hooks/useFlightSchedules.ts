@@ -13,7 +13,7 @@ import { useApi } from './useApi';
 import { useCapabilities } from './useCapabilities';
 import { useIsOnline } from './useSyncStatus';
 
-const TYPING_DELAY_MS = 400;
+const DEBOUNCE_MS = 400;
 const STALE_TIME_MS = 10 * MINUTE_MS;
 
 export type ScheduleLookup =
@@ -29,7 +29,7 @@ export function useFlightSchedules(
   const isOnline = useIsOnline();
   const hasFlightFeed = useCapabilities()?.hasFlightFeed ?? false;
   const typedCode = `${carrierCode} ${flightNumber}`;
-  const [settledCode] = useDebounce(typedCode, TYPING_DELAY_MS);
+  const [debouncedCode] = useDebounce(typedCode, DEBOUNCE_MS);
   const isAvailable = isOnline && hasFlightFeed;
   const isValidCode = isValidCarrierCode(carrierCode) && isValidFlightNumber(flightNumber);
 
@@ -38,7 +38,7 @@ export function useFlightSchedules(
     queryKey: ['flightSchedules', query],
     queryFn: ({ signal }) =>
       unwrapResponse(api.GET('/flight-schedules', { params: { query }, signal })),
-    enabled: isAvailable && isValidCode && settledCode === typedCode,
+    enabled: isAvailable && isValidCode && debouncedCode === typedCode,
     staleTime: STALE_TIME_MS,
   });
 

@@ -47,7 +47,10 @@ export function useTripSegments(tripId: string | undefined): Segment[] {
 export function useBookings(): Booking[] {
   const bookings = useItinerary(({ records }) => records.bookings);
   return useMemo(
-    () => Object.values(bookings).sort((a, b) => toEpochMs(b.createdAt) - toEpochMs(a.createdAt)),
+    () =>
+      Object.values(bookings).sort(
+        (first, second) => toEpochMs(second.createdAt) - toEpochMs(first.createdAt),
+      ),
     [bookings],
   );
 }
@@ -56,7 +59,10 @@ export function useBookings(): Booking[] {
 export function useNotifications(): Notification[] {
   const notifications = useItinerary(({ records }) => records.notifications);
   return useMemo(
-    () => Object.values(notifications).sort((a, b) => toEpochMs(b.sentAt) - toEpochMs(a.sentAt)),
+    () =>
+      Object.values(notifications).sort(
+        (first, second) => toEpochMs(second.sentAt) - toEpochMs(first.sentAt),
+      ),
     [notifications],
   );
 }

@@ -50,12 +50,12 @@ export function useNow(): number {
   return useClockSelector((now) => now);
 }
 
-let today = { minute: NaN, date: '' };
+let cachedDate = { minute: NaN, date: '' };
 
 /** Every row that shows a date calls this on each render, and `getDeviceDate` formats with Intl. */
 function getCachedDate(minute: number): LocalDate {
-  if (minute !== today.minute) today = { minute, date: getDeviceDate(minute) };
-  return today.date;
+  if (minute !== cachedDate.minute) cachedDate = { minute, date: getDeviceDate(minute) };
+  return cachedDate.date;
 }
 
 /** Returns the device's date; re-renders at midnight. */

@@ -6,7 +6,7 @@ import { createTypedAddress, type AddressSelection } from '../domain/search/sele
 import { relocateSegment } from '../domain/segmentEditor/segmentDraft';
 import {
   getSavedLocation,
-  getSegmentValues,
+  toSegmentValues,
   type GroundSegment,
 } from '../domain/segmentEditor/segmentValues';
 import { getTripCoordinates } from '../domain/trips/destination';
@@ -33,13 +33,13 @@ export function usePinForm({ segment, trip, endpoint, onSaved }: PinFormOptions)
   const { saveSegment } = useItineraryActions();
   const getErrorMessage = useErrorMessage();
   // A hotel, and a car that is returned where it was picked up, have only a start location.
-  const editedEndpoint = getSegmentValues(segment).hasEndLocation ? endpoint : 'start';
+  const editedEndpoint = toSegmentValues(segment).hasEndLocation ? endpoint : 'start';
   const savedLocation = getSavedLocation(segment, editedEndpoint);
   const adjustment = usePinAdjustment(
     savedLocation ?? createTypedAddress(''),
     getTripCoordinates(trip),
   );
-  const saving = useMutation({
+  const mutation = useMutation({
     mutationFn: () => saveSegment(relocateSegment(segment, editedEndpoint, adjustment.selection)),
     onSuccess: onSaved,
   });
@@ -47,8 +47,8 @@ export function usePinForm({ segment, trip, endpoint, onSaved }: PinFormOptions)
   return {
     adjustment,
     savedLocation,
-    isSaving: saving.isPending,
-    saveError: saving.error ? getErrorMessage(saving.error) : undefined,
-    submit: () => saving.mutate(),
+    isSaving: mutation.isPending,
+    saveError: mutation.error ? getErrorMessage(mutation.error) : undefined,
+    submit: () => mutation.mutate(),
   };
 }

@@ -10,7 +10,7 @@ import { resolveSegmentTimes, type TimeError } from '../domain/segmentEditor/seg
 import {
   adjustEndDate,
   createSegmentValues,
-  getSegmentValues,
+  toSegmentValues,
   type EndpointValues,
   type GroundSegmentType,
   type SegmentValues,
@@ -77,7 +77,7 @@ export function useSegmentForm({
       }),
     ),
     defaultValues: savedSegment
-      ? getSegmentValues(savedSegment)
+      ? toSegmentValues(savedSegment)
       : createSegmentValues(type, suggestSegmentDates(type, trip, segments, today)),
   });
   const [title, start, end, hasEndLocation] = useWatch({

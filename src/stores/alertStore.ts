@@ -74,9 +74,9 @@ export function createAlerts(options: AlertOptions): Alerts {
   let isStarted = false;
 
   function showBanner(payload: PushPayload): boolean {
-    const isOnScreen = isStarted && AppState.currentState !== 'background';
-    if (isOnScreen) store.setState({ banners: [...listOtherBanners(payload), payload] });
-    return isOnScreen;
+    const isInForeground = isStarted && AppState.currentState !== 'background';
+    if (isInForeground) store.setState({ banners: [...listOtherBanners(payload), payload] });
+    return isInForeground;
   }
 
   function listOtherBanners({ segmentId }: PushPayload): PushPayload[] {
@@ -95,7 +95,7 @@ export function createAlerts(options: AlertOptions): Alerts {
     return settings;
   }
 
-  async function updateDevice(): Promise<void> {
+  async function displayAndScheduleAlerts(): Promise<void> {
     const permission = await gateway.getPermission();
     store.setState({ permission });
     if (!ledger) return;
@@ -107,15 +107,15 @@ export function createAlerts(options: AlertOptions): Alerts {
     await scheduleReminders({ ...context, now: getDeviceTime() });
   }
 
-  async function updateServer(): Promise<void> {
+  async function sendPendingReceipts(): Promise<void> {
     const { records, syncError } = itineraryStore.getState();
     // A failure needs no handling: the receipts stay in the ledger and follow the next sync.
     if (ledger && !syncError) await captureApiError(sendReceipts(api, ledger, records));
   }
 
   async function processAlerts(): Promise<void> {
-    await displayMutex.runExclusive(updateDevice);
-    await requestMutex.runExclusive(updateServer);
+    await displayMutex.runExclusive(displayAndScheduleAlerts);
+    await requestMutex.runExclusive(sendPendingReceipts);
   }
 
   function handleItineraryChange(state: ItineraryState, previous: ItineraryState): void {

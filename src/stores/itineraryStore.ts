@@ -59,12 +59,12 @@ export function createItinerary(options: ItineraryOptions): Itinerary {
     ...EMPTY_USER_STATE,
     isNetworkConnected: true,
   }));
-  let current: { replica: Replica; scheduler: SyncScheduler } | null = null;
+  let userSync: { replica: Replica; scheduler: SyncScheduler } | null = null;
   let isAutomaticSyncEnabled = false;
 
   async function updateEdits(getEdits: (context: EditContext) => Edit[]): Promise<void> {
-    if (!current) throw new Error('An edit requires a signed-in user.');
-    await current.replica.updateEdits(getEdits);
+    if (!userSync) throw new Error('An edit requires a signed-in user.');
+    await userSync.replica.updateEdits(getEdits);
     if (isAutomaticSyncEnabled) void actions.synchronize();
   }
 
@@ -82,11 +82,11 @@ export function createItinerary(options: ItineraryOptions): Itinerary {
     deleteTrip: (id) => updateEdits((context) => queueTripDeletion(context, id)),
     deleteSegment: (id) => updateEdits((context) => queueSegmentDeletion(context, id)),
     async synchronize() {
-      await current?.scheduler.synchronize();
+      await userSync?.scheduler.synchronize();
     },
     async flushEdits() {
       if (store.getState().pendingEdits.length === 0) return;
-      const result = await current?.scheduler.synchronize();
+      const result = await userSync?.scheduler.synchronize();
       if (result?.pushError) throw result.pushError;
     },
     dismissRejectedEdit: (id) => updateEdits(({ edits }) => removeRejectedEdits(edits, id)),
@@ -95,8 +95,8 @@ export function createItinerary(options: ItineraryOptions): Itinerary {
 
   function setAutomaticSync(isEnabled: boolean): void {
     isAutomaticSyncEnabled = isEnabled;
-    if (isEnabled) current?.scheduler.start();
-    else current?.scheduler.stop();
+    if (isEnabled) userSync?.scheduler.start();
+    else userSync?.scheduler.stop();
   }
 
   return {
@@ -112,15 +112,15 @@ export function createItinerary(options: ItineraryOptions): Itinerary {
         () => engine.synchronize(),
         (onSignal) => openSocket(token, onSignal),
       );
-      current = { replica, scheduler };
+      userSync = { replica, scheduler };
       setAutomaticSync(isAutomaticSyncEnabled);
     },
 
     async close() {
-      const closing = current;
-      current = null;
-      closing?.scheduler.stop();
-      await closing?.replica.close();
+      const closedSync = userSync;
+      userSync = null;
+      closedSync?.scheduler.stop();
+      await closedSync?.replica.close();
       store.setState(EMPTY_USER_STATE);
     },
   };

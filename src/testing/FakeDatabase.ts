@@ -64,7 +64,7 @@ export class FakeDatabase {
     if (cursor > this.revision) throw new ApiError(410, 'cursor_expired', `${cursor} is ahead`);
     const changedRows = [...this.rows.values()]
       .filter(({ revision }) => revision > cursor)
-      .sort((a, b) => a.revision - b.revision);
+      .sort((first, second) => first.revision - second.revision);
     const page = changedRows.slice(0, this.pageSize);
     const select = (name: CollectionName, isDeleted = false) =>
       page

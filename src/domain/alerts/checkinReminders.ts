@@ -26,6 +26,6 @@ export function listCheckinReminders(segments: Segment[], now: number): CheckinR
       triggerAt: toEpochMs(segment.startAt) - CHECK_IN_WINDOW_MS,
       segment,
     }))
-    .sort((a, b) => a.triggerAt - b.triggerAt)
+    .sort((first, second) => first.triggerAt - second.triggerAt)
     .slice(0, MAX_REMINDER_COUNT);
 }

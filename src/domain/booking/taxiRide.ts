@@ -44,7 +44,7 @@ export function fromTaxiStop({ name, address, lat, lng }: TaxiStop): AddressSele
   return { name, address, coordinates: { lat, lng }, timeZone: null };
 }
 
-function selectLocation(location: SegmentLocation | null | undefined): AddressSelection | null {
+function toAddressSelection(location: SegmentLocation | null | undefined): AddressSelection | null {
   if (!location?.coordinates) return null;
   const { segment, endpoint, name, address, coordinates } = location;
   const timeZone = getEndpointTimeZone(segment, endpoint);
@@ -64,8 +64,8 @@ function suggestRideFromAirport(segments: readonly Segment[], flight: FlightSegm
       ({ coordinates }) => isPinned(airport) && isInLocalArea(coordinates, airport.coordinates),
     );
   return {
-    pickup: selectLocation(airport),
-    dropOff: selectLocation(hotel),
+    pickup: toAddressSelection(airport),
+    dropOff: toAddressSelection(hotel),
     pickupAt: arrivalAt + BAGGAGE_CLAIM_MS,
   };
 }
@@ -76,20 +76,24 @@ export function suggestRide(segments: readonly Segment[], segment: Segment, now:
   const startAt = toEpochMs(segment.startAt);
   if (segment.type === 'taxi') {
     const dropOff = segment.endLat === null ? null : getSegmentLocation(segment, 'end');
-    return { pickup: selectLocation(start), dropOff: selectLocation(dropOff), pickupAt: startAt };
+    return {
+      pickup: toAddressSelection(start),
+      dropOff: toAddressSelection(dropOff),
+      pickupAt: startAt,
+    };
   }
 
   const previous = findPreviousLocation(segments, segment);
   if (isFlightSegment(segment)) {
     if (!isOperatingFlight(segment)) {
-      return { pickup: selectLocation(start), dropOff: null, pickupAt: startAt };
+      return { pickup: toAddressSelection(start), dropOff: null, pickupAt: startAt };
     }
     if (!previous || getActiveEndpoint(segment, now) === 'end') {
       return suggestRideFromAirport(segments, segment);
     }
     return {
-      pickup: selectLocation(previous),
-      dropOff: selectLocation(start),
+      pickup: toAddressSelection(previous),
+      dropOff: toAddressSelection(start),
       pickupAt: toEpochMs(getDepartureAt(segment)) - AIRPORT_LEAD_TIME_MS,
     };
   }
@@ -100,12 +104,12 @@ export function suggestRide(segments: readonly Segment[], segment: Segment, now:
       : startAt - TRANSFER_MS;
   if (previous && now < Math.max(arrivalAt, startAt)) {
     return {
-      pickup: selectLocation(previous),
-      dropOff: selectLocation(start),
+      pickup: toAddressSelection(previous),
+      dropOff: toAddressSelection(start),
       pickupAt: arrivalAt,
     };
   }
-  return { pickup: selectLocation(start), dropOff: null, pickupAt: startAt };
+  return { pickup: toAddressSelection(start), dropOff: null, pickupAt: startAt };
 }
 
 /** Returns the pickup time of a ride along a route; undefined means as soon as possible. */

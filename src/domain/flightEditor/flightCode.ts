@@ -11,7 +11,7 @@ const FLIGHT_NUMBER_PATTERN = /^[1-9]\d{0,3}$/;
 // Spaces, dashes and the invisible direction marks that text copied from an e-mail carries.
 const SEPARATOR_PATTERN = /[\s.\-\u200b-\u200f\u2010-\u2015\u202a-\u202e]/g;
 
-function compactText(text: string): string {
+function normalizeCodeText(text: string): string {
   return text.normalize('NFKC').replace(SEPARATOR_PATTERN, '').toUpperCase();
 }
 
@@ -22,8 +22,8 @@ function splitFullCode(text: string): FlightCode | null {
 
 /** Normalizes the two fields as typed. Either may hold a full code, such as "lh0042". */
 export function normalizeFlightCode(typedCode: FlightCode): FlightCode {
-  const carrierText = compactText(typedCode.carrierCode);
-  const numberText = compactText(typedCode.flightNumber);
+  const carrierText = normalizeCodeText(typedCode.carrierCode);
+  const numberText = normalizeCodeText(typedCode.flightNumber);
   const code = splitFullCode(numberText) ??
     splitFullCode(carrierText) ?? { carrierCode: carrierText, flightNumber: numberText };
   return { ...code, flightNumber: code.flightNumber.replace(/^0+(?=\d)/, '') };

@@ -33,7 +33,7 @@ export interface FlightFormContext {
   describeError(error: FlightFormError, limit?: number): string;
 }
 
-export function createEmptyValues(departureDate: LocalDate): FlightFormValues {
+export function createFlightFormValues(departureDate: LocalDate): FlightFormValues {
   return {
     carrierCode: '',
     flightNumber: '',
@@ -47,7 +47,7 @@ export function createEmptyValues(departureDate: LocalDate): FlightFormValues {
   };
 }
 
-export function getSegmentValues(segment: FlightSegment): FlightFormValues {
+export function toFlightFormValues(segment: FlightSegment): FlightFormValues {
   const { flight } = segment;
   return {
     carrierCode: flight.carrierCode,
@@ -84,7 +84,7 @@ function findFieldErrors(
   const { route } = values;
   const checkinText = values.checkinUrl?.trim() ?? '';
   const checkinUrl = parseCheckinUrl(checkinText);
-  const checkLength = (text: string, limit: number) =>
+  const getLengthError = (text: string, limit: number) =>
     text.trim().length > limit && describeError('tooLong', limit);
   return {
     carrierCode: !isValidCarrierCode(carrierCode) && describeError('carrierCode'),
@@ -93,12 +93,12 @@ function findFieldErrors(
     'route.departureTime': !route.departureTime && describeError('timeRequired'),
     'route.arrivalAirport': !route.arrivalAirport && describeError('airportRequired'),
     'route.arrivalTime': !route.arrivalTime && describeError('timeRequired'),
-    bookingRef: checkLength(values.bookingRef, MAX_LENGTHS.bookingRef),
-    mealPref: checkLength(values.mealPref, MAX_LENGTHS.mealPref),
+    bookingRef: getLengthError(values.bookingRef, MAX_LENGTHS.bookingRef),
+    mealPref: getLengthError(values.mealPref, MAX_LENGTHS.mealPref),
     checkinUrl: checkinUrl
-      ? checkLength(checkinUrl, MAX_LENGTHS.checkinUrl)
+      ? getLengthError(checkinUrl, MAX_LENGTHS.checkinUrl)
       : checkinText !== '' && describeError('checkinUrl'),
-    notes: checkLength(values.notes, MAX_LENGTHS.notes),
+    notes: getLengthError(values.notes, MAX_LENGTHS.notes),
   };
 }
 
@@ -128,7 +128,7 @@ function getAirportFields(departure: Airport, arrival: Airport) {
 }
 
 /** Returns null while the route is incomplete or has one of the errors of `resolveRoute`. */
-function createOutput(
+function createFlightFormOutput(
   values: FlightFormValues,
   { checkinUrlsByCarrier }: FlightFormContext,
 ): FlightFormOutput | null {
@@ -166,7 +166,7 @@ export function createFlightFormSchema(
     for (const [path, message] of Object.entries(findFieldErrors(values, context))) {
       if (message) refinement.addIssue({ code: 'custom', path: path.split('.'), message });
     }
-    const output = createOutput(values, context);
+    const output = createFlightFormOutput(values, context);
     if (!output) refinement.addIssue({ code: 'custom', path: ['route', 'resolution'] });
     return output ?? z.NEVER;
   });

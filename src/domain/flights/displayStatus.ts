@@ -23,6 +23,6 @@ export function getDisplayStatus(segment: FlightSegment, now: number): DisplaySt
       ? 'scheduled'
       : DISPLAY_STATUSES[segment.flight.status];
   const phase = getFlightPhase(segment, now);
-  const hasLeft = phase === 'inAir' || phase === 'landed';
-  return hasLeft && status !== phase ? null : status;
+  const hasDeparted = phase === 'inAir' || phase === 'landed';
+  return hasDeparted && status !== phase ? null : status;
 }

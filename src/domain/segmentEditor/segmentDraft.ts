@@ -6,7 +6,7 @@ import { formatNamedAddress, type AddressSelection } from '../search/selections'
 import { SEGMENT_MAX_LENGTHS } from '../validation';
 import { resolveSegmentTimes, type TimeContext, type TimeError } from './segmentTimes';
 import {
-  getSegmentValues,
+  toSegmentValues,
   type EndpointValues,
   type GroundSegment,
   type GroundSegmentType,
@@ -106,7 +106,7 @@ export function relocateSegment(
   endpoint: Endpoint,
   location: AddressSelection,
 ): SegmentDraft {
-  const values = getSegmentValues(segment);
+  const values = toSegmentValues(segment);
   const context: DraftContext = {
     type: segment.type,
     tripId: segment.tripId,

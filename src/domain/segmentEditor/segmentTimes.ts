@@ -58,12 +58,12 @@ export function resolveSegmentTimes(
     savedSegment?.endAt,
     savedSegment?.endTimeZone,
   );
-  const isEndEarly =
+  const isEndBeforeStart =
     startTime.timestamp &&
     endTime.timestamp &&
     toEpochMs(endTime.timestamp) < toEpochMs(startTime.timestamp);
   return {
     start: start.time === '' ? { ...startTime, error: 'timeRequired' } : startTime,
-    end: isEndEarly ? { ...endTime, error: 'endBeforeStart' } : endTime,
+    end: isEndBeforeStart ? { ...endTime, error: 'endBeforeStart' } : endTime,
   };
 }

@@ -73,7 +73,7 @@ export function getSavedLocation(segment: Segment, endpoint: Endpoint): AddressS
   };
 }
 
-export function getSegmentValues(segment: Segment): SegmentValues {
+export function toSegmentValues(segment: Segment): SegmentValues {
   const { startAt, endAt } = segment;
   const endLocation = getSavedLocation(segment, 'end');
   return {

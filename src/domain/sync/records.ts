@@ -81,6 +81,9 @@ export function groupSegmentsByTrip(segments: Segment[]): Record<string, Segment
 export function sortSegments(segments: Segment[]): Segment[] {
   return segments
     .map((segment) => ({ segment, startMs: toEpochMs(segment.startAt) }))
-    .sort((a, b) => a.startMs - b.startMs || (a.segment.id < b.segment.id ? -1 : 1))
+    .sort(
+      (first, second) =>
+        first.startMs - second.startMs || (first.segment.id < second.segment.id ? -1 : 1),
+    )
     .map(({ segment }) => segment);
 }

@@ -24,7 +24,7 @@ function getLayoverRisk(minutes: number): ConnectionRisk {
   return minutes < TIGHT_LAYOVER_MINUTES ? 'tight' : 'none';
 }
 
-function countScheduledWaitMinutes(inbound: FlightSegment, onwardAt: Timestamp): number {
+function countMinutesAfterScheduledArrival(inbound: FlightSegment, onwardAt: Timestamp): number {
   return countMinutesBetween(getScheduledEndAt(inbound), onwardAt);
 }
 
@@ -32,7 +32,7 @@ function findLayover(inbound: FlightSegment, onward: FlightSegment): Connection 
   const { arrIata, arrCity, depIata } = inbound.flight;
   const leavesFromSameCity = onward.flight.depIata === arrIata || onward.flight.depCity === arrCity;
   const isReturnFlight = onward.flight.arrIata === depIata;
-  const isWithinDay = countScheduledWaitMinutes(inbound, onward.startAt) <= MINUTES_PER_DAY;
+  const isWithinDay = countMinutesAfterScheduledArrival(inbound, onward.startAt) <= MINUTES_PER_DAY;
   if (!leavesFromSameCity || isReturnFlight || !isWithinDay) return null;
 
   const onwardAt = getDepartureAt(onward);
@@ -42,7 +42,8 @@ function findLayover(inbound: FlightSegment, onward: FlightSegment): Connection 
 
 function findTransfer(inbound: FlightSegment, { kind, at }: TimelineEvent): Connection | null {
   if (kind !== 'taxi' && kind !== 'pickUp') return null;
-  if (countScheduledWaitMinutes(inbound, at) * MINUTE_MS > ARRIVAL_TRANSFER_WINDOW_MS) return null;
+  if (countMinutesAfterScheduledArrival(inbound, at) * MINUTE_MS > ARRIVAL_TRANSFER_WINDOW_MS)
+    return null;
 
   const minutes = countMinutesBetween(getArrivalAt(inbound), at);
   const risk = minutes < 0 ? 'tight' : 'none';

@@ -5,13 +5,16 @@ import type { TimelineEvent } from './events';
 
 /** How long a check-in, pick-up or ride remains the next event after its time. */
 const GRACE_PERIOD_MS = 15 * MINUTE_MS;
+/** A flight to the same airport that departs this close to a cancelled one replaces it. */
+const REPLACEMENT_WINDOW_MINUTES = 2 * MINUTES_PER_DAY;
 
 function hasReplacementFlight(cancelled: FlightSegment, events: readonly TimelineEvent[]): boolean {
   return events.some(
     ({ segment }) =>
       isOperatingFlight(segment) &&
       segment.flight.arrIata === cancelled.flight.arrIata &&
-      Math.abs(countMinutesBetween(cancelled.startAt, segment.startAt)) <= 2 * MINUTES_PER_DAY,
+      Math.abs(countMinutesBetween(cancelled.startAt, segment.startAt)) <=
+        REPLACEMENT_WINDOW_MINUTES,
   );
 }
 

@@ -54,13 +54,14 @@ export function buildTimeline(segments: readonly Segment[]): TimelineRow[] {
     }
 
     // A transfer introduces its taxi or car, even on the next day; a layover follows its flight.
-    const [before, after] = [connections[index - 1], connections[index]];
-    if (before?.kind === 'transfer') {
-      rows.push({ type: 'connection', key: `transfer:${key}`, connection: before });
+    const incomingConnection = connections[index - 1];
+    const outgoingConnection = connections[index];
+    if (incomingConnection?.kind === 'transfer') {
+      rows.push({ type: 'connection', key: `transfer:${key}`, connection: incomingConnection });
     }
     rows.push({ type: 'event', key, event });
-    if (after?.kind === 'layover') {
-      rows.push({ type: 'connection', key: `layover:${key}`, connection: after });
+    if (outgoingConnection?.kind === 'layover') {
+      rows.push({ type: 'connection', key: `layover:${key}`, connection: outgoingConnection });
     }
     return rows;
   });

@@ -17,7 +17,7 @@ export interface AlertContext {
   isPermissionGranted: boolean;
 }
 
-/** Shows the in-app banner. Returns false if the app is not on screen. */
+/** Shows the in-app banner. Returns false if the app is in the background. */
 export type ShowBanner = (payload: PushPayload) => boolean;
 
 function markHandled(context: AlertContext, keys: string[], displayedIds: string[] = []) {
@@ -34,7 +34,7 @@ function markHandled(context: AlertContext, keys: string[], displayedIds: string
 }
 
 /** Cancels the local reminder with `key`, if any. Returns whether the system displayed it first. */
-async function settleLocalReminder(context: AlertContext, key: string): Promise<boolean> {
+async function cancelLocalReminder(context: AlertContext, key: string): Promise<boolean> {
   const { gateway, ledger, now, isPermissionGranted } = context;
   const reminder = ledger.data.remindersByKey[key];
   if (!reminder) return false;
@@ -50,7 +50,8 @@ async function displayAlert(
   showBanner: ShowBanner,
 ): Promise<boolean> {
   const { key, segmentId } = notification;
-  if (await settleLocalReminder(context, key)) return true;
+  const wasReminderDisplayed = await cancelLocalReminder(context, key);
+  if (wasReminderDisplayed) return true;
   const { title, body } = describeNotification(i18n.t, notification);
   const payload = { key, segmentId, title, body };
   if (context.isPermissionGranted) await context.gateway.send(context.ledger.userId, payload);
@@ -65,7 +66,7 @@ export async function dispatchAlerts(context: AlertContext, showBanner: ShowBann
   const { ledger, records, now } = context;
   const newNotifications = Object.values(records.notifications)
     .filter(({ key }) => !(key in ledger.data.handledAtByKey))
-    .sort((a, b) => toEpochMs(a.sentAt) - toEpochMs(b.sentAt));
+    .sort((first, second) => toEpochMs(first.sentAt) - toEpochMs(second.sentAt));
 
   if (!ledger.data.hasBaseline) {
     const existingKeys = newNotifications.map(({ key }) => key);

@@ -24,7 +24,7 @@ export class EditQueue {
       this.getEditKey(''),
       EDIT_FORMAT,
     );
-    this.storedEdits = values.sort((a, b) => a.sequence - b.sequence);
+    this.storedEdits = values.sort((first, second) => first.sequence - second.sequence);
     return { edits: this.storedEdits, isCorrupt: unreadableCount > 0 };
   }
 

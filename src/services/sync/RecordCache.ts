@@ -104,7 +104,7 @@ export class RecordCache {
     const today = getDeviceDate(Date.now());
     return Object.values(records.trips)
       .filter(({ id, endDate }) => endDate < today && !this.evictedTripIds.includes(id))
-      .sort((a, b) => a.endDate.localeCompare(b.endDate))[0]?.id;
+      .sort((first, second) => first.endDate.localeCompare(second.endDate))[0]?.id;
   }
 
   private async evictTrip(tripId: string): Promise<void> {

@@ -1,9 +1,9 @@
 import { buildFlight } from '../../../testing/factories';
 import {
-  createEmptyValues,
+  createFlightFormValues,
   createFlightFormSchema,
   getReusableCheckinUrl,
-  getSegmentValues,
+  toFlightFormValues,
   type FlightFormValues,
 } from '../flightForm';
 
@@ -13,7 +13,7 @@ const schema = createFlightFormSchema({
 });
 
 function buildValues(overrides: Partial<FlightFormValues> = {}): FlightFormValues {
-  return { ...getSegmentValues(buildFlight()), ...overrides };
+  return { ...toFlightFormValues(buildFlight()), ...overrides };
 }
 
 function listErrorPaths(values: FlightFormValues): string[] {
@@ -22,7 +22,7 @@ function listErrorPaths(values: FlightFormValues): string[] {
 
 describe('createFlightFormSchema', () => {
   it('names every required field of an empty form', () => {
-    expect(listErrorPaths(createEmptyValues('2027-05-10'))).toEqual(
+    expect(listErrorPaths(createFlightFormValues('2027-05-10'))).toEqual(
       expect.arrayContaining([
         'carrierCode',
         'flightNumber',
@@ -76,7 +76,7 @@ describe('createFlightFormSchema', () => {
       endTimeZone: 'Pacific/Auckland',
     });
 
-    expect(segment).toMatchObject(schema.parse(getSegmentValues(segment)));
+    expect(segment).toMatchObject(schema.parse(toFlightFormValues(segment)));
   });
 });
 

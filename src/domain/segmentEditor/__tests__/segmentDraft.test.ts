@@ -1,6 +1,6 @@
 import { buildSegment, buildTrip, TRIP_ID } from '../../../testing/factories';
 import { createSegmentSchema, relocateSegment } from '../segmentDraft';
-import { adjustEndDate, createSegmentValues, getSegmentValues } from '../segmentValues';
+import { adjustEndDate, createSegmentValues, toSegmentValues } from '../segmentValues';
 
 const MADRID_OFFICE = {
   name: 'Atocha Car Hire',
@@ -122,7 +122,7 @@ describe('a saved segment', () => {
       isPinManual: true,
     });
 
-    const { draft } = parseValues('taxi', getSegmentValues(savedSegment), { savedSegment });
+    const { draft } = parseValues('taxi', toSegmentValues(savedSegment), { savedSegment });
 
     expect({ ...draft, updatedAt: savedSegment.updatedAt }).toEqual(savedSegment);
   });
