@@ -1,12 +1,10 @@
-import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Coordinates } from '../domain/map/geometry';
-import type { Schemas, Segment, Trip } from '../domain/models';
-import { isEditInTrip } from '../domain/sync/edits';
+import type { Schemas } from '../domain/models';
 import { HOUR_MS } from '../domain/time';
 import { unwrapResponse } from '../services/api/apiClient';
 import { useApi } from './useApi';
-import { useItinerary, useTripSegments } from './useItinerary';
 
 export function useForecast(position: Coordinates): UseQueryResult<Schemas['Forecast']> {
   const api = useApi();
@@ -31,27 +29,4 @@ export function useLocalCurrency(countryCode: string | null): string | null {
     gcTime: Infinity,
   });
   return data?.currency ?? null;
-}
-
-/** Geocoding and flight polls change what a ride depends on, but not `updatedAt`. */
-function getSegmentVersion({ updatedAt, lat, flight }: Segment): unknown[] {
-  return [updatedAt, lat, flight?.status, flight?.estimatedDepartureAt, flight?.estimatedArrivalAt];
-}
-
-/** The server derives rides from the trip's segments, so the query waits until it has every edit. */
-export function useSuggestions(trip: Trip): UseQueryResult<Schemas['SuggestionList']> {
-  const api = useApi();
-  const segmentVersions = useTripSegments(trip.id).map(getSegmentVersion);
-  const hasUnsentEdit = useItinerary(({ pendingEdits }) =>
-    pendingEdits.some((edit) => isEditInTrip(edit, trip.id)),
-  );
-  return useQuery({
-    queryKey: ['suggestions', trip.id, trip.updatedAt, segmentVersions],
-    queryFn: ({ signal }) =>
-      unwrapResponse(
-        api.GET('/trips/{id}/suggestions', { params: { path: { id: trip.id } }, signal }),
-      ),
-    enabled: !hasUnsentEdit,
-    placeholderData: keepPreviousData,
-  });
 }

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { isInLocalArea } from '../../domain/map/geometry';
 import type { Trip } from '../../domain/models';
 import { getTripCoordinates } from '../../domain/trips/destination';
-import { useSuggestions } from '../../hooks/useDestination';
+import { useSuggestions } from '../../hooks/useSuggestions';
 import { useIsOnline } from '../../hooks/useSyncStatus';
 import { createStyles, spacing } from '../../theme';
 import { Banner, SectionHeader, Skeleton, SkeletonGroup } from '../ui';

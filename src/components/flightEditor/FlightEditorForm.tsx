@@ -9,7 +9,7 @@ import type { RouteValues } from '../../domain/flightEditor/flightRoute';
 import type { FlightSegment, Trip } from '../../domain/models';
 import { useFlightForm } from '../../hooks/useFlightForm';
 import { useFlightSchedules } from '../../hooks/useFlightSchedules';
-import { useRouteAutofill } from '../../hooks/useRouteAutofill';
+import { useFlightRouteAutofill } from '../../hooks/useFlightRouteAutofill';
 import { Button, FieldMessage, FormScreen, SectionHeader } from '../ui';
 import { FlightBookingFields } from './FlightBookingFields';
 import { FlightCodeFields } from './FlightCodeFields';
@@ -33,7 +33,7 @@ export function FlightEditorForm({ header, trip, segment }: FlightEditorFormProp
   });
   const flightCode = normalizeFlightCode({ carrierCode, flightNumber });
   const lookup = useFlightSchedules(flightCode, route.departureDate);
-  useRouteAutofill(lookup, route, setRoute);
+  useFlightRouteAutofill(lookup, route, setRoute);
 
   function setRoute(nextRoute: RouteValues) {
     form.setValue('route', nextRoute, { shouldDirty: true });

@@ -13,7 +13,7 @@ import type { ScheduleLookup } from './useFlightSchedules';
  * Fills in the route when the lookup finds exactly one leg, and empties it again when a later
  * lookup does not. It never replaces airports or times that the user entered.
  */
-export function useRouteAutofill(
+export function useFlightRouteAutofill(
   lookup: ScheduleLookup,
   route: RouteValues,
   onChange: (route: RouteValues) => void,
