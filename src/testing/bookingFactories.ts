@@ -1,37 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { FlightDetails, FlightLeg, Offer, OfferList } from '../domain/booking/offers';
-import type { Airport, Booking, City } from '../domain/models';
+import type { Booking } from '../domain/models';
 import { TRIP_ID } from './factories';
-
-export const LISBON: City = {
-  name: 'Lisbon',
-  region: null,
-  countryCode: 'PT',
-  lat: 38.72,
-  lng: -9.13,
-  timeZone: 'Europe/Lisbon',
-};
-
-export const FRANKFURT_AIRPORT: Airport = {
-  iata: 'FRA',
-  name: 'Frankfurt Airport',
-  city: 'Frankfurt',
-  countryCode: 'DE',
-  lat: 50.0264,
-  lng: 8.5431,
-  timeZone: 'Europe/Berlin',
-};
-
-export const LISBON_AIRPORT: Airport = {
-  iata: 'LIS',
-  name: 'Lisbon Airport',
-  city: 'Lisbon',
-  countryCode: 'PT',
-  lat: 38.7813,
-  lng: -9.1359,
-  timeZone: 'Europe/Lisbon',
-};
+import { LISBON } from './locations';
 
 /** TP 573 from FRA to LIS on the default trip's first day. */
 export function buildFlightDetails(outbound: Partial<FlightLeg> = {}): FlightDetails {

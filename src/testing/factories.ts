@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { FlightInfo, FlightSegment, Segment, Trip } from '../domain/models';
+import { NO_OBSERVATION } from '../domain/sync/flightObservation';
 
 const UPDATED_AT = '2027-01-01T09:00:00.000Z';
 export const TRIP_ID = '00000000-0000-4000-8000-000000000001';
@@ -84,15 +85,7 @@ export function buildFlight({
       mealPref: null,
       waitlisted: false,
       checkinUrl: null,
-      status: 'scheduled',
-      delayMinutes: 0,
-      terminal: null,
-      gate: null,
-      previousTerminal: null,
-      previousGate: null,
-      estimatedDepartureAt: null,
-      estimatedArrivalAt: null,
-      statusUpdatedAt: null,
+      ...NO_OBSERVATION,
       ...flight,
     },
   };

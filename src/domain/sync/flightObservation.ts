@@ -7,7 +7,7 @@ import {
 } from '../models';
 import { MINUTE_MS, toEpochMs, toZonedTimestamp, type Timestamp } from '../time';
 
-const NO_OBSERVATION: FlightObservation = {
+export const NO_OBSERVATION: FlightObservation = {
   status: 'scheduled',
   delayMinutes: 0,
   terminal: null,

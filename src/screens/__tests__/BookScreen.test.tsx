@@ -1,16 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../services/api/ApiError';
-import {
-  buildFlightDetails,
-  buildOffer,
-  buildOfferList,
-  FRANKFURT_AIRPORT,
-  LISBON_AIRPORT,
-} from '../../testing/bookingFactories';
+import { buildFlightDetails, buildOffer, buildOfferList } from '../../testing/bookingFactories';
 import { buildFlight, buildSegment, buildTrip, TRIP_ID } from '../../testing/factories';
 import { FakeServer } from '../../testing/FakeServer';
 import { freezeClock } from '../../testing/freezeClock';
+import { AIRPORTS } from '../../testing/locations';
 import { renderScreen, type RenderOptions } from '../../testing/renderWithApp';
 
 const earlyOffer = buildOffer({
@@ -24,7 +19,7 @@ beforeEach(() => {
   freezeClock('2027-04-01T12:00:00Z');
   server = new FakeServer()
     .on('GET /airports', ({ query }) => ({
-      items: [query.query === 'FRA' ? FRANKFURT_AIRPORT : LISBON_AIRPORT],
+      items: [query.query === 'FRA' ? AIRPORTS.FRA : AIRPORTS.LIS],
     }))
     .on('GET /offers/flights', () => buildOfferList([buildOffer(), earlyOffer]))
     .on('GET /offers/hotels', () => buildOfferList([]))
@@ -156,7 +151,7 @@ test("a suggested ride keeps its pickup's local time outside the destination's z
   const ride = {
     tripId: TRIP_ID,
     pickup: { name: 'Airport hotel', address: 'Frankfurt', lat: 50.05, lng: 8.59 },
-    dropOff: { ...FRANKFURT_AIRPORT, address: 'Frankfurt' },
+    dropOff: { ...AIRPORTS.FRA, address: 'Frankfurt' },
     pickupAt: '2027-05-10T10:35:00+02:00',
     pickupTimeZone: 'Europe/Berlin',
   };

@@ -1,16 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Trip } from '../../domain/models';
-import {
-  buildBooking,
-  buildOffer,
-  FRANKFURT_AIRPORT,
-  LISBON,
-  LISBON_AIRPORT,
-} from '../../testing/bookingFactories';
+import { buildBooking, buildOffer } from '../../testing/bookingFactories';
 import { buildTrip, TRIP_ID } from '../../testing/factories';
 import { FakeServer } from '../../testing/FakeServer';
 import { freezeClock } from '../../testing/freezeClock';
+import { AIRPORTS, LISBON } from '../../testing/locations';
 import { renderScreen, type RenderOptions } from '../../testing/renderWithApp';
 
 const CARD_NUMBER = '4242424242424242';
@@ -29,8 +24,8 @@ beforeEach(() => {
 function renderCheckout(options: RenderOptions = {}) {
   const search = {
     kind: 'flight',
-    origin: FRANKFURT_AIRPORT,
-    destination: LISBON_AIRPORT,
+    origin: AIRPORTS.FRA,
+    destination: AIRPORTS.LIS,
     departureDate: '2027-05-10',
     returnDate: null,
     passengerCount: 1,

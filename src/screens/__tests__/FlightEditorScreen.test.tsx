@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Segment } from '../../domain/models';
-import { AIRPORTS } from '../../testing/airports';
 import { buildFlight, buildTrip, TRIP_ID } from '../../testing/factories';
 import { FakeServer } from '../../testing/FakeServer';
+import { AIRPORTS } from '../../testing/locations';
 import { renderScreen, type RenderOptions } from '../../testing/renderWithApp';
 
 const LISBON_LEG = {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFlight, buildSegment, buildTrip, TRIP_ID } from '../../../testing/factories';
+import { CITY_CENTER } from '../../../testing/locations';
 import { renderWithApp } from '../../../testing/renderWithApp';
 import { AddressField } from '../AddressField';
 import { AirportField } from '../AirportField';
@@ -14,15 +15,6 @@ const PORTO_AIRPORT = {
   lat: 41.25,
   lng: -8.68,
   timeZone: 'Europe/Lisbon',
-};
-const CITY_CENTER = {
-  name: null,
-  address: 'Lisbon, Portugal',
-  lat: 38.72,
-  lng: -9.14,
-  timeZone: 'Europe/Lisbon',
-  countryCode: 'PT',
-  isApproximate: true,
 };
 
 async function openField(Field, props = {}, options = {}) {

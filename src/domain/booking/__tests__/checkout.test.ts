@@ -1,5 +1,6 @@
-import { buildBooking, buildFlightDetails, LISBON } from '../../../testing/bookingFactories';
+import { buildBooking, buildFlightDetails } from '../../../testing/bookingFactories';
 import { buildTrip } from '../../../testing/factories';
+import { LISBON } from '../../../testing/locations';
 import { findMatchingTrip, isAlreadyBooked } from '../checkout';
 
 const details = buildFlightDetails();

@@ -1,5 +1,5 @@
-import { AIRPORTS } from '../../../testing/airports';
 import { buildFlight } from '../../../testing/factories';
+import { AIRPORTS } from '../../../testing/locations';
 import { getSegmentRoute, resolveRoute, type RouteValues } from '../flightRoute';
 
 type Iata = keyof typeof AIRPORTS;

@@ -1,3 +1,4 @@
+import { CITY_CENTER } from '../../../testing/locations';
 import {
   createTypedAddress,
   formatNamedAddress,
@@ -5,15 +6,6 @@ import {
   selectAddress,
 } from '../selections';
 
-const CITY_CENTER = {
-  name: null,
-  address: 'Lisbon, Portugal',
-  lat: 38.72,
-  lng: -9.14,
-  timeZone: 'Europe/Lisbon',
-  countryCode: 'PT',
-  isApproximate: true,
-};
 const MANUAL_PIN = {
   ...createTypedAddress('Beco 3'),
   coordinates: { lat: 38.7, lng: -9.1 },
