@@ -4,9 +4,14 @@ import { applyLanguage, i18n } from '../i18n';
 import { getLocale } from '../locale';
 
 function setDeviceLocales(...languageTags) {
-  jest.mocked(getLocales).mockReturnValue(
-    languageTags.map((tag) => ({ languageCode: tag.split('-')[0], regionCode: tag.split('-')[1] })),
-  );
+  jest
+    .mocked(getLocales)
+    .mockReturnValue(
+      languageTags.map((tag) => ({
+        languageCode: tag.split('-')[0],
+        regionCode: tag.split('-')[1],
+      })),
+    );
 }
 
 test.each([
@@ -28,7 +33,7 @@ test('a device in de-AT gets German', () => {
   expect(i18n.language).toBe('de');
 });
 
-test('an unsupported first device language gives way to the second', () => {
+test('an unsupported first device language falls back to the second', () => {
   setDeviceLocales('sv-SE', 'de-DE');
 
   applyLanguage(null);

@@ -63,7 +63,7 @@ describe('delivery', () => {
     expect(push.sent).toHaveLength(1);
   });
 
-  test('an alert that was cached but not displayed before the app died is displayed', async () => {
+  test('an alert that was cached but not displayed before the process ended is displayed', async () => {
     const { device, server, push } = await createDevice();
     server.publishChanges({ notifications: [buildNotification(flight)] });
     await device.actions.synchronize();
@@ -287,7 +287,7 @@ describe('the local check-in reminder', () => {
     expect(listAcknowledgedIds(server)).toEqual([notification.id]);
   });
 
-  test("gives way to the server's reminder if the system's alarm is late", async () => {
+  test("is replaced by the server's reminder if the system's alarm is late", async () => {
     const { device, push } = await createDevice();
     now = CHECKIN_OPENS_AT + 1000;
 

@@ -195,7 +195,17 @@ describe('refusals', () => {
     return device;
   }
 
-  test("a refused update restores the server's version and lets later edits through", async () => {
+  test("a refused update restores the server's version", async () => {
+    const device = await createTestRuntime({ trips: [trip] });
+    await device.actions.saveTrip({ ...trip, title: 'Refused' });
+    device.server.faults.push(createError(422));
+
+    await device.actions.synchronize();
+
+    expect(device.state.records.trips[trip.id].title).toBe(trip.title);
+  });
+
+  test('a refused update does not block later edits', async () => {
     const device = await createTestRuntime({ trips: [trip] });
     await device.actions.saveTrip({ ...trip, title: 'Refused' });
     await device.actions.saveSegment(hotel);
@@ -203,7 +213,6 @@ describe('refusals', () => {
 
     await device.actions.synchronize();
 
-    expect(device.state.records.trips[trip.id].title).toBe(trip.title);
     expect(device.server.database.listRecords('segments')).toHaveLength(1);
   });
 
@@ -232,13 +241,20 @@ describe('refusals', () => {
     expect(device.server.database.listRecords('segments')).toMatchObject([{ title: 'Renamed' }]);
   });
 
-  test('a refused create takes its dependent edits and keeps what was typed last', async () => {
+  test('the edits that depend on a refused create are not sent', async () => {
+    const device = await createDeviceWithRefusedTrip();
+
+    await device.actions.synchronize();
+
+    expect(listWriteRoutes(device.server)).toEqual(['POST /trips']);
+  });
+
+  test('a refused create stores the last version of each affected record', async () => {
     const device = await createDeviceWithRefusedTrip();
 
     await device.actions.synchronize();
     await device.restart();
 
-    expect(listWriteRoutes(device.server)).toEqual(['POST /trips']);
     expect(device.state.rejectedEdits).toMatchObject([
       { record: { title: hotel.title }, rejection: { reason: 'tripRejected' } },
       { record: { title: 'Last typed' }, rejection: { code: 'trip_limit_reached' } },
@@ -256,7 +272,7 @@ describe('refusals', () => {
     expect(device.state.rejectedEdits).toEqual([]);
   });
 
-  test('a refused trip that the user has since deleted leaves nothing behind', async () => {
+  test('a refused trip that the user has since deleted leaves no edit', async () => {
     const device = await createDeviceWithRefusedTrip();
     await device.actions.deleteTrip(trip.id);
 

@@ -79,14 +79,22 @@ test("a change to one segment keeps the identity of other records and trips' lis
   expect(device.state.segmentsByTripId[otherTrip.id]).toBe(previous.segmentsByTripId[otherTrip.id]);
 });
 
-test('an unreachable server counts as offline until a sync succeeds', async () => {
+test('an unreachable server counts as offline', async () => {
   const device = await createTestRuntime();
   device.server.faults.push('lostRequest');
 
   await device.actions.synchronize();
+
   expect(selectIsOnline(device.state)).toBe(false);
+});
+
+test('a successful sync after a failed one counts as online', async () => {
+  const device = await createTestRuntime();
+  device.server.faults.push('lostRequest');
+  await device.actions.synchronize();
 
   await device.actions.synchronize();
+
   expect(selectIsOnline(device.state)).toBe(true);
 });
 

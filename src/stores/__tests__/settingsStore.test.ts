@@ -14,7 +14,7 @@ test('settings survive a restart', async () => {
   expect(await loadSettings(storage)).toMatchObject({ appearance: 'dark', language: 'de' });
 });
 
-test('an invalid setting falls back to its default and spares the others', async () => {
+test('an invalid setting falls back to its default without resetting the others', async () => {
   const storage = new MemoryStorage();
   storage.values.set('gatefold:v1:settings', '{"language":"xx","appearance":"dark"}');
 

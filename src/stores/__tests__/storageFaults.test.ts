@@ -21,7 +21,7 @@ describe('a corrupt key', () => {
     return device;
   }
 
-  test.each(['{"id":', 'null', '{"id":"x"}'])('holding %s costs that record only', async (text) => {
+  test.each(['{"id":', 'null', '{"id":"x"}'])('holding %s drops only that record', async (text) => {
     const device = await restartWithCorruptHotel(text);
 
     expect(device.state.storageFault).toBe('corruptCache');
@@ -38,7 +38,7 @@ describe('a corrupt key', () => {
     expect(device.state.records.segments[hotel.id]).toEqual(hotel);
   });
 
-  test('that fails the whole batch read costs that record only', async () => {
+  test('that fails the whole batch read drops only that record', async () => {
     const flight = buildFlight();
     const device = await createTestRuntime({ trips: [trip], segments: [hotel, flight] });
     const { storage } = device;
@@ -62,7 +62,7 @@ describe('a corrupt key', () => {
     expect(device.server.findRequests('GET /sync')[0].query).toEqual({});
   });
 
-  test('of one edit is reported and spares the other edits', async () => {
+  test('of one edit is reported and keeps the other edits', async () => {
     const device = await createTestRuntime({ trips: [trip] });
     await device.actions.saveTrip({ ...trip, title: 'Unsent' });
     await device.actions.saveSegment(hotel);
@@ -87,15 +87,22 @@ describe('full storage', () => {
     return device;
   }
 
-  test('evicts the oldest past trip to store an edit, and says so', async () => {
+  test('evicts the oldest past trip to store an edit', async () => {
     const device = await createFullDevice();
 
     await device.actions.saveSegment(hotel);
-    expect(device.state.storageFault).toBe('storageFull');
-
     await device.restart();
+
     expect(listTripIds(device)).toEqual([trip.id, 'past-2026']);
     expect(device.state.pendingEdits).toHaveLength(1);
+  });
+
+  test('is reported after an eviction', async () => {
+    const device = await createFullDevice();
+
+    await device.actions.saveSegment(hotel);
+
+    expect(device.state.storageFault).toBe('storageFull');
   });
 
   test('downloads an evicted trip again after a restart', async () => {
@@ -122,7 +129,7 @@ describe('full storage', () => {
     expect(device.state.pendingEdits).toMatchObject([{ record: { title: 'Unsent' } }]);
   });
 
-  test('goes on to pull when a sent edit cannot be removed from storage', async () => {
+  test('still pulls when a sent edit cannot be removed from storage', async () => {
     const device = await createTestRuntime({ trips: [trip] });
     await device.actions.saveTrip({ ...trip, title: 'Renamed' });
     jest.spyOn(device.storage, 'multiRemove').mockRejectedValue(new Error('SQLITE_FULL'));
@@ -134,19 +141,29 @@ describe('full storage', () => {
     expect(device.state.records.segments[hotel.id]).toEqual(hotel);
   });
 
-  test('shows pulled records that it cannot store, and pulls them again after a restart', async () => {
+  async function pullHotelOntoFullDevice() {
     const device = await createTestRuntime({ trips: [trip] });
     device.storage.capacity = device.storage.size;
     device.server.publishChanges({ segments: [hotel] });
-
     await device.actions.synchronize();
+    return device;
+  }
+
+  test('shows pulled records that it cannot store', async () => {
+    const device = await pullHotelOntoFullDevice();
+
     expect(device.state).toMatchObject({
       storageFault: 'storageFull',
       records: { segments: { [hotel.id]: hotel } },
     });
+  });
 
+  test('pulls unstored records again after a restart', async () => {
+    const device = await pullHotelOntoFullDevice();
     await device.restart();
+
     await device.actions.synchronize();
+
     expect(device.state.records.segments[hotel.id]).toEqual(hotel);
   });
 });

@@ -39,8 +39,11 @@ describe('formatCardExpiry', () => {
   });
 });
 
-test('a number with a wrong check digit is invalid', () => {
+test('a number with the correct check digit is valid', () => {
   expect(isValidCardNumber('4242 4242 4242 4242')).toBe(true);
+});
+
+test('a number with a wrong check digit is invalid', () => {
   expect(isValidCardNumber('4242 4242 4242 4241')).toBe(false);
 });
 

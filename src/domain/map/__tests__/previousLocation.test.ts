@@ -35,7 +35,7 @@ test('a hotel whose check-in opens before the landing still follows the airport'
   expect(findPreviousName([arrival], earlyHotel)).toBe('Lisbon Airport');
 });
 
-test('a cancelled flight arrives nowhere', () => {
+test('a cancelled flight is not a previous location', () => {
   expect(findPreviousName([buildFlight({ flight: { status: 'cancelled' } })], hotel)).toBeNull();
 });
 
@@ -70,7 +70,7 @@ test("a taxi's drop-off follows its pick-up", () => {
   expect(findPreviousName([arrival], taxi, 'end')).toBe('Rua de São Tomé 52');
 });
 
-test('an outing starts from the nearest hotel', () => {
+test('a route to a suggestion starts from the nearest hotel', () => {
   const cascaisHotel = buildSegment({ title: 'Cascais Inn', lat: 38.697, lng: -9.42 });
 
   expect(findNearestHotel([hotel, cascaisHotel], { lat: 38.7, lng: -9.4 }).name).toBe(

@@ -69,10 +69,12 @@ describe('a new segment', () => {
     });
   });
 
-  it('trims text and stores blank text as null', () => {
-    const { draft } = parseValues('hotel', { bookingRef: ' 4471 0092\n', notes: '  ' });
+  it('trims text', () => {
+    expect(parseValues('hotel', { bookingRef: ' 4471 0092\n' }).draft.bookingRef).toBe('4471 0092');
+  });
 
-    expect(draft).toMatchObject({ bookingRef: '4471 0092', notes: null });
+  it('stores blank text as null', () => {
+    expect(parseValues('hotel', { notes: '  ' }).draft.notes).toBeNull();
   });
 });
 

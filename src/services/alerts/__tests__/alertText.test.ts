@@ -39,11 +39,11 @@ test.each([
     },
     'Now boarding\nGate changed to C4 (was B12)',
   ],
-])('words %j', (changes, expectedBody) => {
+])('describes %j', (changes, expectedBody) => {
   expect(describeChanges(changes)).toBe(expectedBody);
 });
 
-test("words a reminder in the user's language", () => {
+test("describes a reminder in the user's language", () => {
   applyLanguage('de');
 
   expect(describeNotification(i18n.t, buildCheckinNotification(flight))).toMatchObject({

@@ -56,12 +56,19 @@ test('reconnects the socket once the server answers', async () => {
   expect(socket.ensureConnected).toHaveBeenCalled();
 });
 
-test('stop closes the socket and cancels the retry', async () => {
-  const { scheduler, runCycle, socket } = await startScheduler(FAILURE);
+test('stop closes the socket', async () => {
+  const { scheduler, socket } = await startScheduler(FAILURE);
+
+  scheduler.stop();
+
+  expect(socket.close).toHaveBeenCalled();
+});
+
+test('stop cancels the retry', async () => {
+  const { scheduler, runCycle } = await startScheduler(FAILURE);
 
   scheduler.stop();
   await jest.advanceTimersByTimeAsync(120_000);
 
-  expect(socket.close).toHaveBeenCalled();
   expect(runCycle).toHaveBeenCalledTimes(1);
 });
