@@ -13,7 +13,7 @@ function buildItinerary(flight) {
 
 beforeEach(() => freezeClock(NOW));
 
-it('reads the flight on Trips with its expected times, status and gate', async () => {
+test('reads the flight on Trips with its expected times, status and gate', async () => {
   await renderApp(
     buildItinerary({
       status: 'delayed',
@@ -31,7 +31,7 @@ it('reads the flight on Trips with its expected times, status and gate', async (
   );
 });
 
-it('reads a cancelled flight in the timeline without its times', async () => {
+test('reads a cancelled flight in the timeline without its times', async () => {
   await renderScreen('TripDetail', { tripId: TRIP_ID }, buildItinerary({ status: 'cancelled' }));
 
   expect(screen.getByRole('button', { name: /^Flight TP 573/ })).toHaveAccessibleName(

@@ -8,7 +8,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 4, 14, 23, 57, 30) });
 });
 
-it('ticks at the start of each minute', () => {
+test('ticks at the start of each minute', () => {
   const { result } = renderHook(useNow);
 
   act(() => jest.advanceTimersByTime(30_000));
@@ -16,7 +16,7 @@ it('ticks at the start of each minute', () => {
   expect(result.current).toBe(new Date(2027, 4, 14, 23, 58).getTime());
 });
 
-it('changes the date at midnight', () => {
+test('changes the date at midnight', () => {
   const { result } = renderHook(useToday);
 
   act(() => jest.advanceTimersByTime(3 * MINUTE_MS));
@@ -24,7 +24,7 @@ it('changes the date at midnight', () => {
   expect(result.current).toBe('2027-05-15');
 });
 
-it('does not re-render for a tick that leaves the date unchanged', () => {
+test('does not re-render for a tick that leaves the date unchanged', () => {
   const useTrackedToday = jest.fn(useToday);
   renderHook(useTrackedToday);
 
@@ -33,7 +33,7 @@ it('does not re-render for a tick that leaves the date unchanged', () => {
   expect(useTrackedToday).toHaveBeenCalledTimes(1);
 });
 
-it('catches up when the app resumes', () => {
+test('catches up when the app resumes', () => {
   const addEventListener = jest.spyOn(AppState, 'addEventListener');
   const { result } = renderHook(useToday);
   const [, onAppStateChange] = addEventListener.mock.lastCall;

@@ -4,7 +4,7 @@ import { getCalendars } from 'expo-localization';
 import { applyLanguage } from '../i18n';
 import { useLocale } from '../useLocale';
 
-it("reads the device's settings once for all components", () => {
+test("reads the device's settings once for all components", () => {
   jest.mocked(getCalendars).mockClear();
 
   renderHook(useLocale);
@@ -13,7 +13,7 @@ it("reads the device's settings once for all components", () => {
   expect(getCalendars).toHaveBeenCalledTimes(1);
 });
 
-it("reads the device's settings again after applyLanguage", () => {
+test("reads the device's settings again after applyLanguage", () => {
   renderHook(useLocale);
   jest.mocked(getCalendars).mockReturnValue([{ uses24hourClock: false, firstWeekday: 1 }]);
 

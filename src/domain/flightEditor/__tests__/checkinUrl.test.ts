@@ -1,7 +1,7 @@
 import { parseCheckinUrl } from '../checkinUrl';
 
 describe('parseCheckinUrl', () => {
-  it.each([
+  test.each([
     ['flytap.com/check-in', 'https://flytap.com/check-in'],
     [
       ' https://www.lufthansa.com/de?pnr=X7K2QP#start\n',
@@ -13,7 +13,7 @@ describe('parseCheckinUrl', () => {
     expect(parseCheckinUrl(text)).toBe(expectedUrl);
   });
 
-  it.each([
+  test.each([
     'javascript:alert(1)',
     'javascript://flytap.com/%0Aalert(1)',
     'mailto:help@flytap.com',

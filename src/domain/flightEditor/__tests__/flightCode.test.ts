@@ -10,19 +10,19 @@ const FULL_CODES = [
 ];
 
 describe('normalizeFlightCode', () => {
-  it.each(FULL_CODES)('splits %j in the airline field', (text, carrierCode, flightNumber) => {
+  test.each(FULL_CODES)('splits %j in the airline field', (text, carrierCode, flightNumber) => {
     const code = normalizeFlightCode({ carrierCode: text, flightNumber: '' });
 
     expect(code).toEqual({ carrierCode, flightNumber });
   });
 
-  it.each(FULL_CODES)('splits %j in the number field', (text, carrierCode, flightNumber) => {
+  test.each(FULL_CODES)('splits %j in the number field', (text, carrierCode, flightNumber) => {
     const code = normalizeFlightCode({ carrierCode: 'BA', flightNumber: text });
 
     expect(code).toEqual({ carrierCode, flightNumber });
   });
 
-  it('keeps an airline code that ends in a digit', () => {
+  test('keeps an airline code that ends in a digit', () => {
     const code = normalizeFlightCode({ carrierCode: 'u2', flightNumber: '0812' });
 
     expect(code).toEqual({ carrierCode: 'U2', flightNumber: '812' });
@@ -30,23 +30,23 @@ describe('normalizeFlightCode', () => {
 });
 
 describe('isValidFlightNumber', () => {
-  it.each(['LH0', 'LH12345'])('refuses the number of %s', (text) => {
+  test.each(['LH0', 'LH12345'])('refuses the number of %s', (text) => {
     const { flightNumber } = normalizeFlightCode({ carrierCode: text, flightNumber: '' });
 
     expect(isValidFlightNumber(flightNumber)).toBe(false);
   });
 
-  it.each(['1', '9999'])('accepts %s', (flightNumber) => {
+  test.each(['1', '9999'])('accepts %s', (flightNumber) => {
     expect(isValidFlightNumber(flightNumber)).toBe(true);
   });
 });
 
 describe('isValidCarrierCode', () => {
-  it.each(['TP', 'U2', '6E', 'DLH'])('accepts %s', (carrierCode) => {
+  test.each(['TP', 'U2', '6E', 'DLH'])('accepts %s', (carrierCode) => {
     expect(isValidCarrierCode(carrierCode)).toBe(true);
   });
 
-  it.each(['', 'T', '57', 'LUFTHANSA'])('refuses %j', (carrierCode) => {
+  test.each(['', 'T', '57', 'LUFTHANSA'])('refuses %j', (carrierCode) => {
     expect(isValidCarrierCode(carrierCode)).toBe(false);
   });
 });

@@ -21,7 +21,7 @@ function listErrorPaths(values: FlightFormValues): string[] {
 }
 
 describe('createFlightFormSchema', () => {
-  it('names every required field of an empty form', () => {
+  test('names every required field of an empty form', () => {
     expect(listErrorPaths(createFlightFormValues('2027-05-10'))).toEqual(
       expect.arrayContaining([
         'carrierCode',
@@ -34,7 +34,7 @@ describe('createFlightFormSchema', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['flightNumber', 'LH12345'],
     ['checkinUrl', 'javascript:alert(1)'],
     ['mealPref', 'x'.repeat(81)],
@@ -42,33 +42,33 @@ describe('createFlightFormSchema', () => {
     expect(listErrorPaths(buildValues({ [name]: value }))).toEqual([name]);
   });
 
-  it('refuses a route whose arrival precedes its departure', () => {
+  test('refuses a route whose arrival precedes its departure', () => {
     const route = { ...buildValues().route, arrivalDate: '2027-05-09' };
 
     expect(schema.safeParse(buildValues({ route })).success).toBe(false);
   });
 
-  it('titles the segment with the normalized code', () => {
+  test('titles the segment with the normalized code', () => {
     expect(schema.parse(buildValues({ carrierCode: 'lh0042' })).title).toBe('LH 42');
   });
 
-  it('saves a link without a scheme as https', () => {
+  test('saves a link without a scheme as https', () => {
     const { flight } = schema.parse(buildValues({ checkinUrl: 'example.com/check-in' }));
 
     expect(flight.checkinUrl).toBe('https://example.com/check-in');
   });
 
-  it("takes the airline's remembered link while the field is unedited", () => {
+  test("takes the airline's remembered link while the field is unedited", () => {
     const { flight } = schema.parse(buildValues({ checkinUrl: null }));
 
     expect(flight.checkinUrl).toBe('https://flytap.com/check-in');
   });
 
-  it('saves no link once the user has emptied the field', () => {
+  test('saves no link once the user has emptied the field', () => {
     expect(schema.parse(buildValues({ checkinUrl: '' })).flight.checkinUrl).toBeNull();
   });
 
-  it('leaves the times and airports of a reopened flight unchanged', () => {
+  test('leaves the times and airports of a reopened flight unchanged', () => {
     const segment = buildFlight({
       startAt: '2027-05-10T20:00:00-10:00',
       startTimeZone: 'Pacific/Honolulu',
@@ -81,7 +81,7 @@ describe('createFlightFormSchema', () => {
 });
 
 describe('getReusableCheckinUrl', () => {
-  it('does not reuse a link that holds the booking reference', () => {
+  test('does not reuse a link that holds the booking reference', () => {
     const values = buildValues({ bookingRef: 'X7K2QP', checkinUrl: 'flytap.com/?pnr=x7k2qp' });
 
     expect(getReusableCheckinUrl(schema.parse(values))).toBeNull();

@@ -16,7 +16,7 @@ function buildRoute(from: Iata, departureTime: string, to: Iata, arrivalTime: st
 }
 
 describe('resolveRoute', () => {
-  it.each([
+  test.each([
     ['NRT', '17:20', 'LAX', '11:05', '2027-05-10', 9 * 60 + 45],
     ['LAX', '22:30', 'SYD', '06:30', '2027-05-12', 15 * 60],
     ['HND', '00:30', 'HNL', '12:55', '2027-05-09', 7 * 60 + 25],
@@ -28,7 +28,7 @@ describe('resolveRoute', () => {
     });
   });
 
-  it('suggests the earlier arrival date for a flight of over 24 hours', () => {
+  test('suggests the earlier arrival date for a flight of over 24 hours', () => {
     const route = { ...buildRoute('MUC', '12:00', 'SFO', '14:40'), arrivalDate: '2027-05-11' };
 
     expect(resolveRoute(route)).toMatchObject({
@@ -37,25 +37,25 @@ describe('resolveRoute', () => {
     });
   });
 
-  it('refuses a time that the clocks skip', () => {
+  test('refuses a time that the clocks skip', () => {
     const route = { ...buildRoute('BER', '02:30', 'LIS', '06:00'), departureDate: '2027-03-28' };
 
     expect(resolveRoute(route).errors.departureTime).toBe('skippedTime');
   });
 
-  it('takes the first occurrence of a repeated time', () => {
+  test('takes the first occurrence of a repeated time', () => {
     const route = { ...buildRoute('BER', '02:30', 'LIS', '06:00'), departureDate: '2027-10-31' };
 
     expect(resolveRoute(route).departureAt).toBe('2027-10-31T02:30:00+02:00');
   });
 
-  it('refuses a chosen arrival date before the departure', () => {
+  test('refuses a chosen arrival date before the departure', () => {
     const route = { ...buildRoute('FRA', '13:35', 'LIS', '15:50'), arrivalDate: '2027-05-09' };
 
     expect(resolveRoute(route).errors.arrivalTime).toBe('arrivalBeforeDeparture');
   });
 
-  it('refuses the same airport at both ends', () => {
+  test('refuses the same airport at both ends', () => {
     const route = buildRoute('FRA', '13:35', 'FRA', '15:50');
 
     expect(resolveRoute(route).errors.arrivalAirport).toBe('sameAirport');
@@ -63,11 +63,11 @@ describe('resolveRoute', () => {
 });
 
 describe('getSegmentRoute', () => {
-  it('lets the usual arrival date follow the departure', () => {
+  test('lets the usual arrival date follow the departure', () => {
     expect(getSegmentRoute(buildFlight()).arrivalDate).toBeNull();
   });
 
-  it('keeps an arrival date that would not be inferred', () => {
+  test('keeps an arrival date that would not be inferred', () => {
     const segment = buildFlight({ endAt: '2027-05-11T15:50:00+01:00' });
 
     expect(getSegmentRoute(segment).arrivalDate).toBe('2027-05-11');

@@ -12,7 +12,7 @@ function buildObservedFlight(status, observedAt: string, flight = {}) {
 }
 
 describe('getFlightPhase', () => {
-  it.each([
+  test.each([
     ['09T11:34', 'scheduled'],
     ['09T11:35', 'checkInOpen'],
     ['10T11:35', 'inAir'],
@@ -21,7 +21,7 @@ describe('getFlightPhase', () => {
     expect(getFlightPhase(buildFlight(), parseUtc(time))).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['delayed', 'checkInOpen'],
     ['boarding', 'boarding'],
     ['departed', 'inAir'],
@@ -33,7 +33,7 @@ describe('getFlightPhase', () => {
     );
   });
 
-  it('moves on with the estimates while the device is offline in the air', () => {
+  test('moves on with the estimates while the device is offline in the air', () => {
     const flight = buildObservedFlight('boarding', '10T11:10');
 
     expect(getFlightPhase(flight, parseUtc('10T13:00'))).toBe('inAir');
@@ -41,7 +41,7 @@ describe('getFlightPhase', () => {
 });
 
 describe('getStatusFreshness', () => {
-  it.each([
+  test.each([
     ['a day ahead, after 45 minutes', 'scheduled', '09T12:00', '09T12:45', 'fresh'],
     ['a day ahead, after 46 minutes', 'scheduled', '09T12:00', '09T12:46', 'stale'],
     ['near departure, after 15 minutes', 'scheduled', '10T10:00', '10T10:15', 'fresh'],
@@ -62,7 +62,7 @@ describe('getFlightProgress', () => {
     estimatedArrivalAt: '2027-05-10T17:00:00+01:00',
   };
 
-  it('is measured between the estimates', () => {
+  test('is measured between the estimates', () => {
     expect(
       getFlightProgress(
         buildObservedFlight('departed', '10T13:00', estimates),
@@ -71,29 +71,29 @@ describe('getFlightProgress', () => {
     ).toBe(0.25);
   });
 
-  it('stops at 1 for a flight that is late to land', () => {
+  test('stops at 1 for a flight that is late to land', () => {
     expect(
       getFlightProgress(buildObservedFlight('departed', '10T15:00'), parseUtc('10T15:05')),
     ).toBe(1);
   });
 
-  it('is null before departure', () => {
+  test('is null before departure', () => {
     expect(getFlightProgress(buildFlight(), parseUtc('10T09:00'))).toBeNull();
   });
 });
 
 describe('getDisplayStatus', () => {
-  it('is never on time without an observation', () => {
+  test('is never on time without an observation', () => {
     expect(getDisplayStatus(buildFlight(), parseUtc('10T09:00'))).toBe('scheduled');
   });
 
-  it('is on time once the feed has reported the flight as scheduled', () => {
+  test('is on time once the feed has reported the flight as scheduled', () => {
     expect(
       getDisplayStatus(buildObservedFlight('scheduled', '10T08:58'), parseUtc('10T09:00')),
     ).toBe('onTime');
   });
 
-  it('claims no landing that the feed has not reported', () => {
+  test('claims no landing that the feed has not reported', () => {
     expect(
       getDisplayStatus(buildObservedFlight('departed', '10T12:00'), parseUtc('11T09:00')),
     ).toBeNull();

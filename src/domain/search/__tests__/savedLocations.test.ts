@@ -1,13 +1,13 @@
 import { buildFlight, buildSegment, buildTrip } from '../../../testing/factories';
 import { listSavedAddresses, listSavedAirports, listSavedCities } from '../savedLocations';
 
-it('lists recent airports before those of saved flights, each once', () => {
+test('lists recent airports before those of saved flights, each once', () => {
   const airports = listSavedAirports([{ iata: 'LIS' }], [buildSegment(), buildFlight()]);
 
   expect(airports.map(({ iata }) => iata)).toEqual(['LIS', 'FRA']);
 });
 
-it('lists each located destination once', () => {
+test('lists each located destination once', () => {
   const typedTrip = buildTrip({ destinationCity: 'Somewhere', destinationLat: null });
 
   const cities = listSavedCities([buildTrip(), typedTrip, buildTrip()]);
@@ -15,13 +15,13 @@ it('lists each located destination once', () => {
   expect(cities.map(({ name }) => name)).toEqual(['Lisbon']);
 });
 
-it('names an address after the hotel, not after the taxi that stops there', () => {
+test('names an address after the hotel, not after the taxi that stops there', () => {
   const addresses = listSavedAddresses([buildSegment({ type: 'taxi' }), buildSegment()]);
 
   expect(addresses.map(({ name }) => name)).toEqual(['Casa do Miradouro']);
 });
 
-it('gives each airport of a flight its own time zone', () => {
+test('gives each airport of a flight its own time zone', () => {
   const addresses = listSavedAddresses([buildFlight()]);
 
   expect(addresses.map(({ timeZone }) => timeZone)).toEqual(['Europe/Berlin', 'Europe/Lisbon']);

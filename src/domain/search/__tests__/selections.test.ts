@@ -12,11 +12,11 @@ const MANUAL_PIN = {
   isPinManual: true,
 };
 
-it('never takes the centre of an area as the pin', () => {
+test('never takes the centre of an area as the pin', () => {
   expect(selectAddress(CITY_CENTER, 'lisb').coordinates).toBeNull();
 });
 
-it.each([
+test.each([
   ['lisb', 'Lisbon, Portugal'],
   ['Beco do Azul 3, Lisboa', 'Beco do Azul 3, Lisboa'],
   ['Hilton Lisbon', 'Hilton Lisbon'],
@@ -24,26 +24,26 @@ it.each([
   expect(selectAddress(CITY_CENTER, query).address).toBe(expectedAddress);
 });
 
-it('keeps a manual pin when the address is retyped', () => {
+test('keeps a manual pin when the address is retyped', () => {
   expect(keepManualPin(MANUAL_PIN, createTypedAddress('Beco 3B'))).toEqual({
     ...MANUAL_PIN,
     address: 'Beco 3B',
   });
 });
 
-it('replaces a manual pin with a chosen result', () => {
+test('replaces a manual pin with a chosen result', () => {
   const result = selectAddress({ ...CITY_CENTER, isApproximate: false }, 'lisb');
 
   expect(keepManualPin(MANUAL_PIN, result)).toBe(result);
 });
 
-it('drops a geocoded pin when the address is retyped', () => {
+test('drops a geocoded pin when the address is retyped', () => {
   const geocodedPin = { ...MANUAL_PIN, isPinManual: false };
 
   expect(keepManualPin(geocodedPin, createTypedAddress('Rua Nova')).coordinates).toBeNull();
 });
 
-it.each([
+test.each([
   ['Hotel Azulejo', 'Rua Garrett 64', 'Hotel Azulejo, Rua Garrett 64'],
   ['Lisbon Airport', 'Lisbon Airport, Portugal', 'Lisbon Airport, Portugal'],
   ['Lisbon Airport', 'Lisbon Airport', 'Lisbon Airport'],

@@ -37,20 +37,20 @@ function parseValues(type, overrides, context = {}) {
 }
 
 describe('a new segment', () => {
-  it('spans the trip in the destination’s time zone', () => {
+  test('spans the trip in the destination’s time zone', () => {
     expect(parseValues('hotel').draft).toMatchObject({
       startAt: '2027-05-10T15:00:00+01:00',
       endAt: '2027-05-14T11:00:00+01:00',
     });
   });
 
-  it('saves a taxi without an arrival time', () => {
+  test('saves a taxi without an arrival time', () => {
     const { draft } = parseValues('taxi', { start: buildEndpoint('2027-05-10', '16:30') });
 
     expect(draft).toMatchObject({ title: 'Untitled', endAt: null, endTimeZone: null });
   });
 
-  it('reads the return time of a one-way car at the return location', () => {
+  test('reads the return time of a one-way car at the return location', () => {
     const end = buildEndpoint('2027-05-14', '18:00', MADRID_OFFICE);
 
     expect(parseValues('car', { hasEndLocation: true, end }).draft).toMatchObject({
@@ -59,7 +59,7 @@ describe('a new segment', () => {
     });
   });
 
-  it('ignores the return location once it is switched off', () => {
+  test('ignores the return location once it is switched off', () => {
     const end = buildEndpoint('2027-05-14', '18:00', MADRID_OFFICE);
 
     expect(parseValues('car', { hasEndLocation: false, end }).draft).toMatchObject({
@@ -69,11 +69,11 @@ describe('a new segment', () => {
     });
   });
 
-  it('trims text', () => {
+  test('trims text', () => {
     expect(parseValues('hotel', { bookingRef: ' 4471 0092\n' }).draft.bookingRef).toBe('4471 0092');
   });
 
-  it('stores blank text as null', () => {
+  test('stores blank text as null', () => {
     expect(parseValues('hotel', { notes: '  ' }).draft.notes).toBeNull();
   });
 });
@@ -81,37 +81,37 @@ describe('a new segment', () => {
 describe('validation', () => {
   const berlin = { defaultTimeZone: 'Europe/Berlin' };
 
-  it('reports a missing name and a missing time together', () => {
+  test('reports a missing name and a missing time together', () => {
     const { errors } = parseValues('taxi', { title: ' ' }, { defaultTitle: null });
 
     expect(errors).toEqual(['titleRequired', 'timeRequired']);
   });
 
-  it('refuses a time that DST skips', () => {
+  test('refuses a time that DST skips', () => {
     const start = buildEndpoint('2027-03-28', '02:30');
 
     expect(parseValues('taxi', { start }, berlin).errors).toEqual(['skippedTime']);
   });
 
-  it('takes the first of a time that occurs twice', () => {
+  test('takes the first of a time that occurs twice', () => {
     const start = buildEndpoint('2027-10-31', '02:30');
 
     expect(parseValues('taxi', { start }, berlin).draft.startAt).toBe('2027-10-31T02:30:00+02:00');
   });
 
-  it('refuses an end before the start', () => {
+  test('refuses an end before the start', () => {
     const end = buildEndpoint('2027-05-10', '11:00');
 
     expect(parseValues('hotel', { end }).errors).toEqual(['endBeforeStart']);
   });
 
-  it('names the limit of overlong notes', () => {
+  test('names the limit of overlong notes', () => {
     expect(parseValues('hotel', { notes: 'a'.repeat(10_001) }).errors).toEqual(['tooLong:10000']);
   });
 });
 
 describe('a saved segment', () => {
-  it.each([
+  test.each([
     ['2027-05-10T20:00:00-10:00', 'Pacific/Honolulu'],
     ['2027-10-31T02:30:00+01:00', 'Europe/Berlin'],
   ])('at %s is unchanged by opening and saving', (startAt, startTimeZone) => {
@@ -129,7 +129,7 @@ describe('a saved segment', () => {
     expect({ ...draft, updatedAt: savedSegment.updatedAt }).toEqual(savedSegment);
   });
 
-  it('keeps its wall times when its pin moves to another zone', () => {
+  test('keeps its wall times when its pin moves to another zone', () => {
     expect(relocateSegment(buildSegment(), 'start', MADRID_OFFICE)).toMatchObject({
       startAt: '2027-05-10T17:00:00+02:00',
       endAt: '2027-05-14T11:00:00+02:00',
@@ -137,7 +137,7 @@ describe('a saved segment', () => {
     });
   });
 
-  it('keeps its zone if the new one would put the end first', () => {
+  test('keeps its zone if the new one would put the end first', () => {
     const taxi = buildSegment({ type: 'taxi', endAt: '2027-05-10T17:30:00+01:00' });
 
     expect(relocateSegment(taxi, 'end', MADRID_OFFICE)).toMatchObject({
@@ -147,7 +147,7 @@ describe('a saved segment', () => {
   });
 });
 
-it.each([
+test.each([
   ['2027-05-14', '2027-05-12', '2027-05-14'],
   ['2027-05-14', '2027-05-20', '2027-05-24'],
   ['2027-05-10', '2027-05-08', '2027-05-08'],

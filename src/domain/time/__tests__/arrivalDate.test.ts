@@ -7,7 +7,7 @@ import {
 } from '..';
 
 describe('inferArrivalDate', () => {
-  it.each([
+  test.each([
     {
       route: 'NRT–LAX',
       departureAt: '2027-05-10T17:20:00+09:00',
@@ -51,7 +51,7 @@ describe('inferArrivalDate', () => {
     },
   );
 
-  it('returns null for a zone that the OS lacks', () => {
+  test('returns null for a zone that the OS lacks', () => {
     expect(
       inferArrivalDate('2027-05-10T12:00:00Z', { time: '14:00', timeZone: 'Mars/Gale' }),
     ).toBeNull();
@@ -61,11 +61,11 @@ describe('inferArrivalDate', () => {
 describe('isFlightDurationImplausible', () => {
   const departureAt = '2027-05-10T12:00:00+02:00';
 
-  it('flags 35 h 40 min', () => {
+  test('flags 35 h 40 min', () => {
     expect(isFlightDurationImplausible(departureAt, '2027-05-11T14:40:00-07:00')).toBe(true);
   });
 
-  it('accepts exactly 24 h', () => {
+  test('accepts exactly 24 h', () => {
     expect(isFlightDurationImplausible(departureAt, '2027-05-11T12:00:00+02:00')).toBe(false);
   });
 });

@@ -1,7 +1,7 @@
 import { addDays, addMonths, countLocalDaysBetween } from '..';
 
 describe('addDays', () => {
-  it.each([
+  test.each([
     ['2027-12-31', 1, '2028-01-01'],
     ['2028-03-01', -1, '2028-02-29'],
     ['2027-03-27', 2, '2027-03-29'],
@@ -17,7 +17,7 @@ describe('addMonths', () => {
 });
 
 describe('countLocalDaysBetween', () => {
-  it('counts 2 nights from 30 October to 1 November, over the end of daylight saving', () => {
+  test('counts 2 nights from 30 October to 1 November, over the end of daylight saving', () => {
     expect(countLocalDaysBetween('2027-10-30T15:00:00+01:00', '2027-11-01T11:00:00Z')).toBe(2);
   });
 });

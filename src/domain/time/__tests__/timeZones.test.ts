@@ -11,7 +11,7 @@ import {
 import { forceHourCycle } from '../../../testing/intlOverrides';
 
 describe('resolveWallTime', () => {
-  it.each([
+  test.each([
     ['Europe/Berlin', '2027-05-10', '13:35', '2027-05-10T13:35:00+02:00'],
     ['Europe/Lisbon', '2027-01-10', '00:00', '2027-01-10T00:00:00+00:00'],
     ['Asia/Kathmandu', '2027-05-10', '23:59', '2027-05-10T23:59:00+05:45'],
@@ -22,7 +22,7 @@ describe('resolveWallTime', () => {
     expect(resolveWallTime({ date, time, timeZone }).timestamp).toBe(expected);
   });
 
-  it('refuses a time that daylight saving skips', () => {
+  test('refuses a time that daylight saving skips', () => {
     const resolution = resolveWallTime({
       date: '2027-03-28',
       time: '02:30',
@@ -32,7 +32,7 @@ describe('resolveWallTime', () => {
     expect(resolution).toEqual({ timestamp: null, error: 'skippedTime' });
   });
 
-  it('takes the first occurrence of a repeated time', () => {
+  test('takes the first occurrence of a repeated time', () => {
     const { timestamp } = resolveWallTime({
       date: '2027-10-31',
       time: '02:30',
@@ -42,7 +42,7 @@ describe('resolveWallTime', () => {
     expect(new Date(timestamp).toISOString()).toBe('2027-10-31T00:30:00.000Z');
   });
 
-  it('reports a zone that the OS lacks', () => {
+  test('reports a zone that the OS lacks', () => {
     const resolution = resolveWallTime({
       date: '2027-05-10',
       time: '12:00',
@@ -52,7 +52,7 @@ describe('resolveWallTime', () => {
     expect(resolution).toEqual({ timestamp: null, error: 'unknownTimeZone' });
   });
 
-  it('resolves the wall time of any instant to the same wall time, no later than the instant', () => {
+  test('resolves the wall time of any instant to the same wall time, no later than the instant', () => {
     const epochMinutes = fc.integer({
       min: Date.UTC(2027, 0) / MINUTE_MS,
       max: Date.UTC(2029, 0) / MINUTE_MS,
@@ -84,7 +84,7 @@ describe('resolveWallTime', () => {
 });
 
 describe('toZonedTimestamp', () => {
-  it('writes an instant on the local date of the zone', () => {
+  test('writes an instant on the local date of the zone', () => {
     expect(toZonedTimestamp('2027-05-11T06:00:00Z', 'Pacific/Honolulu')).toBe(
       '2027-05-10T20:00:00-10:00',
     );

@@ -17,7 +17,7 @@ function listOnwardEvents(flight = {}, startAt = '2027-05-10T17:30:00+01:00') {
   ]);
 }
 
-it.each([
+test.each([
   ['16:30', 60, 'none'],
   ['16:31', 59, 'tight'],
   ['17:00', 30, 'tight'],
@@ -34,7 +34,7 @@ it.each([
   },
 );
 
-it('counts the delay of the onward flight', () => {
+test('counts the delay of the onward flight', () => {
   const onwardEvents = listOnwardEvents({ estimatedDepartureAt: '2027-05-10T18:30:00+01:00' });
 
   expect(findConnection(buildInboundFlight('17:10'), onwardEvents)).toMatchObject({
@@ -43,7 +43,7 @@ it('counts the delay of the onward flight', () => {
   });
 });
 
-it.each([
+test.each([
   ['a cancelled flight', listOnwardEvents({ status: 'cancelled' })],
   ['the return flight of a day trip', listOnwardEvents({ arrIata: 'FRA' })],
   ['a flight from another city', listOnwardEvents({ depIata: 'OPO', depCity: 'Porto' })],
@@ -52,7 +52,7 @@ it.each([
   expect(findConnection(buildFlight(), onwardEvents)).toBeNull();
 });
 
-it('flags a taxi that a delay has put before the landing', () => {
+test('flags a taxi that a delay has put before the landing', () => {
   const taxi = buildSegment({ type: 'taxi', startAt: '2027-05-10T16:30:00+01:00' });
 
   expect(findConnection(buildInboundFlight('16:50'), listTimelineEvents([taxi]))).toMatchObject({

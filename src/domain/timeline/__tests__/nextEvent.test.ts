@@ -7,7 +7,7 @@ function findNextEvent(segments, now: string) {
   return events[findNextEventIndex(events, Date.parse(now))];
 }
 
-it.each([
+test.each([
   ['before departure', '2027-05-10T08:00:00Z', 'flight'],
   ['in the air', '2027-05-10T13:00:00Z', 'flight'],
   ['after landing', '2027-05-10T15:00:00Z', 'checkIn'],
@@ -20,13 +20,13 @@ it.each([
 describe('with a cancelled flight', () => {
   const cancelled = buildFlight({ flight: { status: 'cancelled' } });
 
-  it('keeps it in view before its departure time', () => {
+  test('keeps it in view before its departure time', () => {
     expect(findNextEvent([cancelled, buildSegment()], '2027-05-10T08:00:00Z').segment).toBe(
       cancelled,
     );
   });
 
-  it('moves on to its replacement', () => {
+  test('moves on to its replacement', () => {
     const replacement = buildFlight({
       startAt: '2027-05-10T19:00:00+02:00',
       endAt: '2027-05-10T21:15:00+01:00',

@@ -18,7 +18,7 @@ function buildTaxi(startAt: string) {
   return buildSegment({ type: 'taxi', startAt, endAt: null });
 }
 
-it('orders by instant and heads by local date across the date line', () => {
+test('orders by instant and heads by local date across the date line', () => {
   const toHonolulu = buildFlight({
     startAt: '2027-05-11T00:30:00+09:00',
     endAt: '2027-05-10T12:55:00-10:00',
@@ -39,14 +39,14 @@ it('orders by instant and heads by local date across the date line', () => {
   ]);
 });
 
-it('lists an event under the date at its own location', () => {
+test('lists an event under the date at its own location', () => {
   expect(describeTimeline([buildTaxi('2027-05-11T05:00:00+07:00')])).toEqual([
     '2027-05-11',
     'taxi 05:00',
   ]);
 });
 
-it('shows a stay over the end of daylight saving as check-in, stay and check-out', () => {
+test('shows a stay over the end of daylight saving as check-in, stay and check-out', () => {
   const hotel = buildSegment({
     startAt: '2027-10-30T15:00:00+01:00',
     endAt: '2027-11-01T11:00:00Z',
@@ -62,11 +62,11 @@ it('shows a stay over the end of daylight saving as check-in, stay and check-out
   ]);
 });
 
-it('gives consecutive days with only a stay one heading', () => {
+test('gives consecutive days with only a stay one heading', () => {
   expect(describeTimeline([buildSegment()])).toContain('2027-05-11 to 2027-05-13');
 });
 
-it('shows a car rental as pick-up and drop-off, with no days between', () => {
+test('shows a car rental as pick-up and drop-off, with no days between', () => {
   expect(describeTimeline([buildSegment({ type: 'car' })])).toEqual([
     '2027-05-10',
     'pickUp 17:00',
@@ -75,7 +75,7 @@ it('shows a car rental as pick-up and drop-off, with no days between', () => {
   ]);
 });
 
-it('keeps a flight that is delayed past midnight under its scheduled date', () => {
+test('keeps a flight that is delayed past midnight under its scheduled date', () => {
   const flight = buildFlight({
     startAt: '2027-05-10T23:45:00+02:00',
     endAt: '2027-05-11T02:00:00+01:00',
@@ -85,7 +85,7 @@ it('keeps a flight that is delayed past midnight under its scheduled date', () =
   expect(describeTimeline([flight])).toEqual(['2027-05-10', 'flight 23:45']);
 });
 
-it('gives every row a unique key', () => {
+test('gives every row a unique key', () => {
   const keys = buildTimeline([
     buildFlight(),
     buildSegment(),
@@ -111,7 +111,7 @@ describe('check-in and check-out around travel', () => {
     lng: -16.91,
   });
 
-  it('puts a check-in after the flight that brings the traveller there', () => {
+  test('puts a check-in after the flight that brings the traveller there', () => {
     expect(describeTimeline([buildSegment(), funchalHotel, toFunchal]).slice(-3)).toEqual([
       'checkOut 11:00',
       'flight 16:00',
@@ -119,13 +119,13 @@ describe('check-in and check-out around travel', () => {
     ]);
   });
 
-  it('does so for a hotel without coordinates', () => {
+  test('does so for a hotel without coordinates', () => {
     expect(describeTimeline([{ ...funchalHotel, lat: null, lng: null }, toFunchal]).at(-1)).toBe(
       'checkIn from 15:00',
     );
   });
 
-  it('puts a check-in after the taxi from the airport', () => {
+  test('puts a check-in after the taxi from the airport', () => {
     const taxi = buildTaxi('2027-05-14T18:25:00+01:00');
 
     expect(describeTimeline([funchalHotel, taxi, toFunchal]).slice(1)).toEqual([
@@ -136,7 +136,7 @@ describe('check-in and check-out around travel', () => {
     ]);
   });
 
-  it('leaves a check-in before a flight away from the hotel', () => {
+  test('leaves a check-in before a flight away from the hotel', () => {
     const dayRoom = { ...funchalHotel, ...LISBON_AIRPORT };
 
     expect(describeTimeline([dayRoom, toFunchal]).slice(1)).toEqual([
@@ -145,13 +145,13 @@ describe('check-in and check-out around travel', () => {
     ]);
   });
 
-  it('does not delay a check-in for a cancelled flight', () => {
+  test('does not delay a check-in for a cancelled flight', () => {
     const cancelled = { ...toFunchal, flight: { ...toFunchal.flight, status: 'cancelled' } };
 
     expect(describeTimeline([funchalHotel, cancelled])).toContain('checkIn 15:00');
   });
 
-  it('puts a check-out before the taxi to an early flight', () => {
+  test('puts a check-out before the taxi to an early flight', () => {
     const earlyFlight = {
       ...toFunchal,
       startAt: '2027-05-14T07:00:00+01:00',

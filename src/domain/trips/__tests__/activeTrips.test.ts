@@ -2,7 +2,7 @@ import { buildFlight, buildTrip, TRIP_ID } from '../../../testing/factories';
 import { listActiveTrips, listOutstandingFlights } from '../activeTrips';
 
 describe('listActiveTrips', () => {
-  it('lists current and upcoming trips by start date', () => {
+  test('lists current and upcoming trips by start date', () => {
     const past = buildTrip({ startDate: '2027-05-01', endDate: '2027-05-11' });
     const current = buildTrip();
     const upcoming = buildTrip({ startDate: '2027-07-02', endDate: '2027-07-16' });
@@ -24,19 +24,19 @@ describe('listOutstandingFlights', () => {
     return listOutstandingFlights([buildTrip()], { [TRIP_ID]: [segment] }, now.getTime()).length;
   }
 
-  it('includes an overnight flight once its trip is past', () => {
+  test('includes an overnight flight once its trip is past', () => {
     expect(countOutstandingFlights(getDeviceTime(15, 2))).toBe(1);
   });
 
-  it('omits it while its trip is current', () => {
+  test('omits it while its trip is current', () => {
     expect(countOutstandingFlights(getDeviceTime(14, 23))).toBe(0);
   });
 
-  it('omits it from its arrival', () => {
+  test('omits it from its arrival', () => {
     expect(countOutstandingFlights(getDeviceTime(15, 6))).toBe(0);
   });
 
-  it('keeps it until a later estimated arrival', () => {
+  test('keeps it until a later estimated arrival', () => {
     expect(
       countOutstandingFlights(getDeviceTime(15, 7), {
         estimatedArrivalAt: getDeviceTime(15, 8).toISOString(),
@@ -44,7 +44,7 @@ describe('listOutstandingFlights', () => {
     ).toBe(1);
   });
 
-  it.each(['cancelled', 'landed'])('omits it when it has been reported as %s', (status) => {
+  test.each(['cancelled', 'landed'])('omits it when it has been reported as %s', (status) => {
     expect(countOutstandingFlights(getDeviceTime(15, 2), { status })).toBe(0);
   });
 });

@@ -1,7 +1,7 @@
 import { chooseCover } from '../covers';
 
 describe('chooseCover', () => {
-  it.each([
+  test.each([
     ['Lisbon', 'PT', 'mediterranean'],
     ['Tokyo', 'JP', 'east-asia'],
     ['New York City', 'US', 'metropolis'],
@@ -11,7 +11,7 @@ describe('chooseCover', () => {
     expect(chooseCover({ cover: null, destinationCity, destinationCountryCode })).toBe(expected);
   });
 
-  it('prefers the cover that the user picked', () => {
+  test('prefers the cover that the user picked', () => {
     expect(
       chooseCover({ cover: 'alpine', destinationCity: 'Lisbon', destinationCountryCode: 'PT' }),
     ).toBe('alpine');

@@ -21,41 +21,41 @@ function suggestBeforeTrip(type: SegmentType, segments: Segment[]) {
 }
 
 describe('a new hotel', () => {
-  it('spans an empty trip', () => {
+  test('spans an empty trip', () => {
     expect(suggestBeforeTrip('hotel', [])).toEqual(trip);
   });
 
-  it('has one night on a same-day trip', () => {
+  test('has one night on a same-day trip', () => {
     const dayTrip = { startDate: '2027-05-10', endDate: '2027-05-10' };
 
     expect(suggestSegmentDates('hotel', dayTrip, [], '2027-04-01').endDate).toBe('2027-05-11');
   });
 
-  it('lasts from an overnight arrival to the next departure', () => {
+  test('lasts from an overnight arrival to the next departure', () => {
     expect(suggestBeforeTrip('hotel', [flightToTokyo, flightToHonolulu])).toEqual({
       startDate: '2027-05-11',
       endDate: '2027-05-15',
     });
   });
 
-  it('starts at the previous check-out', () => {
+  test('starts at the previous check-out', () => {
     expect(suggestBeforeTrip('hotel', [flightToTokyo, tokyoHotel]).startDate).toBe('2027-05-15');
   });
 
-  it('starts on the repeated day after a date-line crossing', () => {
+  test('starts on the repeated day after a date-line crossing', () => {
     expect(suggestBeforeTrip('hotel', [flightToTokyo, tokyoHotel, flightToHonolulu])).toEqual({
       startDate: '2027-05-14',
       endDate: '2027-05-24',
     });
   });
 
-  it('ignores a cancelled flight', () => {
+  test('ignores a cancelled flight', () => {
     const cancelledFlight = buildFlight({ ...flightToTokyo, flight: { status: 'cancelled' } });
 
     expect(suggestBeforeTrip('hotel', [cancelledFlight]).startDate).toBe('2027-05-10');
   });
 
-  it('spans the trip if every night has a hotel', () => {
+  test('spans the trip if every night has a hotel', () => {
     const hotel = buildSegment({ endAt: '2027-05-24T11:00:00+01:00' });
 
     expect(suggestBeforeTrip('hotel', [hotel])).toEqual(trip);
@@ -63,15 +63,15 @@ describe('a new hotel', () => {
 });
 
 describe('a new flight', () => {
-  it('leaves on the first day if the trip has only a hotel', () => {
+  test('leaves on the first day if the trip has only a hotel', () => {
     expect(suggestBeforeTrip('flight', [buildSegment()]).startDate).toBe('2027-05-10');
   });
 
-  it('connects on the day that the previous flight lands', () => {
+  test('connects on the day that the previous flight lands', () => {
     expect(suggestBeforeTrip('flight', [flightToTokyo]).startDate).toBe('2027-05-11');
   });
 
-  it('leaves on the day of the last check-out', () => {
+  test('leaves on the day of the last check-out', () => {
     expect(suggestBeforeTrip('flight', [flightToTokyo, tokyoHotel]).startDate).toBe('2027-05-15');
   });
 });

@@ -8,7 +8,7 @@ import {
 const trip = { startDate: '2027-05-10', endDate: '2027-05-14' };
 
 describe('getTripBucket', () => {
-  it.each([
+  test.each([
     ['2027-05-09', 'upcoming'],
     ['2027-05-10', 'current'],
     ['2027-05-14', 'current'],
@@ -19,7 +19,7 @@ describe('getTripBucket', () => {
 });
 
 describe('isOutsideTripDates', () => {
-  it.each([
+  test.each([
     ['2027-05-08', true],
     ['2027-05-09', false],
     ['2027-05-15', false],
@@ -30,17 +30,17 @@ describe('isOutsideTripDates', () => {
 });
 
 describe('countTripDays', () => {
-  it('counts a same-day trip as one day', () => {
+  test('counts a same-day trip as one day', () => {
     expect(countTripDays({ startDate: '2027-05-10', endDate: '2027-05-10' })).toBe(1);
   });
 });
 
 describe('getDefaultSegmentDate', () => {
-  it('is today during the trip', () => {
+  test('is today during the trip', () => {
     expect(getDefaultSegmentDate(trip, '2027-05-12')).toBe('2027-05-12');
   });
 
-  it('is the first day before the trip', () => {
+  test('is the first day before the trip', () => {
     expect(getDefaultSegmentDate(trip, '2027-04-01')).toBe('2027-05-10');
   });
 });

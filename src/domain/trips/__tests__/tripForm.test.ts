@@ -10,17 +10,17 @@ function listErrors(overrides): string[] {
   return parseForm(overrides).error?.issues.map(({ message }) => message) ?? [];
 }
 
-it('leaves a trip unchanged by opening and saving it', () => {
+test('leaves a trip unchanged by opening and saving it', () => {
   const { id, createdAt, updatedAt, ...fields } = buildTrip();
 
   expect(parseForm().data).toEqual(fields);
 });
 
-it('cleans the whitespace of a pasted title', () => {
+test('cleans the whitespace of a pasted title', () => {
   expect(parseForm({ title: '  Spring\nin  Lisbon ' }).data.title).toBe('Spring in Lisbon');
 });
 
-it.each([
+test.each([
   ['a same-day trip', { endDate: '2027-05-10' }],
   ['a trip of 366 days', { endDate: '2028-05-09' }],
   ['a title of 80 emoji', { title: '🌍'.repeat(80) }],
@@ -28,7 +28,7 @@ it.each([
   expect(listErrors(overrides)).toEqual([]);
 });
 
-it.each([
+test.each([
   [{ title: '  ' }, 'Give your trip a title'],
   [{ title: 'a'.repeat(81) }, 'Use 80 characters or fewer'],
   [{ destination: null }, "Choose where you're going"],
@@ -40,7 +40,7 @@ it.each([
   expect(listErrors(overrides)).toEqual([expected]);
 });
 
-it('reports the date order together with other errors', () => {
+test('reports the date order together with other errors', () => {
   expect(listErrors({ title: '', destination: null, endDate: '2027-05-09' })).toContain(
     'End date must be after start',
   );

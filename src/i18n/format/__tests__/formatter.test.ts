@@ -29,29 +29,29 @@ beforeAll(() => {
 });
 
 describe('formatTime', () => {
-  it('writes the first hour as 00 where the engine writes 24', () => {
+  test('writes the first hour as 00 where the engine writes 24', () => {
     forceHourCycle('h24');
 
     expect(getFormatter({ ...BRITISH, formatLocale: 'en-IE' }).formatTime('00:30')).toBe('00:30');
   });
 
-  it('shows the local time of the timestamp', () => {
+  test('shows the local time of the timestamp', () => {
     expect(british.formatTime('2027-05-11T08:00:00+07:00')).toBe('08:00');
   });
 
-  it('follows a 12-hour clock', () => {
+  test('follows a 12-hour clock', () => {
     expect(american.formatTime('00:05')).toMatch(/^12:05\sAM$/);
   });
 });
 
 describe('formatDate', () => {
-  it('shows the local date of the timestamp', () => {
+  test('shows the local date of the timestamp', () => {
     expect(british.formatDate('2027-05-10T20:00:00-10:00', 'short')).toBe('10 May');
   });
 });
 
 describe('formatDateRange', () => {
-  it.each([
+  test.each([
     ['2027-05-10', '2027-05-14', '10–14 May'],
     ['2027-05-10', '2027-05-10', '10 May'],
     ['2027-05-28', '2027-06-03', '28 May – 3 Jun'],
@@ -61,17 +61,17 @@ describe('formatDateRange', () => {
     expect(british.formatDateRange(startDate, endDate)).toBe(expected);
   });
 
-  it('puts the month first in the United States', () => {
+  test('puts the month first in the United States', () => {
     expect(american.formatDateRange('2027-05-10', '2027-05-14')).toBe('May 10–14');
   });
 
-  it('keeps the ordinal points in German', () => {
+  test('keeps the ordinal points in German', () => {
     expect(austrian.formatDateRange('2027-05-10', '2027-05-14')).toBe('10.–14. Mai');
   });
 });
 
 describe('formatCountdown', () => {
-  it.each([
+  test.each([
     [-5, 'now'],
     [25, 'in 25 min'],
     [180, 'in 3 h'],
@@ -84,7 +84,7 @@ describe('formatCountdown', () => {
 });
 
 describe('formatAge', () => {
-  it.each([
+  test.each([
     [-1, 'just now'],
     [2, '2 min ago'],
     [200, '3 h ago'],
@@ -95,7 +95,7 @@ describe('formatAge', () => {
 });
 
 describe('formatDayOffset', () => {
-  it.each([
+  test.each([
     [2, '+2'],
     [-1, '−1'],
     [0, ''],
@@ -105,7 +105,7 @@ describe('formatDayOffset', () => {
 });
 
 describe('formatDistance', () => {
-  it.each([
+  test.each([
     [604, '600 m'],
     [998, '1 km'],
     [7420, '7.4 km'],
@@ -114,7 +114,7 @@ describe('formatDistance', () => {
     expect(british.formatDistance(meters)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [91, '300 ft'],
     [7420, '4.6 mi'],
   ])('writes %i m as %s where the device uses miles', (meters, expected) => {
@@ -123,21 +123,21 @@ describe('formatDistance', () => {
 });
 
 describe('formatTemperature', () => {
-  it('converts to Fahrenheit', () => {
+  test('converts to Fahrenheit', () => {
     expect(american.formatTemperature(24)).toBe('75°');
   });
 
-  it('writes no negative zero', () => {
+  test('writes no negative zero', () => {
     expect(british.formatTemperature(-0.3)).toBe('0°');
   });
 });
 
 describe('formatCountry', () => {
-  it('uses the short German name', () => {
+  test('uses the short German name', () => {
     expect(austrian.formatCountry('CZ')).toBe('Tschechien');
   });
 
-  it('returns an unknown code unchanged', () => {
+  test('returns an unknown code unchanged', () => {
     expect(british.formatCountry('ZZ')).toBe('ZZ');
   });
 });
