@@ -1,6 +1,7 @@
 /** `npm run dev`: prepares the database, then runs the API, the worker, Metro and the preview. */
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { PassThrough } from 'node:stream';
 
 import { concurrently } from 'concurrently';
 
@@ -29,6 +30,14 @@ console.log(`
   Metro       port ${METRO_PORT}, for a development build that calls ${phoneApiUrl}
 `);
 
+// Ctrl-C signals gunicorn's worker several times, and it then prints a harmless traceback.
+const outputStream = new PassThrough();
+outputStream.pipe(process.stdout);
+process.once('SIGINT', () => {
+  console.log('\nStopping…');
+  outputStream.unpipe().resume();
+});
+
 const { result } = concurrently(
   [
     { name: 'api', command: `${SERVER_COMMAND} api --reload` },
@@ -44,7 +53,7 @@ const { result } = concurrently(
       env: { EXPO_PUBLIC_API_URL: localApiUrl, BROWSER: 'none' },
     },
   ],
-  { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },
+  { killOthersOn: ['failure', 'success'], prefixColors: ['auto'], outputStream },
 );
 
 result.catch(() => {
