@@ -3,6 +3,7 @@ import which from 'which';
 
 import {
   API_URL,
+  BROWSER_TIME_ZONE,
   OUTPUT_DIRECTORY,
   PREVIEW_PORT,
   PREVIEW_URL,
@@ -24,7 +25,7 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     viewport: { width: Number(process.env.E2E_WIDTH ?? 390), height: 844 },
     locale: 'en-GB',
-    timezoneId: 'Europe/Berlin',
+    timezoneId: BROWSER_TIME_ZONE,
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

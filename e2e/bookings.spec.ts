@@ -12,6 +12,7 @@ import {
   submitCard,
   TIMEOUT_CARD,
 } from './support/booking';
+import { setBrowserClockToNoon } from './support/dates';
 import { expect, test } from './support/fixtures';
 
 async function listBookings(account: Account) {
@@ -28,6 +29,7 @@ test('acceptance 9: offline, a cached trip opens and "Book taxi" is disabled', a
   account,
   openApp,
 }) => {
+  await setBrowserClockToNoon(page);
   await createLisbonTrip(account);
   await openApp();
   await expect(page.getByText('Spring in Lisbon')).toBeVisible();

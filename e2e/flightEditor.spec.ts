@@ -1,5 +1,6 @@
 import { HOUR_MS } from '../src/domain/time';
-import { createFlightNumber, getTimestamp, type Account } from './support/Account';
+import { createFlightNumber, type Account } from './support/Account';
+import { getTimestamp } from './support/dates';
 import { expect, test } from './support/fixtures';
 import { chooseAirport, chooseTime, openNewFlightEditor } from './support/flightEditor';
 

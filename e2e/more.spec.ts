@@ -1,4 +1,5 @@
-import { getDateFromToday, SIGN_IN_CODE } from './support/Account';
+import { SIGN_IN_CODE } from './support/Account';
+import { getDateFromToday, setBrowserClockToNoon } from './support/dates';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { requestSignInCode } from './support/signIn';
@@ -13,6 +14,7 @@ test('acceptance 6: a trip that ended yesterday is in Past Trips and not in Trip
   account,
   openApp,
 }) => {
+  await setBrowserClockToNoon(page);
   const startDate = getDateFromToday(-4);
   await account.createTrip({ title: 'Ended yesterday', startDate, endDate: getDateFromToday(-1) });
   await account.createTrip({ title: 'Ends today', startDate, endDate: getDateFromToday(0) });

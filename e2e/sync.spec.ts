@@ -1,5 +1,7 @@
+import { DAY_MS } from '../src/domain/time';
 import { SIGN_IN_CODE } from './support/Account';
 import { addFlight } from './support/alerts';
+import { setBrowserClockToNoon } from './support/dates';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { chooseOption } from './support/segmentEditor';
@@ -37,6 +39,7 @@ test('an edit survives a cold start without the server, and is sent when it is b
   account,
   openApp,
 }) => {
+  await setBrowserClockToNoon(page);
   const { readTitle } = await openTrip({ page, account, openApp });
   await disconnectServer(page);
   await renameTrip(page, 'Renamed offline');
@@ -120,7 +123,7 @@ test('a device whose clock is a day fast loses to a later edit', async ({
   account,
   openApp,
 }) => {
-  await page.clock.setFixedTime(Date.now() + 86_400_000);
+  await page.clock.setFixedTime(Date.now() + DAY_MS);
   const { readTitle, saveFromOtherDevice } = await openTrip({ page, account, openApp });
   await context.setOffline(true);
   await renameTrip(page, 'Earlier');

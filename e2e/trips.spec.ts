@@ -1,22 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { getDateFromToday, getTimestamp } from './support/Account';
+import { getTimestamp } from './support/dates';
 import { expect, test } from './support/fixtures';
 
-const today = getDateFromToday(0);
-const currentYear = Number(today.slice(0, 4));
-const nextMayYear = today <= `${currentYear}-05-10` ? currentYear : currentYear + 1;
-const monthsToMay = (nextMayYear - currentYear) * 12 + 5 - Number(today.slice(5, 7));
+/** A calendar opens on this month, one before the trip that `fillLisbonTrip` enters. */
+const APRIL_2027 = '2027-04-15T12:00:00Z';
 
-async function pickDate(page: Page, label: string, date: string, monthsAhead = 0): Promise<void> {
-  await page.getByRole('button', { name: label }).click();
-  for (let month = 0; month < monthsAhead; month++) {
-    await page.getByRole('button', { name: 'Next month' }).click();
-  }
-  await page.getByTestId(`calendar-day-${date}`).click();
-}
-
-async function fillLisbonTrip(page: Page, endDay: string): Promise<void> {
+async function fillLisbonTrip(page: Page, endDate: string): Promise<void> {
   await page.getByRole('button', { name: 'Create trip' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Lisbon');
   await page.getByRole('button', { name: 'Destination city' }).click();
@@ -25,8 +15,11 @@ async function fillLisbonTrip(page: Page, endDay: string): Promise<void> {
     .getByRole('button', { name: /^Lisbon.*Portugal/ })
     .first()
     .click();
-  await pickDate(page, 'Start date', `${nextMayYear}-05-10`, monthsToMay);
-  await pickDate(page, 'End date', `${nextMayYear}-05-${endDay}`);
+  await page.getByRole('button', { name: 'Start date' }).click();
+  await page.getByRole('button', { name: 'Next month' }).click();
+  await page.getByTestId('calendar-day-2027-05-10').click();
+  await page.getByRole('button', { name: 'End date' }).click();
+  await page.getByTestId(`calendar-day-${endDate}`).click();
 }
 
 test('acceptance 1: a new account has no trips and can create one', async ({ page, openApp }) => {
@@ -41,8 +34,9 @@ test('acceptance 2: a valid trip appears under Trips with its dates', async ({
   account,
   openApp,
 }) => {
+  await page.clock.setSystemTime(APRIL_2027);
   await openApp();
-  await fillLisbonTrip(page, '14');
+  await fillLisbonTrip(page, '2027-05-14');
 
   await page.getByRole('button', { name: 'Save trip' }).click();
   await expect(page.getByText('Nothing planned yet')).toBeVisible();
@@ -54,9 +48,7 @@ test('acceptance 2: a valid trip appears under Trips with its dates', async ({
   await expect
     .poll(() => account.call('GET', '/trips'))
     .toMatchObject({
-      items: [
-        { title: 'Lisbon', startDate: `${nextMayYear}-05-10`, endDate: `${nextMayYear}-05-14` },
-      ],
+      items: [{ title: 'Lisbon', startDate: '2027-05-10', endDate: '2027-05-14' }],
     });
 });
 
@@ -65,8 +57,9 @@ test('acceptance 3: an end date before the start date blocks saving', async ({
   account,
   openApp,
 }) => {
+  await page.clock.setSystemTime(APRIL_2027);
   await openApp();
-  await fillLisbonTrip(page, '08');
+  await fillLisbonTrip(page, '2027-05-08');
 
   await page.getByRole('button', { name: 'Save trip' }).click();
 

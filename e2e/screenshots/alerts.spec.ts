@@ -1,5 +1,5 @@
-import { getTimestamp } from '../support/Account';
 import { addFlight, createTrackedFlight, expectGate } from '../support/alerts';
+import { getTimestamp } from '../support/dates';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { renameTrip } from '../support/tripEditor';

@@ -1,6 +1,5 @@
 import type { Route } from '@playwright/test';
 
-import { getDateFromToday } from '../support/Account';
 import {
   APPROVED_CARD,
   createLisbonTrip,
@@ -12,6 +11,7 @@ import {
   searchPrefilledFlights,
   submitCard,
 } from '../support/booking';
+import { getDateFromToday } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 
 const headers = { 'Access-Control-Allow-Origin': '*' };

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getTimestamp } from '../support/Account';
+import { getTimestamp } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 
 const IN_LISBON = { latitude: 38.7369, longitude: -9.1427 };

@@ -1,4 +1,4 @@
-import { getTimestamp } from '../support/Account';
+import { getTimestamp } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 
 const FULL_HEIGHT = { isFullHeight: true };

@@ -1,5 +1,5 @@
 import { HOUR_MS, toZonedTimestamp } from '../../src/domain/time';
-import { getDateFromToday, getTimestamp } from '../support/Account';
+import { getDateFromToday, getTimestamp } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 
 const FULL_HEIGHT = { isFullHeight: true };

@@ -3,19 +3,10 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { expect, type APIRequestContext } from '@playwright/test';
 
 import type { Segment, Trip } from '../../src/domain/models';
-import { addDays, resolveWallTime } from '../../src/domain/time';
+import { getDateFromToday, getTimestamp } from './dates';
 import { API_URL } from './environment';
 
 export const SIGN_IN_CODE = '123456';
-
-/** Returns the date `dayCount` days from today, in the browser's zone. */
-export function getDateFromToday(dayCount: number): string {
-  return addDays(new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Berlin' }), dayCount);
-}
-
-export function getTimestamp(dayCount: number, time: string, timeZone: string): string {
-  return resolveWallTime({ date: getDateFromToday(dayCount), time, timeZone }).timestamp;
-}
 
 /** The feed is shared by every test, so each flight needs a number of its own. */
 export function createFlightNumber(): string {
