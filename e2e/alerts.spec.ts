@@ -1,7 +1,9 @@
 import { createFlightNumber } from './support/Account';
-import { addFlight, createTrackedFlight, expectGate, listPushes } from './support/alerts';
+import { createTrackedFlight, expectGate, listPushes } from './support/alerts';
+import { openMoreRow } from './support/controls';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { addFlight } from './support/flightEditor';
 
 const GATE_TEXT = 'Gate changed to C4 (was B12)';
 
@@ -15,12 +17,10 @@ test.describe('the first flight', () => {
   }) => {
     const trip = await account.createTrip();
     const flightNumber = createFlightNumber();
-    const listSegments = async () => (await account.call('GET', '/segments')).items;
     await openApp(`/trips/${trip.id}`);
     await addFlight(page, flightNumber);
     await page.getByRole('button', { name: 'Turn on alerts' }).click();
-    await expect.poll(listSegments).toHaveLength(1);
-    const [flight] = await listSegments();
+    const flight = await account.waitForSegment();
     await account.sendFlightEvent(flight, { gate: 'B12' });
     await page.getByRole('button', { name: /Frankfurt to Lisbon/ }).click();
     await expectGate(page, 'B12');
@@ -48,10 +48,9 @@ test('acceptance 5: a waitlisted cancellation shows the banner and sends nothing
 
   await expect(page.getByText('CANCELLED', { exact: true })).toBeVisible();
   const { notifications } = await account.call('GET', '/sync');
-  const mail = await account.call('GET', `/dev/mail?to=${account.email}`);
   expect(notifications).toMatchObject([{ kind: 'cancellation', suppressed: true }]);
   expect(await listPushes(page)).toEqual([]);
-  expect(mail.items.filter(({ subject }) => /cancel/i.test(subject))).toEqual([]);
+  expect(await account.listCancellationEmails()).toEqual([]);
 });
 
 test('a cancellation of a confirmed flight is pushed', async ({ page, account, openApp }) => {
@@ -91,8 +90,7 @@ test('a kind of alert that is turned off is not pushed', async ({ page, account,
   const flight = await createTrackedFlight(account);
   await openApp();
   await expect(page.getByText('Spring in Lisbon')).toBeVisible();
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Notification settings' }).click();
+  await openMoreRow(page, 'Notification settings');
   await page.getByRole('switch', { name: 'Gate and terminal' }).click();
   await expect
     .poll(() => account.call('GET', '/notification-settings'))

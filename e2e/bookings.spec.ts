@@ -1,7 +1,5 @@
-import type { Account } from './support/Account';
 import {
   APPROVED_CARD,
-  createLisbonTrip,
   DECLINED_CARD,
   dropPaymentResponse,
   expireOfferAtPayment,
@@ -14,14 +12,7 @@ import {
 } from './support/booking';
 import { setBrowserClockToNoon } from './support/dates';
 import { expect, test } from './support/fixtures';
-
-async function listBookings(account: Account) {
-  return (await account.call('GET', '/bookings')).items;
-}
-
-async function listSegments(account: Account) {
-  return (await account.call('GET', '/segments')).items;
-}
+import { overrideResponse } from './support/network';
 
 test('acceptance 9: offline, a cached trip opens and "Book taxi" is disabled', async ({
   page,
@@ -30,7 +21,7 @@ test('acceptance 9: offline, a cached trip opens and "Book taxi" is disabled', a
   openApp,
 }) => {
   await setBrowserClockToNoon(page);
-  await createLisbonTrip(account);
+  await account.createItinerary();
   await openApp();
   await expect(page.getByText('Spring in Lisbon')).toBeVisible();
 
@@ -50,7 +41,7 @@ test('acceptance 10: a declined card fails a taxi booking and adds no segment', 
   account,
   openApp,
 }) => {
-  const { hotel } = await createLisbonTrip(account);
+  const { hotel } = await account.createItinerary();
   await openApp(`/segments/${hotel.id}`);
   await page.getByRole('button', { name: 'Book taxi' }).click();
 
@@ -58,14 +49,14 @@ test('acceptance 10: a declined card fails a taxi booking and adds no segment', 
 
   await expect(page.getByText('Your card was declined')).toBeVisible();
   await expect(page.getByLabel(/^Card number/)).toHaveValue(DECLINED_CARD);
-  expect(await listBookings(account)).toMatchObject([
+  expect(await account.listBookings()).toMatchObject([
     { kind: 'taxi', state: 'failed', segmentId: null },
   ]);
-  expect(await listSegments(account)).toHaveLength(2);
+  expect(await account.listSegments()).toHaveLength(2);
 });
 
 test('a taxi is paid with another card after a decline', async ({ page, account, openApp }) => {
-  const { hotel } = await createLisbonTrip(account);
+  const { hotel } = await account.createItinerary();
   await openApp(`/segments/${hotel.id}`);
   await page.getByRole('button', { name: 'Book taxi' }).click();
   await payForFirstOffer(page, DECLINED_CARD);
@@ -74,21 +65,21 @@ test('a taxi is paid with another card after a decline', async ({ page, account,
   await submitCard(page, APPROVED_CARD);
 
   await expect(page.getByText("You're booked")).toBeVisible();
-  expect(await listBookings(account)).toMatchObject([{ state: 'paid' }, { state: 'failed' }]);
-  expect(await listSegments(account)).toContainEqual(
+  expect(await account.listBookings()).toMatchObject([{ state: 'paid' }, { state: 'failed' }]);
+  expect(await account.listSegments()).toContainEqual(
     expect.objectContaining({ type: 'taxi', endLat: hotel.lat }),
   );
 });
 
 test('a paid flight appears in the trip', async ({ page, account, openApp }) => {
-  await createLisbonTrip(account);
+  await account.createItinerary();
   await openApp('/book');
   await searchPrefilledFlights(page);
 
   await payForFirstOffer(page, APPROVED_CARD);
 
   await expect(page.getByText("You're booked")).toBeVisible();
-  const [{ providerRef, details }] = await listBookings(account);
+  const [{ providerRef, details }] = await account.listBookings();
   await expect(page.getByText(providerRef)).toBeVisible();
   await page.getByRole('button', { name: 'View in trip' }).click();
   const { carrierCode, flightNumber } = details.outbound;
@@ -112,7 +103,7 @@ test('a paid hotel can start a new trip', async ({ page, account, openApp }) => 
   await expect(
     page.getByRole('button', { name: /Check-in.*Sample|Sample.*Check-in/ }),
   ).toBeVisible();
-  const [hotel] = await listSegments(account);
+  const [hotel] = await account.listSegments();
   expect(hotel.tripId).not.toBe(existingTrip.id);
 });
 
@@ -121,7 +112,7 @@ test('an expired offer returns to fresh results with "Price changed"', async ({
   account,
   openApp,
 }) => {
-  await createLisbonTrip(account);
+  await account.createItinerary();
   await expireOfferAtPayment(page, account);
   await openApp('/book');
   await searchPrefilledFlights(page);
@@ -134,7 +125,7 @@ test('an expired offer returns to fresh results with "Price changed"', async ({
 });
 
 test('a gateway timeout is confirmed by the worker', async ({ page, account, openApp }) => {
-  await createLisbonTrip(account);
+  await account.createItinerary();
   await openApp('/book');
   await page.getByRole('radio', { name: 'Taxi' }).click();
 
@@ -145,7 +136,7 @@ test('a gateway timeout is confirmed by the worker', async ({ page, account, ope
 });
 
 test('a lost response makes one booking', async ({ page, account, openApp }) => {
-  await createLisbonTrip(account);
+  await account.createItinerary();
   await dropPaymentResponse(page);
   await openApp('/book');
   await searchPrefilledFlights(page);
@@ -154,7 +145,7 @@ test('a lost response makes one booking', async ({ page, account, openApp }) => 
   await page.getByRole('button', { name: 'Try again' }).click();
 
   await expect(page.getByText("You're booked")).toBeVisible();
-  expect(await listBookings(account)).toHaveLength(1);
+  expect(await account.listBookings()).toHaveLength(1);
 });
 
 test('a restart after a lost response does not charge again unasked', async ({
@@ -162,17 +153,14 @@ test('a restart after a lost response does not charge again unasked', async ({
   account,
   openApp,
 }) => {
-  await createLisbonTrip(account);
+  await account.createItinerary();
   await dropPaymentResponse(page);
   await openApp('/book');
   await searchPrefilledFlights(page);
   await getOfferCards(page).first().click();
   await openPaymentSheet(page);
   // The device does not learn of the booking, so only the server can refuse the second payment.
-  await page.route('**/sync*', async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), bookings: [] } });
-  });
+  await page.route('**/sync*', overrideResponse({ bookings: [] }));
   await submitCard(page, APPROVED_CARD);
   await expect(page.getByText('We lost the connection')).toBeVisible();
 
@@ -181,7 +169,7 @@ test('a restart after a lost response does not charge again unasked', async ({
   await payForFirstOffer(page, APPROVED_CARD);
 
   await expect(page.getByText("You've already booked this")).toBeVisible();
-  expect(await listBookings(account)).toHaveLength(1);
+  expect(await account.listBookings()).toHaveLength(1);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
@@ -190,7 +178,7 @@ test('"Find another flight" searches the route of a cancelled flight', async ({
   account,
   openApp,
 }) => {
-  const { flight } = await createLisbonTrip(account);
+  const { flight } = await account.createItinerary();
   await account.sendFlightEvent(flight, { status: 'cancelled' });
   await openApp(`/segments/${flight.id}`);
 

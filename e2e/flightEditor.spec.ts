@@ -1,20 +1,13 @@
 import { HOUR_MS } from '../src/domain/time';
-import { createFlightNumber, type Account } from './support/Account';
+import { createFlightNumber } from './support/Account';
 import { getTimestamp } from './support/dates';
 import { expect, test } from './support/fixtures';
-import { chooseAirport, chooseTime, openNewFlightEditor } from './support/flightEditor';
+import { chooseAirport, chooseTime } from './support/flightEditor';
+import { openSegmentEditor } from './support/segmentEditor';
 
-async function waitForSavedFlight(account: Account) {
-  const listSegments = async () => (await account.call('GET', '/segments')).items;
-  await expect.poll(listSegments).toHaveLength(1);
-  const [segment] = await listSegments();
-  return segment;
-}
-
-test.beforeEach(async ({ page, account, openApp }) => {
-  const trip = await account.createTrip();
-  await openApp(`/trips/${trip.id}`);
-  await openNewFlightEditor(page);
+test.beforeEach(async ({ page, openNewTrip }) => {
+  await openNewTrip();
+  await openSegmentEditor(page, /^Flight/);
 });
 
 test('a flight entered by hand is tracked and alerts for its gate change', async ({
@@ -27,7 +20,7 @@ test('a flight entered by hand is tracked and alerts for its gate change', async
   await chooseAirport(page, 'To', 'LIS');
   await chooseTime(page, 'Lisbon', '23:55');
   await page.getByRole('button', { name: 'Save flight' }).click();
-  const segment = await waitForSavedFlight(account);
+  const segment = await account.waitForSegment();
 
   await account.sendFlightEvent(segment, { gate: 'B12' });
   await account.sendFlightEvent(segment, { gate: 'C4' });
@@ -41,7 +34,7 @@ test('a known flight number fills in an arrival two days later', async ({ page, 
 
   await page.getByRole('button', { name: 'Save flight' }).click();
 
-  const segment = await waitForSavedFlight(account);
+  const segment = await account.waitForSegment();
   expect(segment.title).toBe('QF 12');
   expect(segment.startAt).toBe(getTimestamp(10, '22:30', 'America/Los_Angeles'));
   expect(Date.parse(segment.endAt) - Date.parse(segment.startAt)).toBe(15 * HOUR_MS);
@@ -53,7 +46,7 @@ test("the next flight with an airline has the last one's check-in link", async (
   await expect(page.getByRole('button', { name: /^From, LIS/ })).toBeVisible();
   await page.getByRole('button', { name: 'Save flight' }).click();
 
-  await openNewFlightEditor(page);
+  await openSegmentEditor(page, /^Flight/);
   await page.getByRole('textbox', { name: 'Airline' }).fill('TP');
 
   await expect(page.getByRole('textbox', { name: 'Check-in link' })).toHaveValue(

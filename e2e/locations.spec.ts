@@ -1,16 +1,21 @@
+import { chooseOption, searchInField } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { chooseOption, dragPinMap, openSegmentEditor, searchField } from './support/segmentEditor';
+import { dragPinMap } from './support/map';
+import { openSegmentEditor } from './support/segmentEditor';
 
 async function getFirstSegment(account) {
-  return (await account.call('GET', '/segments')).items[0];
+  return (await account.listSegments())[0];
 }
 
-test('a hotel chosen from the search is saved with its pin', async ({ page, account, openApp }) => {
-  const trip = await account.createTrip();
-  await openApp(`/trips/${trip.id}`);
+test('a hotel chosen from the search is saved with its pin', async ({
+  page,
+  account,
+  openNewTrip,
+}) => {
+  await openNewTrip();
   await openSegmentEditor(page, 'Hotel');
 
-  await searchField(page, /^Address/, 'casa do mira');
+  await searchInField(page, /^Address/, 'casa do mira');
   await chooseOption(page, /^Casa do Miradouro/);
   await page.getByRole('button', { name: 'Save hotel' }).click();
 
@@ -28,7 +33,7 @@ test('the near namesake ranks first, and the far one warns', async ({ page, acco
   await openApp(`/trips/${trip.id}`);
   await openSegmentEditor(page, 'Hotel');
 
-  await searchField(page, /^Address/, 'hotel porto');
+  await searchInField(page, /^Address/, 'hotel porto');
   await expect(page.getByRole('button', { name: /^Hotel Porto Centro/ })).toContainText([
     'Portugal',
     'Porto Alegre',
@@ -38,13 +43,17 @@ test('the near namesake ranks first, and the far one warns', async ({ page, acco
   await expect(page.getByRole('alert')).toContainText(/from Porto\. Is it the right place/);
 });
 
-test('an address typed offline gets its pin later', async ({ page, context, account, openApp }) => {
-  const trip = await account.createTrip();
-  await openApp(`/trips/${trip.id}`);
+test('an address typed offline gets its pin later', async ({
+  page,
+  context,
+  account,
+  openNewTrip,
+}) => {
+  await openNewTrip();
   await openSegmentEditor(page, 'Car rental');
   await context.setOffline(true);
 
-  await searchField(page, /^Pick-up address/, 'rua castilho 40');
+  await searchInField(page, /^Pick-up address/, 'rua castilho 40');
   await chooseOption(page, /^Use “/);
   await page.getByRole('button', { name: 'Save car rental' }).click();
   await context.setOffline(false);

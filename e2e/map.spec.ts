@@ -1,26 +1,14 @@
-import type { Page } from '@playwright/test';
-
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { IN_LISBON, openHotel } from './support/map';
 
 const HOTEL_NAME = 'Casa do Miradouro';
 const HOTEL_ADDRESS = 'Rua de São Tomé 52, 1100-563 Lisboa, Portugal';
 const DURATION_HEADING = { name: /^\d+ min$/ };
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Opens a hotel that follows a flight from Frankfurt to Lisbon. */
-async function openHotel({ account, openApp }, overrides = {}): Promise<void> {
-  const trip = await account.createTrip();
-  await account.createFlight(trip.id);
-  const hotel = await account.createSegment(trip.id, overrides);
-  await openApp(`/segments/${hotel.id}`);
-}
-
 test.describe('in Lisbon', () => {
   test.use({
-    geolocation: { latitude: 38.7369, longitude: -9.1427 },
+    geolocation: IN_LISBON,
     permissions: ['geolocation'],
   });
 

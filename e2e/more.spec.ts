@@ -1,13 +1,9 @@
 import { SIGN_IN_CODE } from './support/Account';
+import { openMoreRow } from './support/controls';
 import { getDateFromToday, setBrowserClockToNoon } from './support/dates';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { requestSignInCode } from './support/signIn';
-
-async function openMoreRow(page, name) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name }).click();
-}
 
 test('acceptance 6: a trip that ended yesterday is in Past Trips and not in Trips', async ({
   page,

@@ -18,9 +18,8 @@ test('acceptance 7: Check in opens the link of the flight in the browser', async
   expect((await navigation).isNavigationRequest()).toBe(true);
 });
 
-test('a suggested sight opens on the map', async ({ page, account, openApp }) => {
-  const trip = await account.createTrip();
-  await openApp(`/trips/${trip.id}`);
+test('a suggested sight opens on the map', async ({ page, openNewTrip }) => {
+  await openNewTrip();
 
   await page.getByRole('button', { name: /Castelo de São Jorge/ }).click();
 
@@ -30,9 +29,7 @@ test('a suggested sight opens on the map', async ({ page, account, openApp }) =>
 });
 
 test('a suggested ride opens Taxi Booking with both stops', async ({ page, account, openApp }) => {
-  const trip = await account.createTrip();
-  await account.createFlight(trip.id);
-  await account.createSegment(trip.id);
+  const { trip } = await account.createItinerary();
   await openApp(`/trips/${trip.id}`);
 
   await page.getByRole('button', { name: /Taxi to Casa do Miradouro/ }).click();

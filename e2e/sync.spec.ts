@@ -1,21 +1,19 @@
 import { DAY_MS } from '../src/domain/time';
 import { SIGN_IN_CODE } from './support/Account';
-import { addFlight } from './support/alerts';
+import { chooseOption } from './support/controls';
 import { setBrowserClockToNoon } from './support/dates';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { chooseOption } from './support/segmentEditor';
+import { addFlight } from './support/flightEditor';
+import { disconnectServer } from './support/network';
 import { requestSignInCode } from './support/signIn';
 import { renameTrip } from './support/tripEditor';
 
-const findVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).last();
-const disconnectServer = (page) => page.route(`${API_URL}/**`, (route) => route.abort());
+const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).last();
 
-/** Opens a new trip on Trip Detail. */
-async function openTrip({ page, account, openApp }) {
-  const trip = await account.createTrip();
-  await openApp(`/trips/${trip.id}`);
-  await expect(page.getByRole('button', { name: 'Edit trip' })).toBeVisible();
+/** Opens a new trip, and returns the means to read and edit it as another device would. */
+async function openSharedTrip({ account, openNewTrip }) {
+  const trip = await openNewTrip();
   const readTitle = async () => (await account.call('GET', `/trips/${trip.id}`)).title;
   const saveFromOtherDevice = (title) =>
     account.call('PUT', `/trips/${trip.id}`, {
@@ -26,21 +24,22 @@ async function openTrip({ page, account, openApp }) {
   return { trip, readTitle, saveFromOtherDevice };
 }
 
-test("another device's edit appears with no refresh", async ({ page, account, openApp }) => {
-  const { saveFromOtherDevice } = await openTrip({ page, account, openApp });
+test("another device's edit appears with no refresh", async ({ page, account, openNewTrip }) => {
+  const { saveFromOtherDevice } = await openSharedTrip({ account, openNewTrip });
 
   await saveFromOtherDevice('From the tablet');
 
-  await expect(findVisibleText(page, 'From the tablet')).toBeVisible();
+  await expect(getVisibleText(page, 'From the tablet')).toBeVisible();
 });
 
 test('an edit survives a cold start without the server, and is sent when it is back', async ({
   page,
   account,
   openApp,
+  openNewTrip,
 }) => {
   await setBrowserClockToNoon(page);
-  const { readTitle } = await openTrip({ page, account, openApp });
+  const { readTitle } = await openSharedTrip({ account, openNewTrip });
   await disconnectServer(page);
   await renameTrip(page, 'Renamed offline');
 
@@ -58,9 +57,9 @@ test('an edit that lost a conflict can be reopened and saved', async ({
   page,
   context,
   account,
-  openApp,
+  openNewTrip,
 }) => {
-  const { readTitle, saveFromOtherDevice } = await openTrip({ page, account, openApp });
+  const { readTitle, saveFromOtherDevice } = await openSharedTrip({ account, openNewTrip });
   await context.setOffline(true);
   await renameTrip(page, 'My title');
   await saveFromOtherDevice('From the tablet');
@@ -77,9 +76,9 @@ test('an edit of a trip that was deleted elsewhere can be saved as a new trip', 
   page,
   context,
   account,
-  openApp,
+  openNewTrip,
 }) => {
-  const { trip } = await openTrip({ page, account, openApp });
+  const { trip } = await openSharedTrip({ account, openNewTrip });
   await context.setOffline(true);
   await renameTrip(page, 'My title');
   await page.getByRole('button', { name: 'Back' }).click();
@@ -99,9 +98,10 @@ test('a flight whose trip was deleted elsewhere can be saved to another trip', a
   page,
   account,
   openApp,
+  openNewTrip,
 }) => {
   const otherTrip = await account.createTrip({ title: 'Porto weekend' });
-  const { trip } = await openTrip({ page, account, openApp });
+  const { trip } = await openSharedTrip({ account, openNewTrip });
   await page.route(`${API_URL}/segments`, (route) => route.abort());
   await addFlight(page, '8123');
   await account.call('DELETE', `/trips/${trip.id}`);
@@ -121,10 +121,10 @@ test('a device whose clock is a day fast loses to a later edit', async ({
   page,
   context,
   account,
-  openApp,
+  openNewTrip,
 }) => {
   await page.clock.setFixedTime(Date.now() + DAY_MS);
-  const { readTitle, saveFromOtherDevice } = await openTrip({ page, account, openApp });
+  const { readTitle, saveFromOtherDevice } = await openSharedTrip({ account, openNewTrip });
   await context.setOffline(true);
   await renameTrip(page, 'Earlier');
   await saveFromOtherDevice('Later');
@@ -139,9 +139,9 @@ test('an edit waits through a revoked session until the user signs in again', as
   page,
   context,
   account,
-  openApp,
+  openNewTrip,
 }) => {
-  const { readTitle } = await openTrip({ page, account, openApp });
+  const { readTitle } = await openSharedTrip({ account, openNewTrip });
   await context.setOffline(true);
   await renameTrip(page, 'Renamed offline');
   await account.call('POST', '/auth/sign-out');

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getTimestamp } from './support/dates';
 import { expect, test } from './support/fixtures';
+import { renameTrip } from './support/tripEditor';
 
 /** A calendar opens on this month, one before the trip that `fillLisbonTrip` enters. */
 const APRIL_2027 = '2027-04-15T12:00:00Z';
@@ -130,15 +131,12 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     test('saving a trip three times does not move its dates', async ({
       page,
       account,
-      openApp,
+      openNewTrip,
     }) => {
-      const trip = await account.createTrip();
-      await openApp(`/trips/${trip.id}`);
+      const trip = await openNewTrip();
 
       for (const title of ['First save', 'Second save', 'Third save']) {
-        await page.getByRole('button', { name: 'Edit trip' }).click();
-        await page.getByRole('textbox', { name: 'Title' }).fill(title);
-        await page.getByRole('button', { name: 'Save trip' }).click();
+        await renameTrip(page, title);
       }
 
       await expect

@@ -1,6 +1,7 @@
 import { createTrackedFlight, listPushes } from '../support/alerts';
+import { chooseOption, searchInField } from '../support/controls';
 import { test as baseTest, expect } from '../support/fixtures';
-import { chooseOption, openSegmentEditor, searchField } from '../support/segmentEditor';
+import { openSegmentEditor } from '../support/segmentEditor';
 import { renameTrip } from '../support/tripEditor';
 import { APP_API_URL, runDeployment } from './deployment';
 
@@ -16,7 +17,7 @@ test.use({ previewSettings: { apiUrl: APP_API_URL } });
 
 async function addCarRental(page, address: string): Promise<void> {
   await openSegmentEditor(page, 'Car rental');
-  await searchField(page, /^Pick-up address/, address);
+  await searchInField(page, /^Pick-up address/, address);
   await chooseOption(page, /^Use “/);
   await page.getByRole('button', { name: 'Save car rental' }).click();
   await expect(page.getByRole('button', { name: 'Save car rental' })).toBeHidden();
@@ -28,17 +29,12 @@ function reportFlightChange(account, flight, event: object): Promise<void> {
 }
 
 async function listRentalAddresses(account): Promise<string[]> {
-  const { items } = await account.call('GET', '/segments');
-  return items.flatMap(({ type, address }) => (type === 'car' ? [address] : [])).sort();
+  const segments = await account.listSegments();
+  return segments.flatMap(({ type, address }) => (type === 'car' ? [address] : [])).sort();
 }
 
 async function listPushTexts(page): Promise<string[]> {
   return (await listPushes(page)).map(({ body }) => body);
-}
-
-async function listCancellationMail(account) {
-  const { items } = await account.call('GET', `/dev/mail?to=${account.email}`);
-  return items.filter(({ subject }) => /cancel/i.test(subject));
 }
 
 async function openTripWithFlight({ page, account, openApp }) {
@@ -83,7 +79,7 @@ for (const name of ['api', 'worker', 'redis', 'postgresql']) {
     await expect.poll(() => listRentalAddresses(account)).toEqual(['Rua 1', 'Rua 2', 'Rua 3']);
     await expect(page.getByText(/Waiting to sync|^Offline/)).toHaveCount(0);
     // Only beat's periodic scan sends this e-mail.
-    await expect.poll(() => listCancellationMail(account)).toHaveLength(1);
+    await expect.poll(() => account.listCancellationEmails()).toHaveLength(1);
     await expect
       .poll(() => listPushTexts(page))
       .toEqual(['Gate changed to C1 (was B12)', 'Gate changed to C2 (was C1)', 'Flight cancelled']);

@@ -1,15 +1,11 @@
-import { addFlight, createTrackedFlight, expectGate } from '../support/alerts';
+import { createTrackedFlight, expectGate } from '../support/alerts';
+import { openMoreRow, pressButton } from '../support/controls';
 import { getTimestamp } from '../support/dates';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { addFlight } from '../support/flightEditor';
+import { disconnectServer } from '../support/network';
 import { renameTrip } from '../support/tripEditor';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
-
-async function openSettings(page) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await pressButton(page, 'Notification settings');
-}
 
 test('the banner and the inbox', async ({ page, account, openApp, capture }) => {
   const flight = await createTrackedFlight(account);
@@ -60,7 +56,7 @@ test('notification settings that are loading, then fail', async ({ page, openApp
   const heldRoutes = [];
   await page.route(`${API_URL}/notification-settings`, (route) => heldRoutes.push(route));
   await openApp();
-  await openSettings(page);
+  await openMoreRow(page, 'Notification settings');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('notification-settings-loading');
 
@@ -72,16 +68,15 @@ test('notification settings that are loading, then fail', async ({ page, openApp
 test.describe('before permission is granted', () => {
   test.use({ previewSettings: { notificationPermission: 'undetermined' } });
 
-  test('the prompt, then "Alerts off"', async ({ page, account, openApp, capture }) => {
-    const trip = await account.createTrip();
-    await openApp(`/trips/${trip.id}`);
+  test('the prompt, then "Alerts off"', async ({ page, openNewTrip, capture }) => {
+    await openNewTrip();
     await addFlight(page, '573');
     await expect(page.getByRole('button', { name: 'Not now' })).toBeInViewport();
     await capture('alert-permission');
 
     await pressButton(page, 'Not now');
     await pressButton(page, 'Back');
-    await openSettings(page);
+    await openMoreRow(page, 'Notification settings');
     await expect(page.getByRole('switch', { name: 'Cancellations' })).toBeVisible();
     await capture('notification-settings-alerts-off', { isFullHeight: true });
   });
@@ -92,8 +87,7 @@ test('a pending edit, then its conflict', async ({ page, account, openApp, captu
   const trip = await account.call('GET', `/trips/${tripId}`);
   await openApp(`/trips/${tripId}`);
   await expect(page.getByRole('button', { name: 'Edit trip' })).toBeVisible();
-  // Going offline would also stop the preview from loading its own images.
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await disconnectServer(page);
   await renameTrip(page, 'Lisbon with friends');
   await pressButton(page, 'Back');
   await capture('edit-pending');

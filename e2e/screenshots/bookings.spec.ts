@@ -2,7 +2,6 @@ import type { Route } from '@playwright/test';
 
 import {
   APPROVED_CARD,
-  createLisbonTrip,
   DECLINED_CARD,
   dropPaymentResponse,
   expireOfferAtPayment,
@@ -13,19 +12,10 @@ import {
 } from '../support/booking';
 import { getDateFromToday } from '../support/dates';
 import { expect, test } from '../support/fixtures';
-
-const headers = { 'Access-Control-Allow-Origin': '*' };
-
-/** Returns a route handler that merges `changes` into the JSON of the real response. */
-function overrideResponse(changes: object) {
-  return async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), ...changes } });
-  };
-}
+import { overrideResponse, respondWithError } from '../support/network';
 
 test('booking a flight', async ({ page, account, openApp, capture }) => {
-  await createLisbonTrip(account);
+  await account.createItinerary();
   await openApp('/book');
   await searchPrefilledFlights(page);
   await expect(getOfferCards(page).first()).toBeVisible();
@@ -57,7 +47,7 @@ test('booking a flight', async ({ page, account, openApp, capture }) => {
 });
 
 test('booking a hotel', async ({ page, account, openApp, capture }) => {
-  await createLisbonTrip(account);
+  await account.createItinerary();
   await expireOfferAtPayment(page, account);
   await openApp('/book');
   await page.getByRole('radio', { name: 'Hotels' }).click();
@@ -79,7 +69,7 @@ test('booking a hotel', async ({ page, account, openApp, capture }) => {
 });
 
 test('booking a taxi', async ({ page, account, openApp, capture }) => {
-  const { hotel } = await createLisbonTrip(account);
+  const { hotel } = await account.createItinerary();
   await openApp(`/segments/${hotel.id}`);
   await page.getByRole('button', { name: 'Book taxi' }).click();
   await expect(getOfferCards(page).first()).toBeVisible();
@@ -105,7 +95,7 @@ test('booking a taxi', async ({ page, account, openApp, capture }) => {
 });
 
 test('the booking list', async ({ page, context, account, openApp, capture }) => {
-  const { trip } = await createLisbonTrip(account);
+  const { trip } = await account.createItinerary();
   await openApp('/more');
   await page.getByRole('button', { name: /^Bookings/ }).click();
   await expect(page.getByText('No bookings yet')).toBeVisible();
@@ -166,7 +156,7 @@ test('the booking list', async ({ page, context, account, openApp, capture }) =>
 });
 
 test('the booking list before the first sync', async ({ page, openApp, capture }) => {
-  const failure = { status: 500, headers, json: { code: 'internal_error', message: '' } };
+  const failSync = respondWithError(500, 'internal_error');
   const heldSyncs: Route[] = [];
   await page.route('**/sync*', (route) => void heldSyncs.push(route));
   await openApp('/more');
@@ -174,8 +164,8 @@ test('the booking list before the first sync', async ({ page, openApp, capture }
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('bookings-loading');
 
-  await page.route('**/sync*', (route) => route.fulfill(failure));
-  await Promise.all(heldSyncs.map((route) => route.fulfill(failure)));
+  await page.route('**/sync*', failSync);
+  await Promise.all(heldSyncs.map(failSync));
   await expect(page.getByText("We couldn't load your bookings.")).toBeVisible();
   await capture('bookings-error');
 
@@ -187,10 +177,8 @@ test('the booking list before the first sync', async ({ page, openApp, capture }
 });
 
 test('a duplicate booking', async ({ page, account, openApp, capture }) => {
-  await createLisbonTrip(account);
-  await page.route('**/bookings', (route) =>
-    route.fulfill({ status: 409, headers, json: { code: 'duplicate_booking', message: '' } }),
-  );
+  await account.createItinerary();
+  await page.route('**/bookings', respondWithError(409, 'duplicate_booking'));
   await openApp('/book');
   await searchPrefilledFlights(page);
   await payForFirstOffer(page, APPROVED_CARD);
@@ -199,7 +187,7 @@ test('a duplicate booking', async ({ page, account, openApp, capture }) => {
 });
 
 test('searches without results', async ({ page, context, account, openApp, capture }) => {
-  await createLisbonTrip(account);
+  await account.createItinerary();
   const searches = [];
   await page.route('**/offers/flights*', (route) => void searches.push(route));
   await openApp('/book');
@@ -207,11 +195,7 @@ test('searches without results', async ({ page, context, account, openApp, captu
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('book-loading');
 
-  await searches[0].fulfill({
-    status: 503,
-    headers,
-    json: { code: 'offers_unavailable', message: '' },
-  });
+  await respondWithError(503, 'offers_unavailable')(searches[0]);
   await expect(page.getByText("We couldn't load offers")).toBeVisible();
   await capture('book-error');
 
@@ -237,7 +221,7 @@ test('forms without a trip', async ({ page, openApp, capture }) => {
 });
 
 test('checkout without a payment gateway', async ({ page, account, openApp, capture }) => {
-  await createLisbonTrip(account);
+  await account.createItinerary();
   await page.route('**/capabilities', overrideResponse({ paymentTokenizationUrl: null }));
   await openApp('/book');
   await searchPrefilledFlights(page);
@@ -251,7 +235,7 @@ test.describe('in German on a narrow phone', () => {
 
   test('booking', async ({ page, account, openApp, capture }) => {
     const firstOffer = page.getByRole('button', { name: /\d\s€/ }).first();
-    await createLisbonTrip(account);
+    await account.createItinerary();
     await openApp('/book');
     await page.getByRole('radio', { name: 'Hin und zurück' }).click();
     await expect(page.getByRole('button', { name: /^Nach, LIS/ })).toBeVisible();

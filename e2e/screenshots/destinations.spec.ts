@@ -1,9 +1,7 @@
 import { expect, test } from '../support/fixtures';
 
 test('weather and suggestions', async ({ page, account, openApp, capture }) => {
-  const trip = await account.createTrip();
-  await account.createFlight(trip.id);
-  await account.createSegment(trip.id);
+  const { trip } = await account.createItinerary();
   await openApp(`/trips/${trip.id}`);
   await expect(page.getByText('Taxi to Casa do Miradouro')).toBeAttached();
   await capture('destination', { isFullHeight: true });

@@ -1,11 +1,10 @@
 import { getTimestamp } from '../support/dates';
 import { expect, test } from '../support/fixtures';
-import { openNewFlightEditor } from '../support/flightEditor';
+import { openSegmentEditor } from '../support/segmentEditor';
 
-test('new flight', async ({ page, account, openApp, capture }) => {
-  const trip = await account.createTrip();
-  await openApp(`/trips/${trip.id}`);
-  await openNewFlightEditor(page);
+test('new flight', async ({ page, openNewTrip, capture }) => {
+  await openNewTrip();
+  await openSegmentEditor(page, /^Flight/);
   const airlineField = page.getByRole('textbox', { name: 'Airline' });
   await expect(airlineField).toBeVisible();
   await capture('flight-editor-empty');

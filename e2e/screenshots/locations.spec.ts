@@ -1,17 +1,19 @@
+import { chooseOption, searchInField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { chooseOption, dragPinMap, openSegmentEditor, searchField } from '../support/segmentEditor';
+import { dragPinMap } from '../support/map';
+import { overrideResponse } from '../support/network';
+import { openSegmentEditor } from '../support/segmentEditor';
 
 const FULL_HEIGHT = { isFullHeight: true };
 
-test('the hotel editor', async ({ page, account, openApp, capture }) => {
-  const trip = await account.createTrip();
-  await openApp(`/trips/${trip.id}`);
+test('the hotel editor', async ({ page, openNewTrip, capture }) => {
+  await openNewTrip();
   await openSegmentEditor(page, 'Hotel');
   await page.getByRole('button', { name: 'Save hotel' }).click();
   await expect(page.getByText('Enter a name')).toBeVisible();
   await capture('hotel-editor-errors');
 
-  await searchField(page, /^Address/, 'casa do mira');
+  await searchInField(page, /^Address/, 'casa do mira');
   await chooseOption(page, /^Casa do Miradouro/);
   await capture('hotel-editor', FULL_HEIGHT);
 
@@ -23,16 +25,15 @@ test('the hotel editor', async ({ page, account, openApp, capture }) => {
   await expect(page.getByText('Set by you')).toBeVisible();
   await capture('hotel-editor-manual-pin');
 
-  await searchField(page, /^Address/, 'hotel porto');
+  await searchInField(page, /^Address/, 'hotel porto');
   await chooseOption(page, /Porto Alegre/);
   await capture('hotel-editor-far-from-trip');
 });
 
-test('the address search', async ({ page, context, account, openApp, capture }) => {
-  const trip = await account.createTrip();
-  await openApp(`/trips/${trip.id}`);
+test('the address search', async ({ page, context, openNewTrip, capture }) => {
+  await openNewTrip();
   await openSegmentEditor(page, 'Hotel');
-  await searchField(page, /^Address/, '');
+  await searchInField(page, /^Address/, '');
   await capture('address-search-idle');
 
   const searchBox = page.getByRole('searchbox');
@@ -68,15 +69,11 @@ test('the address search', async ({ page, context, account, openApp, capture }) 
   await capture('hotel-editor-without-pin');
 });
 
-test('the address search without a geocoder', async ({ page, account, openApp, capture }) => {
-  await page.route('**/capabilities', async (request) => {
-    const response = await request.fetch();
-    await request.fulfill({ response, json: { ...(await response.json()), hasGeocoder: false } });
-  });
-  const trip = await account.createTrip();
-  await openApp(`/trips/${trip.id}`);
+test('the address search without a geocoder', async ({ page, openNewTrip, capture }) => {
+  await page.route('**/capabilities', overrideResponse({ hasGeocoder: false }));
+  await openNewTrip();
   await openSegmentEditor(page, 'Hotel');
-  await searchField(page, /^Address/, 'Beco do Azul 3');
+  await searchInField(page, /^Address/, 'Beco do Azul 3');
   await expect(page.getByText(/^Only airports and cities/)).toBeVisible();
   await capture('address-search-without-geocoder');
 
@@ -87,21 +84,19 @@ test('the address search without a geocoder', async ({ page, account, openApp, c
 });
 
 test('the car and taxi editors', async ({ page, account, openApp, capture }) => {
-  const trip = await account.createTrip();
-  await account.createFlight(trip.id);
-  await account.createSegment(trip.id);
+  const { trip } = await account.createItinerary();
   await openApp(`/trips/${trip.id}`);
   await openSegmentEditor(page, 'Car rental');
-  await searchField(page, /^Pick-up address/, 'castilho');
+  await searchInField(page, /^Pick-up address/, 'castilho');
   await chooseOption(page, /^Castilho Car Hire/);
   await page.getByRole('switch').click();
-  await searchField(page, /^Return address/, 'atocha car');
+  await searchInField(page, /^Return address/, 'atocha car');
   await chooseOption(page, /^Atocha Car Hire/);
   await capture('car-editor', FULL_HEIGHT);
 
   await page.getByRole('button', { name: 'Save car rental' }).click();
   await openSegmentEditor(page, 'Taxi');
-  await searchField(page, /^Pick-up address/, '');
+  await searchInField(page, /^Pick-up address/, '');
   await capture('address-search-saved');
 
   await chooseOption(page, /^Lisbon Airport/);
@@ -114,7 +109,7 @@ test('the airport and city searches', async ({ page, context, account, openApp, 
   const { trip } = await account.loadDemoData();
   await openApp(`/trips/${trip.id}`);
   await openSegmentEditor(page, 'Flight');
-  await searchField(page, /^From/, 'lon');
+  await searchInField(page, /^From/, 'lon');
   await expect(page.getByText('LHR')).toBeVisible();
   await capture('airport-search');
 
@@ -126,7 +121,7 @@ test('the airport and city searches', async ({ page, context, account, openApp, 
   await context.setOffline(false);
   await openApp();
   await page.getByRole('button', { name: 'Create trip' }).click();
-  await searchField(page, /^Destination/, 'porto');
+  await searchInField(page, /^Destination/, 'porto');
   await expect(page.getByText('Porto Alegre')).toBeVisible();
   await capture('city-search');
 });

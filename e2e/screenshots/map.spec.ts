@@ -1,22 +1,10 @@
-import type { Page } from '@playwright/test';
-
+import { getButton } from '../support/controls';
 import { getTimestamp } from '../support/dates';
 import { expect, test } from '../support/fixtures';
+import { IN_LISBON, openHotel } from '../support/map';
 
-const IN_LISBON = { latitude: 38.7369, longitude: -9.1427 };
 const IN_BERLIN = { latitude: 52.52, longitude: 13.405 };
 const UNPINNED = { lat: null, lng: null, address: 'Beco das Andorinhas Perdidas 7, Lisboa' };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function openHotel({ account, openApp }, overrides = {}): Promise<void> {
-  const trip = await account.createTrip();
-  await account.createFlight(trip.id);
-  const hotel = await account.createSegment(trip.id, overrides);
-  await openApp(`/segments/${hotel.id}`);
-}
 
 test.describe('in Lisbon', () => {
   test.use({ geolocation: IN_LISBON, permissions: ['geolocation'] });

@@ -1,8 +1,7 @@
-import { API_URL } from '../support/environment';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { disconnectServer } from '../support/network';
 import { renameTrip } from '../support/tripEditor';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 test.describe('with alerts off', () => {
   test.use({ previewSettings: { notificationPermission: 'denied' } });
@@ -19,11 +18,9 @@ test.describe('with alerts off', () => {
   });
 });
 
-test('signing out with an unsynced edit', async ({ page, account, openApp, capture }) => {
-  const trip = await account.createTrip();
-  await openApp(`/trips/${trip.id}`);
-  await expect(page.getByRole('button', { name: 'Edit trip' })).toBeVisible();
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+test('signing out with an unsynced edit', async ({ page, openNewTrip, capture }) => {
+  await openNewTrip();
+  await disconnectServer(page);
   await renameTrip(page, 'Lisbon with friends');
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'More' }).click();

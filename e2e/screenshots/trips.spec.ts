@@ -1,6 +1,7 @@
 import { HOUR_MS, toZonedTimestamp } from '../../src/domain/time';
 import { getDateFromToday, getTimestamp } from '../support/dates';
 import { expect, test } from '../support/fixtures';
+import { respondWithError } from '../support/network';
 
 const FULL_HEIGHT = { isFullHeight: true };
 
@@ -42,10 +43,7 @@ test('trips without data', async ({ page, openApp, capture }) => {
   await expect(page.getByText("You're offline")).toBeVisible();
   await capture('trips-offline-without-cache');
 
-  const headers = { 'Access-Control-Allow-Origin': '*' };
-  await page.route('**/sync*', (route) =>
-    route.fulfill({ status: 500, headers, json: { code: 'internal_error', message: '' } }),
-  );
+  await page.route('**/sync*', respondWithError(500, 'internal_error'));
   await page.reload();
   await expect(page.getByText("We couldn't load your trips")).toBeVisible();
   await capture('trips-error');

@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { expect, type APIRequestContext } from '@playwright/test';
 
-import type { Segment, Trip } from '../../src/domain/models';
+import type { Booking, Segment, Trip } from '../../src/domain/models';
 import { getDateFromToday, getTimestamp } from './dates';
 import { API_URL } from './environment';
 
@@ -89,6 +89,14 @@ export class Account {
     });
   }
 
+  /** The default trip with its flight and hotel. */
+  async createItinerary(hotelOverrides = {}) {
+    const trip = await this.createTrip();
+    const flight = await this.createFlight(trip.id);
+    const hotel = await this.createSegment(trip.id, hotelOverrides);
+    return { trip, flight, hotel };
+  }
+
   /** Loads the demo itinerary, and returns the current Lisbon trip with its segments in order. */
   async loadDemoData(): Promise<{ trip: Trip; segments: Segment[] }> {
     await this.call('POST', `/dev/demo-data?flightNumber=${createFlightNumber()}`);
@@ -97,6 +105,26 @@ export class Account {
     const segments = await this.call('GET', `/segments?tripId=${trip.id}`);
     segments.items.sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
     return { trip, segments: segments.items };
+  }
+
+  async listSegments(): Promise<Segment[]> {
+    return (await this.call('GET', '/segments')).items;
+  }
+
+  async listBookings(): Promise<Booking[]> {
+    return (await this.call('GET', '/bookings')).items;
+  }
+
+  async listCancellationEmails(): Promise<{ subject: string }[]> {
+    const { items } = await this.call('GET', `/dev/mail?to=${this.email}`);
+    return items.filter(({ subject }) => /cancel/i.test(subject));
+  }
+
+  /** Waits until the app has saved the account's only segment, and returns it. */
+  async waitForSegment(): Promise<Segment> {
+    await expect.poll(() => this.listSegments()).toHaveLength(1);
+    const [segment] = await this.listSegments();
+    return segment;
   }
 
   /** Changes what the feed reports, and returns once the worker has polled it. */

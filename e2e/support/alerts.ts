@@ -2,7 +2,6 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Segment } from '../../src/domain/models';
 import type { Account } from './Account';
-import { chooseAirport, chooseTime, openNewFlightEditor } from './flightEditor';
 
 /** The alerts that a phone would have displayed, as recorded by dev/fakePush.ts. */
 export function listPushes(page: Page) {
@@ -19,16 +18,4 @@ export async function createTrackedFlight(account: Account, flight = {}): Promis
 
 export async function expectGate(page: Page, gate: string): Promise<void> {
   await expect(page.getByLabel(new RegExp(`^Gate ${gate}`))).toBeVisible();
-}
-
-/** Adds a TAP flight from FRA to LIS through the editor, starting on Trip Detail. */
-export async function addFlight(page: Page, flightNumber: string): Promise<void> {
-  await openNewFlightEditor(page);
-  await page.getByRole('textbox', { name: 'Airline' }).fill('TP');
-  await page.getByRole('textbox', { name: 'Number' }).fill(flightNumber);
-  await chooseAirport(page, 'From', 'FRA');
-  await chooseAirport(page, 'To', 'LIS');
-  await chooseTime(page, 'Frankfurt', '13:35');
-  await chooseTime(page, 'Lisbon', '15:50');
-  await page.getByRole('button', { name: 'Save flight' }).click();
 }

@@ -8,7 +8,7 @@ import { listTextOverflows } from './listTextOverflows';
 
 const SCREENSHOT_DIRECTORY = 'output/screenshots';
 const MAX_HEIGHT = 2400;
-const VARIANT_TIMEOUT = 10_000;
+const VARIANT_TIMEOUT_MS = 10_000;
 
 export interface CaptureOptions {
   /** Grows the viewport until the screen's scrolling content fits. */
@@ -69,7 +69,7 @@ async function applyTextSettings(page: Page, language: string | null, fontScale:
 async function captureVariants(page: Page, name: string, options: CaptureOptions): Promise<void> {
   const viewport = page.viewportSize();
   for (const variant of SCREENSHOT_VARIANTS) {
-    test.setTimeout(test.info().timeout + VARIANT_TIMEOUT);
+    test.setTimeout(test.info().timeout + VARIANT_TIMEOUT_MS);
     const [language, width, textPercent = '100'] = variant.split('-');
     await applyTextSettings(page, language, Number(textPercent) / 100);
     await resizeViewport(page, { ...viewport, width: Number(width) }, options);

@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import type { PreviewSettings } from '../../dev/previewSettings';
+import type { Trip } from '../../src/domain/models';
 import { getDeviceKey } from '../../src/services/storage';
 import { Account } from './Account';
 import { captureScreenshot, type CaptureOptions } from './captureScreenshot';
@@ -19,6 +20,8 @@ interface Fixtures {
   account: Account;
   /** Opens the app at `path`, signed in as `account`. Use `page.goto` to start as a guest. */
   openApp: (path?: string) => Promise<void>;
+  /** Creates the default trip and opens the app on its Trip Detail. */
+  openNewTrip: () => Promise<Trip>;
   capture: (name: string, options?: CaptureOptions) => Promise<void>;
 }
 
@@ -61,6 +64,15 @@ export const test = baseTest.extend<Fixtures>({
       Object.assign(localStorage, entries);
     }, session);
     await provide(async (path = '/') => void (await page.goto(path)));
+  },
+
+  openNewTrip: async ({ page, account, openApp }, provide) => {
+    await provide(async () => {
+      const trip = await account.createTrip();
+      await openApp(`/trips/${trip.id}`);
+      await expect(page.getByRole('button', { name: 'Edit trip' })).toBeVisible();
+      return trip;
+    });
   },
 
   capture: async ({ page }, provide) => {

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
-export async function openNewFlightEditor(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Add item' }).first().click();
-  await page.getByRole('button', { name: /^Flight/ }).click();
-}
+import { searchInField } from './controls';
+import { openSegmentEditor } from './segmentEditor';
 
 export async function chooseAirport(page: Page, label: 'From' | 'To', iata: string): Promise<void> {
-  await page.getByRole('button', { name: new RegExp(`^${label}(,|$)`) }).click();
-  await page.getByRole('searchbox').fill(iata);
+  await searchInField(page, new RegExp(`^${label}(,|$)`), iata);
   await page
     .getByRole('dialog')
     .getByRole('button', { name: new RegExp(iata) })
@@ -21,4 +18,16 @@ export async function chooseTime(page: Page, city: string, time: string): Promis
   await page.getByRole('textbox', { name: 'Hour' }).fill(hour);
   await page.getByRole('textbox', { name: 'Minute' }).fill(minute);
   await page.getByRole('button', { name: 'Done' }).click();
+}
+
+/** Adds a TAP flight from FRA to LIS through the editor, starting on Trip Detail. */
+export async function addFlight(page: Page, flightNumber: string): Promise<void> {
+  await openSegmentEditor(page, /^Flight/);
+  await page.getByRole('textbox', { name: 'Airline' }).fill('TP');
+  await page.getByRole('textbox', { name: 'Number' }).fill(flightNumber);
+  await chooseAirport(page, 'From', 'FRA');
+  await chooseAirport(page, 'To', 'LIS');
+  await chooseTime(page, 'Frankfurt', '13:35');
+  await chooseTime(page, 'Lisbon', '15:50');
+  await page.getByRole('button', { name: 'Save flight' }).click();
 }
