@@ -20,7 +20,6 @@ export type Capabilities = Schemas['Capabilities'];
 export type SegmentType = Segment['type'];
 export type FlightStatus = FlightInfo['status'];
 export type SeatPreference = FlightInfo['seatPref'];
-export type NotificationKind = Notification['kind'];
 export type FlightSegment = Segment & { flight: FlightInfo };
 
 /** The fields of a flight that only the server writes, from the status feed. */

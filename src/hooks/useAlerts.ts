@@ -13,7 +13,7 @@ export function useAlertState<Value>(selectValue: (state: AlertState) => Value):
   return useStore(useAppRuntime().alerts.store, selectValue);
 }
 
-/** Returns a function that words a notification in the user's language. */
+/** Returns a function that describes a notification in the user's language. */
 export function useAlertText(): (notification: Notification) => AlertText {
   const { t } = useTranslation();
   return useCallback((notification) => describeNotification(t, notification), [t]);

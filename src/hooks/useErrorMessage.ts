@@ -26,7 +26,7 @@ function getErrorCode(error: unknown): string {
   return error.status >= 500 && !isKnownCode(error.code) ? 'internal_error' : error.code;
 }
 
-/** Returns a function that words any error for the user, by its code in errors.json. */
+/** Returns a function that translates any error by its code in errors.json. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   return useCallback((error) => translateErrorCode(t, getErrorCode(error)), [t]);

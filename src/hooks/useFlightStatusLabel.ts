@@ -14,7 +14,7 @@ interface FlightStatusLabel {
   isStale: boolean;
 }
 
-/** Words the flight's status. While it may be out of date, `label` says when it was observed. */
+/** Translates the flight's status. If it is stale or offline, `label` has the observation time. */
 export function useFlightStatusLabel(segment: FlightSegment): FlightStatusLabel | null {
   const { t } = useTranslation();
   const { formatDate, formatDuration, formatTime } = useFormat();

@@ -31,7 +31,7 @@ export function useSegmentDeletion(segment: Segment): () => Promise<void> {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    // Leaving first keeps the "deleted" state off the screen; a failure leaves the segment in place.
+    // Leaving first keeps the "deleted" state off the screen; a failure keeps the segment.
     navigation.goBack();
     try {
       await deleteSegment(segment.id);

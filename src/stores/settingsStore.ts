@@ -35,7 +35,7 @@ export interface SettingsState extends Settings {
   updateSettings(changes: Partial<Settings>): void;
   rememberCheckinUrl(carrierCode: string, checkinUrl: string): void;
   rememberAirport(airport: Airport): void;
-  /** Forgets the settings that say something about the user's travel. */
+  /** Resets the settings that are derived from the user's trips. */
   clearPersonalSettings(): void;
   loadSettings(): Promise<void>;
 }

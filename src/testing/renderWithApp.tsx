@@ -13,7 +13,7 @@ import { FakeMapView } from './FakeMapView';
 
 export interface RenderOptions extends TestRuntimeOptions {
   platform?: Partial<PlatformServices>;
-  /** Renders on this device in place of a new one. */
+  /** Renders on this device instead of a new one. */
   device?: TestDevice;
 }
 

@@ -21,7 +21,7 @@ export function isAboutCurrentFlight(notification: Notification, segment: Segmen
   );
 }
 
-/** Whether `notification` still deserves an alert, as opposed to only a row in the inbox. */
+/** Whether `notification` should still be displayed as an alert, and not only in the inbox. */
 export function isAlertRelevant(
   notification: Notification,
   segment: Segment | undefined,

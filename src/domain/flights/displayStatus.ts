@@ -15,7 +15,7 @@ const DISPLAY_STATUSES: Record<FlightStatus, DisplayStatus> = {
 
 /**
  * Returns the status to show. A flight that was never observed is `scheduled`, not `onTime`.
- * Returns null once the expected times have overtaken what is known.
+ * Returns null if the flight phase at `now` is later than the last reported status.
  */
 export function getDisplayStatus(segment: FlightSegment, now: number): DisplayStatus | null {
   const status =

@@ -78,7 +78,7 @@ export function findPreviousLocation(
   return distanceMeters <= MAX_DISTANCE_METERS ? previous : null;
 }
 
-/** Returns the trip's closest hotel in the area of `position`: the base for an outing. */
+/** Returns the trip's closest hotel in the local area of `position`, or null. */
 export function findNearestHotel(
   tripSegments: readonly Segment[],
   position: Coordinates,

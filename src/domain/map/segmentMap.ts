@@ -43,7 +43,7 @@ export function createSegmentLines(segment: Segment): MapLine[] {
   ];
 }
 
-export function createLocationViewport({ coordinates, segment }: PinnedLocation): Viewport {
+function createLocationViewport({ coordinates, segment }: PinnedLocation): Viewport {
   return { points: [coordinates], maxZoom: segment.flight ? ZOOM.airport : ZOOM.street };
 }
 

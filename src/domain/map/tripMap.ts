@@ -14,7 +14,7 @@ import {
   type SegmentLocation,
 } from './segmentLocations';
 
-/** A place that is shown with a trip without being one of its segments. */
+/** A location that is shown with a trip without being one of its segments. */
 export interface MapSuggestion extends Coordinates {
   title: string;
 }
@@ -25,7 +25,7 @@ export interface LocationGroup {
   position: Coordinates;
   /** In chronological order. */
   locations: PinnedLocation[];
-  /** The location whose type and name stand for the group. */
+  /** The location that supplies the marker's icon and label. */
   primary: PinnedLocation;
 }
 

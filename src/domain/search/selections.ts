@@ -30,7 +30,7 @@ export function createTypedAddress(address: string): AddressSelection {
 
 /**
  * Converts a search result. An area gives no coordinates, and `query` stays the address if it
- * says more than the area's name.
+ * has a word that is not in the area's name.
  */
 export function selectAddress(result: Address, query: string): AddressSelection {
   const { name, address, lat, lng, timeZone } = result;

@@ -36,7 +36,7 @@ export function isEditInTrip(edit: Edit, tripId: string): boolean {
 
 /**
  * Returns the `updatedAt` of an edit made at `now`. It is later than every version in
- * `replacedRecords`, so that a slow clock cannot lose to what the user saw and changed.
+ * `replacedRecords`, so that a slow device clock cannot cause a conflict with those versions.
  */
 export function getEditTimestamp(now: number, replacedRecords: { updatedAt: string }[]): string {
   const earliestTimes = replacedRecords.map(({ updatedAt }) => toEpochMs(updatedAt) + 1);

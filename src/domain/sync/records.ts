@@ -39,7 +39,7 @@ function omitRecords<Value>(
   return Object.fromEntries(Object.entries(records).filter(([, record]) => !isOmitted(record)));
 }
 
-/** A trip takes its segments with it, and a segment its notifications. Bookings remain. */
+/** Deletion cascades from trips to segments to notifications. Bookings remain. */
 function deleteRecords(
   records: Records,
   deletedTripIds: string[],

@@ -98,7 +98,7 @@ function advanceCheckOut(
     : checkOut;
 }
 
-/** Returns the segments' events in the order that the traveller meets them. */
+/** Returns the segments' events sorted by `expectedMs`. */
 export function listTimelineEvents(segments: readonly Segment[]): TimelineEvent[] {
   const events = segments.flatMap(createSegmentEvents).sort(compareEvents);
   const flights = events.filter(({ segment }) => isOperatingFlight(segment));

@@ -53,7 +53,7 @@ export function buildTimeline(segments: readonly Segment[]): TimelineRow[] {
       rows.push({ type: 'day', key: `day:${key}`, firstDate: date, lastDate: date });
     }
 
-    // A transfer introduces its taxi or car, even on the next day; a layover follows its flight.
+    // A transfer precedes its taxi or car, even on the next day; a layover follows its flight.
     const incomingConnection = connections[index - 1];
     const outgoingConnection = connections[index];
     if (incomingConnection?.kind === 'transfer') {

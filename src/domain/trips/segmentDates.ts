@@ -34,8 +34,8 @@ function suggestStartDate(
 }
 
 /**
- * Returns the dates that a new segment's editor offers: from where the saved `segments`, in order
- * of start instant, leave off. A stay or rental lasts until the next flight or the trip's end.
+ * Returns the dates that a new segment's editor offers: the first that `segments`, sorted by start
+ * instant, do not cover. A stay or rental lasts until the next flight or the trip's end.
  */
 export function suggestSegmentDates(
   type: SegmentType,

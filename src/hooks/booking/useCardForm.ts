@@ -31,7 +31,7 @@ function createCardSchema(t: TFunction) {
     .transform(toCardDetails);
 }
 
-/** The card lives in this form's memory only, and goes with the screen. */
+/** The card details are held only in the form's state, which is released on unmount. */
 export function useCardForm(): CardForm {
   const { t } = useTranslation();
   return useForm<CardInput, unknown, CardDetails>({

@@ -5,7 +5,7 @@ import { countLocalDaysBetween, getLocalDate } from '../../domain/time';
 import { joinDetails } from '../../i18n/format/joinDetails';
 import { useFormat } from '../useFormat';
 
-/** Words what an offer or a booking is for: "Frankfurt to Lisbon", "Mon 10 May, 13:35 · 1 passenger". */
+/** Describes an offer or booking: "Frankfurt to Lisbon", "Mon 10 May, 13:35 · 1 passenger". */
 export function useOfferText(details: OfferDetails): { title: string; subtitle: string } {
   const { t } = useTranslation();
   const { formatDate, formatTime, formatDateRange } = useFormat();

@@ -13,7 +13,7 @@ import { useItineraryActions } from '../useItinerary';
 
 const POLL_INTERVAL_MS = 2000;
 
-/** The API answers with these only if the key has no booking. Any other error proves nothing. */
+/** The API answers with these only if the key has no booking. After any other, one may exist. */
 const NO_BOOKING_ERROR_CODES = [
   'booking_unavailable',
   'duplicate_booking',
@@ -92,7 +92,7 @@ export function usePayment(): {
   }
 
   const mutation = useMutation({
-    // The variables hold the card, so the cache must not keep them after the screen has gone.
+    // The variables hold the card, so the cache must not keep them after unmount.
     gcTime: 0,
     mutationFn: async (order: PaymentOrder) => {
       const body = unansweredInput ?? (await prepareInput(order));

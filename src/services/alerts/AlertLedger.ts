@@ -5,7 +5,7 @@ import { attemptWrite, getUserKey, readValue, writeValues, type KeyValueStorage 
 const LEDGER_FORMAT = z.object({
   /** Whether the notifications that predate this device's first sync are in `handledAtByKey`. */
   hasBaseline: z.boolean(),
-  /** When each alert was displayed or passed over, in epoch milliseconds. */
+  /** When each alert was displayed or skipped, in epoch milliseconds. */
   handledAtByKey: z.record(z.string(), z.number()),
   /** The check-in reminders that the system was asked to display. */
   remindersByKey: z.record(

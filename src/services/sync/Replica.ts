@@ -141,7 +141,7 @@ export class Replica {
     }));
   }
 
-  /** The server has this state too, so full storage costs a later download and no data. */
+  /** The server has this state too, so a failed write only causes a later download. */
   private async persistState(): Promise<void> {
     const isCacheSaved = await attemptWrite(this.cache.save(this.serverRecords, this.checkpoint));
     const isQueueSaved = await attemptWrite(this.queue.save(this.edits));

@@ -36,7 +36,7 @@ export class SyncEngine {
     const pushError = await captureApiError(pushEdits(api, replica));
     if (replica.isClosed) return { pushError, pullError: null };
     replica.store.setState({ isQueueStalled: pushError !== null });
-    // An edit that keeps failing must not hold back a gate change, so the pull runs regardless.
+    // An edit that keeps failing must not delay incoming changes, so the pull runs regardless.
     const pullError = await captureApiError(pullChanges(api, replica));
     if (pullError && !replica.isClosed) replica.store.setState({ syncError: pullError });
     return { pushError, pullError };
