@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { DriverAddressCard } from '../components/map/DriverAddressCard';
 import { getEndpointLabel } from '../components/map/endpointLabel';
-import { RemovedItemState } from '../components/map/RemovedItemState';
+import { MissingRecordScreen } from '../components/sync/MissingRecordScreen';
 import {
   BackButton,
   Button,
@@ -40,7 +40,7 @@ export function DriverAddressScreen({
   const segment = useSegment(route.params.segmentId);
   const trip = useTrip(segment?.tripId);
   const [chosenEndpoint, setChosenEndpoint] = useState(route.params.endpoint);
-  if (!segment || !trip) return <RemovedItemState />;
+  if (!segment || !trip) return <MissingRecordScreen recordType="segment" />;
 
   // A taxi's driver is already at the pick-up.
   const defaultEndpoint = segment.type === 'taxi' ? 'end' : getActiveEndpoint(segment, now);

@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FlightEditorForm } from '../components/flightEditor/FlightEditorForm';
-import { MissingSegmentScreen } from '../components/segmentEditor/MissingSegmentScreen';
-import { MissingTripScreen } from '../components/trips/MissingTripScreen';
+import { MissingRecordScreen } from '../components/sync/MissingRecordScreen';
 import { BackButton, ScreenHeader } from '../components/ui';
 import { isFlightSegment } from '../domain/models';
 import { useSegment, useTrip } from '../hooks/useItinerary';
@@ -23,8 +22,9 @@ export function FlightEditorScreen({ route }: ScreenProps<'FlightEditor'>): Reac
   });
   const flightSegment = segment && isFlightSegment(segment) ? segment : undefined;
 
-  if (!trip) return <MissingTripScreen />;
-  if (segmentId && !flightSegment) return <MissingSegmentScreen />;
+  if (!trip) return <MissingRecordScreen recordType="trip" action="backToTrips" />;
+  if (segmentId && !flightSegment)
+    return <MissingRecordScreen recordType="segment" action="close" />;
 
   const header = (
     <ScreenHeader

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AddressField } from '../components/search/AddressField';
 import { PinPicker } from '../components/search/PinPicker';
-import { MissingSegmentScreen } from '../components/segmentEditor/MissingSegmentScreen';
+import { MissingRecordScreen } from '../components/sync/MissingRecordScreen';
 import {
   BackButton,
   Screen,
@@ -25,7 +25,8 @@ import type { ScreenProps } from '../navigation/params';
 export function PinEditorScreen({ route }: ScreenProps<'PinEditor'>): ReactNode {
   const segment = useSegment(route.params.segmentId);
   const trip = useTrip(segment?.tripId);
-  if (!segment || !trip || !isGroundSegment(segment)) return <MissingSegmentScreen />;
+  if (!segment || !trip || !isGroundSegment(segment))
+    return <MissingRecordScreen recordType="segment" action="close" />;
   return <PinEditor segment={segment} trip={trip} endpoint={route.params.endpoint} />;
 }
 

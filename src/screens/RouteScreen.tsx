@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RemovedItemState } from '../components/map/RemovedItemState';
 import { RoutePlanner } from '../components/route/RoutePlanner';
+import { MissingRecordScreen } from '../components/sync/MissingRecordScreen';
 import { EmptyState, ScreenHeader, ScrollScreen } from '../components/ui';
 import { isDestinationPinned } from '../domain/map/routePlanning';
 import { useOpenInMaps } from '../hooks/useOpenInMaps';
@@ -14,7 +14,7 @@ export function RouteScreen({ route, navigation }: ScreenProps<'Route'>): ReactN
   const { openDirections } = useOpenInMaps();
   const { tripId } = route.params;
   const { destination, switchEndpoint } = useRouteDestination(tripId, route.params);
-  if (!destination) return <RemovedItemState />;
+  if (!destination) return <MissingRecordScreen recordType="segment" />;
 
   if (isDestinationPinned(destination)) {
     // A start that was chosen for one end of a segment does not suit the other.

@@ -8,14 +8,13 @@ import { SEGMENT_MAP_HEIGHT, SegmentMap } from '../components/map/SegmentMap';
 import { FlightDetails } from '../components/segmentDetail/FlightDetails';
 import { GroundSegmentDetails } from '../components/segmentDetail/GroundSegmentDetails';
 import { SegmentHeading } from '../components/segmentDetail/SegmentHeading';
+import { MissingRecordScreen } from '../components/sync/MissingRecordScreen';
 import { OfflineBanner } from '../components/sync/OfflineBanner';
 import {
   Button,
-  EmptyState,
   HeroHeader,
   IconButton,
   Screen,
-  ScreenHeader,
   useContentStyle,
   useHeroScroll,
 } from '../components/ui';
@@ -77,23 +76,10 @@ function SegmentDetail({ segment }: { segment: Segment }): ReactNode {
   );
 }
 
-export function SegmentDetailScreen({
-  route,
-  navigation,
-}: ScreenProps<'SegmentDetail'>): ReactNode {
-  const { t } = useTranslation();
+export function SegmentDetailScreen({ route }: ScreenProps<'SegmentDetail'>): ReactNode {
   const segment = useSegment(route.params.segmentId);
-  if (segment) return <SegmentDetail segment={segment} />;
-  return (
-    <Screen header={<ScreenHeader />}>
-      <EmptyState
-        artwork="noResults"
-        title={t('map.removed.title')}
-        message={t('map.removed.message')}
-        action={{ label: t('trips.detail.backToTrips'), onPress: () => navigation.popToTop() }}
-      />
-    </Screen>
-  );
+  if (!segment) return <MissingRecordScreen recordType="segment" action="backToTrips" />;
+  return <SegmentDetail segment={segment} />;
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingSegmentScreen } from '../components/segmentEditor/MissingSegmentScreen';
 import { SegmentFields } from '../components/segmentEditor/SegmentFields';
-import { MissingTripScreen } from '../components/trips/MissingTripScreen';
+import { MissingRecordScreen } from '../components/sync/MissingRecordScreen';
 import {
   BackButton,
   Button,
@@ -31,8 +30,9 @@ export function SegmentEditorScreen({ route }: ScreenProps<'SegmentEditor'>): Re
   const [trip] = useState(storedTrip);
   const [savedSegment] = useState(rejectedSegment ?? storedSegment);
 
-  if (!trip) return <MissingTripScreen />;
-  if (segmentId && !savedSegment) return <MissingSegmentScreen />;
+  if (!trip) return <MissingRecordScreen recordType="trip" action="backToTrips" />;
+  if (segmentId && !savedSegment)
+    return <MissingRecordScreen recordType="segment" action="close" />;
   return <SegmentEditor type={type} trip={trip} savedSegment={savedSegment} />;
 }
 

@@ -4,11 +4,11 @@ import { FlatList, View } from 'react-native';
 
 import { SuggestionCarousel } from '../components/destinations/SuggestionCarousel';
 import { WeatherStrip } from '../components/destinations/WeatherStrip';
+import { MissingRecordScreen } from '../components/sync/MissingRecordScreen';
 import { OfflineBanner } from '../components/sync/OfflineBanner';
 import { RejectedEditList } from '../components/sync/RejectedEditList';
 import { TimelineRowView } from '../components/timeline/TimelineRowView';
 import { AddItemButton } from '../components/trips/AddItemButton';
-import { MissingTripScreen } from '../components/trips/MissingTripScreen';
 import { TripCoverHeader, useCoverHeaderHeight } from '../components/trips/TripCoverHeader';
 import { EmptyState, HeroHeader, IconButton, Screen, useHeroScroll } from '../components/ui';
 import { buildTimeline } from '../domain/timeline/timeline';
@@ -27,7 +27,7 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
   const segments = useTripSegments(tripId);
   const rows = useMemo(() => buildTimeline(segments), [segments]);
   const { isSolid, scrollProps } = useHeroScroll(useCoverHeaderHeight());
-  if (!trip) return <MissingTripScreen />;
+  if (!trip) return <MissingRecordScreen recordType="trip" action="backToTrips" />;
 
   const isPast = getTripBucket(trip, today) === 'past';
   const actions = (

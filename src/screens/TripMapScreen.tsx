@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RemovedItemState } from '../components/map/RemovedItemState';
+import { MissingRecordScreen } from '../components/sync/MissingRecordScreen';
 import { TripMap } from '../components/tripMap/TripMap';
 import { EmptyState, Screen, ScreenHeader } from '../components/ui';
 import { useTrip, useTripSegments } from '../hooks/useItinerary';
@@ -12,7 +12,7 @@ export function TripMapScreen({ route, navigation }: ScreenProps<'TripMap'>): Re
   const { tripId, suggestion } = route.params;
   const trip = useTrip(tripId);
   const segments = useTripSegments(tripId);
-  if (!trip) return <RemovedItemState />;
+  if (!trip) return <MissingRecordScreen recordType="trip" />;
 
   if (segments.length === 0 && !suggestion) {
     return (
