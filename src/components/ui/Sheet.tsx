@@ -4,13 +4,12 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, durations, spacing } from '../../theme';
+import { SheetModal } from './SheetModal';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -36,10 +35,7 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNod
   return <View style={[style, styles.background]} />;
 }
 
-/**
- * A bottom sheet as tall as its content. It renders inside a native Modal, which keeps the React
- * context of its parent, confines the screen reader and receives Android's back button.
- */
+/** A bottom sheet as tall as its content. */
 export function Sheet({
   isVisible,
   title,
@@ -51,54 +47,48 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const requestClose = () => {
     if (isDismissible) onClose();
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      visible={isVisible}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+    <SheetModal
+      isVisible={isVisible}
+      label={title}
+      animationType="fade"
       onRequestClose={requestClose}
     >
-      <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-          <View onAccessibilityEscape={requestClose} style={styles.fill}>
-            <Pressable
-              role="button"
-              aria-label={t('common.dismiss')}
-              onPress={requestClose}
-              style={styles.dismissArea}
-            />
-            <BottomSheet
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              topInset={top + spacing.xl}
-              animationConfigs={{ duration: durations.medium }}
-              enablePanDownToClose={isDismissible}
-              enableContentPanningGesture={!hasDraggableContent}
-              handleComponent={SheetHandle}
-              backgroundComponent={SheetBackground}
-              onClose={onClose}
-            >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View style={[styles.content, { paddingBottom: bottom + spacing.lg }]}>
-                  <Text role="heading" variant="heading">
-                    {title}
-                  </Text>
-                  {children}
-                </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
-          </View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View onAccessibilityEscape={requestClose} style={styles.fill}>
+          <Pressable
+            role="button"
+            aria-label={t('common.dismiss')}
+            onPress={requestClose}
+            style={styles.dismissArea}
+          />
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            topInset={top + spacing.xl}
+            animationConfigs={{ duration: durations.medium }}
+            enablePanDownToClose={isDismissible}
+            enableContentPanningGesture={!hasDraggableContent}
+            handleComponent={SheetHandle}
+            backgroundComponent={SheetBackground}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: bottom + spacing.lg }]}>
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </SheetModal>
   );
 }
 
