@@ -25,17 +25,16 @@ import {
 import { useSegment, useTrip } from '../hooks/useItinerary';
 import { useNow } from '../hooks/useNow';
 import { useOpenInMaps } from '../hooks/useOpenInMaps';
+import { useOpenSegmentEditor } from '../hooks/useOpenSegmentEditor';
 import type { ScreenProps } from '../navigation/params';
 import { createStyles } from '../theme';
 
-export function DriverAddressScreen({
-  route,
-  navigation,
-}: ScreenProps<'DriverAddress'>): ReactNode {
+export function DriverAddressScreen({ route }: ScreenProps<'DriverAddress'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const copyText = useCopyText();
   const { openLocation } = useOpenInMaps();
+  const openSegmentEditor = useOpenSegmentEditor();
   const now = useNow();
   const segment = useSegment(route.params.segmentId);
   const trip = useTrip(segment?.tripId);
@@ -51,12 +50,8 @@ export function DriverAddressScreen({
     value: option.endpoint,
     label: getEndpointLabel(t, option),
   }));
-
-  function openEditor(): void {
-    if (!segment || segment.type === 'flight') return;
-    const { tripId, type, id } = segment;
-    navigation.navigate('SegmentEditor', { tripId, type, segmentId: id });
-  }
+  const openEditor = () =>
+    openSegmentEditor(segment.type, { tripId: segment.tripId, segmentId: segment.id });
 
   return (
     <ScrollScreen

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -21,6 +20,7 @@ import {
 import { isFlightSegment, type Segment } from '../domain/models';
 import { useIsBookingCancelled } from '../hooks/booking/useIsBookingCancelled';
 import { useSegment } from '../hooks/useItinerary';
+import { useOpenSegmentEditor } from '../hooks/useOpenSegmentEditor';
 import { useSegmentDeletion } from '../hooks/useSegmentDeletion';
 import { useSegmentTitle } from '../hooks/useSegmentTitle';
 import type { ScreenProps } from '../navigation/params';
@@ -30,24 +30,20 @@ function SegmentDetail({ segment }: { segment: Segment }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const contentStyle = useContentStyle();
-  const navigation = useNavigation();
+  const openSegmentEditor = useOpenSegmentEditor();
   const title = useSegmentTitle(segment);
   const isBookingCancelled = useIsBookingCancelled(segment);
   const confirmDeletion = useSegmentDeletion(segment);
   const { isSolid, scrollProps } = useHeroScroll(SEGMENT_MAP_HEIGHT);
-
-  function openEditor(): void {
-    const { type, tripId, id: segmentId } = segment;
-    if (type === 'flight') navigation.navigate('FlightEditor', { tripId, segmentId });
-    else navigation.navigate('SegmentEditor', { tripId, segmentId, type });
-  }
 
   const editButton = (
     <IconButton
       variant="floating"
       icon="create-outline"
       label={t('common.edit')}
-      onPress={openEditor}
+      onPress={() =>
+        openSegmentEditor(segment.type, { tripId: segment.tripId, segmentId: segment.id })
+      }
     />
   );
 

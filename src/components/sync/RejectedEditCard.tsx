@@ -8,6 +8,7 @@ import type { RejectedEdit } from '../../domain/sync/edits';
 import { findDroppedSegments } from '../../domain/sync/rejections';
 import { translateErrorCode } from '../../hooks/useErrorMessage';
 import { useItinerary, useItineraryActions } from '../../hooks/useItinerary';
+import { useOpenSegmentEditor } from '../../hooks/useOpenSegmentEditor';
 import { createStyles } from '../../theme';
 import { Button, Card, IconTile, Text, useConfirm } from '../ui';
 import { TripChoiceSheet } from './TripChoiceSheet';
@@ -23,6 +24,7 @@ function describeRejection(t: TFunction, { operation, rejection }: RejectedEdit)
 /** Returns the function that opens `edit` in its editor, a segment in the trip `tripId` if given. */
 function useOpenEditor(edit: RejectedEdit): (tripId?: string) => void {
   const navigation = useNavigation();
+  const openSegmentEditor = useOpenSegmentEditor();
   const { id: rejectedEditId, record } = edit;
   const existingId = useItinerary(
     ({ records }) => (records.trips[record.id] ?? records.segments[record.id])?.id,
@@ -31,11 +33,8 @@ function useOpenEditor(edit: RejectedEdit): (tripId?: string) => void {
     return () => navigation.navigate('TripEditor', { tripId: existingId, rejectedEditId });
   }
   const { type } = edit.record;
-  return (tripId = edit.record.tripId) => {
-    const params = { tripId, segmentId: existingId, rejectedEditId };
-    if (type === 'flight') navigation.navigate('FlightEditor', params);
-    else navigation.navigate('SegmentEditor', { ...params, type });
-  };
+  return (tripId = edit.record.tripId) =>
+    openSegmentEditor(type, { tripId, segmentId: existingId, rejectedEditId });
 }
 
 export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactNode {

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { SegmentType } from '../../domain/models';
+import { useOpenSegmentEditor } from '../../hooks/useOpenSegmentEditor';
 import { SegmentTypeIcon } from '../segments/SegmentTypeIcon';
 import { Button, ListRow, ScreenFooter, Sheet } from '../ui';
 
@@ -17,13 +17,12 @@ interface AddItemButtonProps {
 /** The "Add item" button and its picker, which opens the editor of the chosen type. */
 export function AddItemButton({ tripId, isInitiallyOpen = false }: AddItemButtonProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openSegmentEditor = useOpenSegmentEditor();
   const [isPickerVisible, setIsPickerVisible] = useState(isInitiallyOpen);
 
   const openEditor = (type: SegmentType) => {
     setIsPickerVisible(false);
-    if (type === 'flight') navigation.navigate('FlightEditor', { tripId });
-    else navigation.navigate('SegmentEditor', { tripId, type });
+    openSegmentEditor(type, { tripId });
   };
 
   return (
