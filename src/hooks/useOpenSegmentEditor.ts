@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { SegmentType } from '../domain/models';
 
-interface SegmentEditorParams {
+export interface SegmentEditorParams {
   tripId: string;
   segmentId?: string;
   rejectedEditId?: string;

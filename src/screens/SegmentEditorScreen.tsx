@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentFields } from '../components/segmentEditor/SegmentFields';
@@ -15,20 +15,14 @@ import {
 } from '../components/ui';
 import type { Segment, Trip } from '../domain/models';
 import type { GroundSegmentType } from '../domain/segmentEditor/segmentValues';
-import { useSegment, useTrip } from '../hooks/useItinerary';
-import { useRejectedSegment } from '../hooks/useRejectedDraft';
+import { useInitialEditorRecords } from '../hooks/useInitialEditorRecords';
 import { useSegmentForm } from '../hooks/useSegmentForm';
 import type { ScreenProps } from '../navigation/params';
 
 /** The editor of a hotel, a car rental or a taxi. */
 export function SegmentEditorScreen({ route }: ScreenProps<'SegmentEditor'>): ReactNode {
-  const { tripId, type, segmentId, rejectedEditId } = route.params;
-  const storedTrip = useTrip(tripId);
-  const storedSegment = useSegment(segmentId);
-  const rejectedSegment = useRejectedSegment(rejectedEditId);
-  // Read once, so that a sync that changes or deletes the records cannot discard what was typed.
-  const [trip] = useState(storedTrip);
-  const [savedSegment] = useState(rejectedSegment ?? storedSegment);
+  const { type, segmentId } = route.params;
+  const { trip, segment: savedSegment } = useInitialEditorRecords(route.params);
 
   if (!trip) return <MissingRecordScreen recordType="trip" action="backToTrips" />;
   if (segmentId && !savedSegment)

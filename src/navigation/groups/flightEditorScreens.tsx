@@ -1,8 +1,9 @@
+import type { SegmentEditorParams } from '../../hooks/useOpenSegmentEditor';
 import { FlightEditorScreen } from '../../screens/FlightEditorScreen';
 import { Stack } from '../stack';
 
 export type FlightEditorParamList = {
-  FlightEditor: { tripId: string; segmentId?: string; rejectedEditId?: string };
+  FlightEditor: SegmentEditorParams;
 };
 
 export const flightEditorScreens = (

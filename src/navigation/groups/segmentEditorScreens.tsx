@@ -1,16 +1,12 @@
 import type { Endpoint } from '../../domain/map/segmentLocations';
 import type { GroundSegmentType } from '../../domain/segmentEditor/segmentValues';
+import type { SegmentEditorParams } from '../../hooks/useOpenSegmentEditor';
 import { PinEditorScreen } from '../../screens/PinEditorScreen';
 import { SegmentEditorScreen } from '../../screens/SegmentEditorScreen';
 import { Stack } from '../stack';
 
 export type SegmentEditorParamList = {
-  SegmentEditor: {
-    tripId: string;
-    type: GroundSegmentType;
-    segmentId?: string;
-    rejectedEditId?: string;
-  };
+  SegmentEditor: SegmentEditorParams & { type: GroundSegmentType };
   PinEditor: { segmentId: string; endpoint: Endpoint };
 };
 
