@@ -18,7 +18,7 @@ import {
 import { findDriverPhrase } from '../domain/map/driverPhrases';
 import { formatCoordinates } from '../domain/map/geometry';
 import {
-  getActiveEndpoint,
+  getDriverEndpoint,
   getSegmentLocation,
   listSegmentLocations,
 } from '../domain/map/segmentLocations';
@@ -41,9 +41,7 @@ export function DriverAddressScreen({ route }: ScreenProps<'DriverAddress'>): Re
   const [chosenEndpoint, setChosenEndpoint] = useState(route.params.endpoint);
   if (!segment || !trip) return <MissingRecordScreen recordType="segment" />;
 
-  // A taxi's driver is already at the pick-up.
-  const defaultEndpoint = segment.type === 'taxi' ? 'end' : getActiveEndpoint(segment, now);
-  const location = getSegmentLocation(segment, chosenEndpoint ?? defaultEndpoint);
+  const location = getSegmentLocation(segment, chosenEndpoint ?? getDriverEndpoint(segment, now));
   const { coordinates, endpoint, name } = location;
   const address = location.address ?? (coordinates && formatCoordinates(coordinates));
   const endpointOptions = listSegmentLocations(segment).map((option) => ({

@@ -5,6 +5,7 @@ import { RoutePlanner } from '../components/route/RoutePlanner';
 import { MissingRecordScreen } from '../components/sync/MissingRecordScreen';
 import { EmptyState, ScreenHeader, ScrollScreen } from '../components/ui';
 import { isDestinationPinned } from '../domain/map/routePlanning';
+import { needsManualPin } from '../domain/map/segmentLocations';
 import { useOpenInMaps } from '../hooks/useOpenInMaps';
 import { useRouteDestination } from '../hooks/useRouteDestination';
 import type { ScreenProps } from '../navigation/params';
@@ -30,7 +31,7 @@ export function RouteScreen({ route, navigation }: ScreenProps<'Route'>): ReactN
 
   const { name, address, location } = destination;
   const setLocationAction =
-    location && !location.segment.flight
+    location && needsManualPin(location)
       ? {
           label: t('map.setLocation'),
           onPress: () =>

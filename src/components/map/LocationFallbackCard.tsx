@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { SegmentLocation } from '../../domain/map/segmentLocations';
+import { needsManualPin, type SegmentLocation } from '../../domain/map/segmentLocations';
 import type { MapFailure } from '../../hooks/useMapStatus';
 import { useOpenInMaps } from '../../hooks/useOpenInMaps';
 import { createStyles } from '../../theme';
@@ -23,7 +23,7 @@ export function LocationFallbackCard({ location, failure }: LocationFallbackCard
   const { openLocation } = useOpenInMaps();
   const { segment, endpoint, name, address, coordinates } = location;
   const target = coordinates ?? address;
-  const canSetLocation = coordinates === null && !segment.flight;
+  const canSetLocation = needsManualPin(location);
 
   return (
     <Card style={styles.card}>

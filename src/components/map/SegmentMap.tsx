@@ -9,6 +9,7 @@ import {
   getSegmentLocation,
   isPinned,
   listSegmentLocations,
+  needsManualPin,
 } from '../../domain/map/segmentLocations';
 import {
   createLocationMarker,
@@ -50,7 +51,7 @@ export function SegmentMap({ segment }: { segment: Segment }): ReactNode {
   const lines = useMemo(() => createSegmentLines(segment), [segment]);
   const viewport = useMemo(() => createSegmentViewport(segment, focus), [segment, focus]);
 
-  const unpinnedLocation = locations.find((location) => !isPinned(location));
+  const unpinnedLocation = locations.find(needsManualPin);
   const focusedMarker =
     markers.length === 1 ? markers[0] : locations.find(({ endpoint }) => endpoint === focus);
   const bottom = SHEET_OVERLAP + (locations.length > 1 ? CONTROLS_HEIGHT : 0);
@@ -112,7 +113,7 @@ export function SegmentMap({ segment }: { segment: Segment }): ReactNode {
                 ))}
               </View>
             )}
-            {unpinnedLocation && !segment.flight && (
+            {unpinnedLocation && (
               <View style={styles.chips}>
                 <Chip
                   isFloating

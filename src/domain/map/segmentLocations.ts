@@ -96,3 +96,13 @@ export function getActiveEndpoint(segment: Segment, now: number): Endpoint {
     hasSeparateEnd(segment) || (segment.type === 'car' && segment.endAt !== null);
   return hasSecondVisit && hasStarted(segment, now) ? 'end' : 'start';
 }
+
+/** Returns the endpoint to show to a driver. A taxi's driver is already at the pick-up. */
+export function getDriverEndpoint(segment: Segment, now: number): Endpoint {
+  return segment.type === 'taxi' ? 'end' : getActiveEndpoint(segment, now);
+}
+
+/** A flight's pins are those of its airports, so only other segments take a pin by hand. */
+export function needsManualPin(location: SegmentLocation): boolean {
+  return !isPinned(location) && !location.segment.flight;
+}
