@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_TRAVELLER_COUNT } from '../../domain/booking/offers';
+import { formatCoordinates } from '../../domain/map/geometry';
 import { addDays } from '../../domain/time';
 import { getTripCoordinates } from '../../domain/trips/destination';
 import type { TaxiForm } from '../../hooks/booking/useTaxiForm';
@@ -10,8 +11,6 @@ import { useToday } from '../../hooks/useNow';
 import { usePlatform } from '../../platform/PlatformContext';
 import { AddressField } from '../search/AddressField';
 import { Button, DateField, FormRow, Stepper, TimeField } from '../ui';
-
-const COORDINATE_DIGIT_COUNT = 5;
 
 export interface TaxiFieldErrors {
   dropOff?: string;
@@ -43,9 +42,7 @@ export function TaxiFields({ form, errors }: TaxiFieldsProps): ReactNode {
     setLocationStatus(position.status === 'available' ? 'idle' : 'failed');
     if (position.status !== 'available') return;
     const { coordinates } = position;
-    const address = [coordinates.lat, coordinates.lng]
-      .map((degrees) => degrees.toFixed(COORDINATE_DIGIT_COUNT))
-      .join(', ');
+    const address = formatCoordinates(coordinates);
     updateValues({ pickup: { name: t('map.yourLocation'), address, coordinates, timeZone: null } });
   }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getArrivalAt, getDepartureAt, getFlightPhase } from '../../domain/flights/flightPhase';
-import type { FlightSegment } from '../../domain/models';
+import { getScheduledEndAt, type FlightSegment } from '../../domain/models';
 import { countMinutesBetween } from '../../domain/time';
 import { createFlightEvent } from '../../domain/timeline/events';
 import { useEventCountdown } from '../../hooks/useEventText';
@@ -22,10 +22,10 @@ function useFlightCaption(segment: FlightSegment): string {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormat();
   const phase = useClockSelector((now) => getFlightPhase(segment, now));
-  const { startAt, endAt, flight } = segment;
+  const { startAt, flight } = segment;
   if (phase === 'cancelled') return formatDate(startAt);
   if (phase === 'inAir' || phase === 'landed') {
-    const duration = formatDuration(countMinutesBetween(startAt, endAt ?? startAt));
+    const duration = formatDuration(countMinutesBetween(startAt, getScheduledEndAt(segment)));
     return t('flightEditor.duration', { duration });
   }
   const location = joinDetails(
@@ -42,7 +42,7 @@ export function FlightSummary({ segment }: { segment: FlightSegment }): ReactNod
   const caption = useFlightCaption(segment);
   const hasNewTime =
     countMinutesBetween(segment.startAt, getDepartureAt(segment)) !== 0 ||
-    countMinutesBetween(segment.endAt ?? segment.startAt, getArrivalAt(segment)) !== 0;
+    countMinutesBetween(getScheduledEndAt(segment), getArrivalAt(segment)) !== 0;
   const isCaptionBetweenTimes = !useIsCompactLayout() && !hasNewTime;
   return (
     <View style={styles.summary}>

@@ -7,7 +7,7 @@ import {
   getDepartureAt,
   MIN_REPORTED_DELAY_MINUTES,
 } from '../../domain/flights/flightPhase';
-import type { FlightSegment } from '../../domain/models';
+import { getScheduledEndAt, type FlightSegment } from '../../domain/models';
 import { countMinutesBetween } from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles, type ColorToken, type TextVariant } from '../../theme';
@@ -33,7 +33,7 @@ export function FlightTime({
   const { formatFlightTime } = useFormat();
 
   const isArrival = endpoint === 'arrival';
-  const scheduledAt = isArrival ? (segment.endAt ?? segment.startAt) : segment.startAt;
+  const scheduledAt = isArrival ? getScheduledEndAt(segment) : segment.startAt;
   const expectedAt = isArrival ? getArrivalAt(segment) : getDepartureAt(segment);
   const delayMinutes = countMinutesBetween(scheduledAt, expectedAt);
   const isCancelled = segment.flight.status === 'cancelled';
