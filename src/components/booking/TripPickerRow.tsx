@@ -8,6 +8,7 @@ import { isOutsideTripDates } from '../../domain/trips/tripDates';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../i18n/format/joinDetails';
 import { createStyles } from '../../theme';
+import { TripOptionRow } from '../trips/TripOptionRow';
 import { FieldMessage, Icon, ListRow, Sheet, Text, Touchable } from '../ui';
 
 interface TripPickerRowProps {
@@ -71,15 +72,9 @@ export function TripPickerRow({
       <Sheet isVisible={isOpen} title={label} onClose={() => setIsOpen(false)}>
         <View role="radiogroup" aria-label={label}>
           {trips.map((trip) => (
-            <ListRow
+            <TripOptionRow
               key={trip.id}
-              icon="briefcase"
-              tone="neutral"
-              title={trip.title}
-              subtitle={joinDetails(
-                trip.destinationCity,
-                formatDateRange(trip.startDate, trip.endDate),
-              )}
+              trip={trip}
               isSelected={trip.id === selectedTrip?.id}
               onPress={() => selectTrip(trip.id)}
             />

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listActiveTrips } from '../../domain/trips/activeTrips';
-import { useFormat } from '../../hooks/useFormat';
 import { useTrips } from '../../hooks/useItinerary';
 import { useToday } from '../../hooks/useNow';
-import { joinDetails } from '../../i18n/format/joinDetails';
+import { TripOptionRow } from '../trips/TripOptionRow';
 import { ListRow, Sheet } from '../ui';
 
 interface TripChoiceSheetProps {
@@ -20,7 +19,6 @@ interface TripChoiceSheetProps {
 export function TripChoiceSheet({ isVisible, onSelect, onClose }: TripChoiceSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateRange } = useFormat();
   const trips = listActiveTrips(useTrips(), useToday());
 
   function selectTrip(tripId: string): void {
@@ -36,15 +34,8 @@ export function TripChoiceSheet({ isVisible, onSelect, onClose }: TripChoiceShee
   return (
     <Sheet isVisible={isVisible} title={t('sync.rejected.chooseTrip')} onClose={onClose}>
       <View>
-        {trips.map(({ id, title, destinationCity, startDate, endDate }) => (
-          <ListRow
-            key={id}
-            icon="briefcase"
-            tone="neutral"
-            title={title}
-            subtitle={joinDetails(destinationCity, formatDateRange(startDate, endDate))}
-            onPress={() => selectTrip(id)}
-          />
+        {trips.map((trip) => (
+          <TripOptionRow key={trip.id} trip={trip} onPress={() => selectTrip(trip.id)} />
         ))}
         <ListRow
           icon="add"
