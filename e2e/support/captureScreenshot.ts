@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page, type ViewportSize } from '@playwright/test';
 
 import { SCREENSHOT_VARIANTS } from './environment';

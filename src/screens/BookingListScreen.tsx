@@ -7,17 +7,15 @@ import { OfflineBanner } from '../components/sync/OfflineBanner';
 import {
   EmptyState,
   ErrorState,
+  RowGroupSkeleton,
   Screen,
   ScreenHeader,
-  Skeleton,
   SkeletonGroup,
   useContentStyle,
 } from '../components/ui';
 import { useBookings, useItineraryActions } from '../hooks/useItinerary';
 import { useIsOnline, useItineraryLoadState } from '../hooks/useSyncStatus';
 import type { ScreenProps } from '../navigation/params';
-
-const ROW_HEIGHT = 118;
 
 function BookingListPlaceholder({ onBook }: { onBook: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -26,8 +24,8 @@ function BookingListPlaceholder({ onBook }: { onBook: () => void }): ReactNode {
     case 'loading':
       return (
         <SkeletonGroup>
-          <Skeleton height={ROW_HEIGHT} radius="card" />
-          <Skeleton height={ROW_HEIGHT} radius="card" />
+          <RowGroupSkeleton rowCount={2} />
+          <RowGroupSkeleton rowCount={2} />
         </SkeletonGroup>
       );
     case 'offline':

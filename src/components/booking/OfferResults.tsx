@@ -104,9 +104,10 @@ const useStyles = createStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.xs,
+    gap: spacing.xs,
     marginVertical: -spacing.xs,
   },
-  orders: { flexGrow: 0, maxWidth: '100%' },
-  chips: { gap: spacing.sm },
+  // Chips that don't fit scroll up to the screen's edge.
+  orders: { flexGrow: 0, flexShrink: 1, marginRight: -spacing.gutter },
+  chips: { gap: spacing.sm, paddingRight: spacing.gutter },
 }));

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { MapFailure } from '../../hooks/useMapStatus';
-import { createStyles } from '../../theme';
-import { Icon, Text, type IconName } from '../ui';
+import { createStyles, sizes } from '../../theme';
+import { IconTile, Text, type IconName } from '../ui';
 
 export const MAP_FAILURE_ICONS: Record<MapFailure, IconName> = {
   unavailable: 'map-outline',
@@ -25,7 +25,7 @@ export function MapFailureNotice({ failure, address, style }: MapFailureNoticePr
   const styles = useStyles();
   return (
     <View style={[styles.notice, style]}>
-      <Icon name={MAP_FAILURE_ICONS[failure]} size={28} color="textSecondary" />
+      <IconTile icon={MAP_FAILURE_ICONS[failure]} size={sizes.button} />
       <Text variant="label" color="textSecondary" align="center">
         {t(`map.failure.${failure}`)}
       </Text>

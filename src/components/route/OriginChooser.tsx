@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   createPreviousOrigin,
@@ -10,6 +10,7 @@ import {
 } from '../../domain/map/routePlanning';
 import type { AddressSelection } from '../../domain/search/selections';
 import type { PositionState } from '../../hooks/useCurrentPosition';
+import { spacing } from '../../theme';
 import { AddressSearchModal } from '../search/AddressSearchModal';
 import { SEGMENT_ICONS } from '../segments/SegmentTypeIcon';
 import { Button, Divider, ListRow, Spinner, Text } from '../ui';
@@ -88,7 +89,13 @@ export function OriginChooser({
         />
       )}
       {onCancel && (
-        <Button variant="secondary" size="compact" label={t('common.cancel')} onPress={onCancel} />
+        <Button
+          variant="secondary"
+          size="compact"
+          label={t('common.cancel')}
+          onPress={onCancel}
+          style={styles.cancel}
+        />
       )}
       <AddressSearchModal
         requiresCoordinates
@@ -102,3 +109,5 @@ export function OriginChooser({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ cancel: { marginTop: spacing.sm } });
