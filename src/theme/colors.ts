@@ -12,7 +12,6 @@ const fixedColors = {
   onWelcomeButton: '#2A2318',
   switchThumb: '#FFFFFF',
   userLocation: '#2F7DE1',
-  userLocationHalo: 'rgba(47, 125, 225, 0.2)',
   weatherSun: '#E9A63A',
   weatherCloud: '#B4C3CE',
   weatherRain: '#4F8FB3',

@@ -16,7 +16,14 @@ export const radii = {
   pill: 999,
 };
 
-export const sizes = { touchTarget: 44, button: 52, field: 58, iconTile: 40, tabBar: 66 };
+export const sizes = {
+  touchTarget: 44,
+  button: 52,
+  field: 58,
+  iconTile: 40,
+  header: 60,
+  tabBar: 66,
+};
 
 export const durations = { short: 150, medium: 250 };
 

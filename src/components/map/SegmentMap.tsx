@@ -31,7 +31,6 @@ export const SEGMENT_MAP_HEIGHT = 290;
 
 /** Segment Detail's sheet covers the bottom of the map, and its header floats over the top. */
 const SHEET_OVERLAP = radii.sheet;
-const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 const CONTROLS_HEIGHT = sizes.touchTarget + spacing.md;
 
 /** The map at the top of Segment Detail. */
@@ -56,7 +55,7 @@ export function SegmentMap({ segment }: { segment: Segment }): ReactNode {
     markers.length === 1 ? markers[0] : locations.find(({ endpoint }) => endpoint === focus);
   const bottom = SHEET_OVERLAP + (locations.length > 1 ? CONTROLS_HEIGHT : 0);
   // A pin stands above its position, so a single one needs a lower centre to look centred.
-  const paddingTop = top + (focusedMarker ? HEADER_HEIGHT : 0);
+  const paddingTop = top + (focusedMarker ? sizes.header : 0);
   // An overview reaches up between the header's buttons, which must not cover a pin.
   const paddingSide = focusedMarker ? spacing.sm : sizes.touchTarget;
 
@@ -77,7 +76,7 @@ export function SegmentMap({ segment }: { segment: Segment }): ReactNode {
         selectedMarkerId={focusedMarker?.id}
         lines={lines}
         renderFallback={(failure) => (
-          <View style={[styles.fallback, { paddingTop: top + HEADER_HEIGHT }]}>
+          <View style={[styles.fallback, { paddingTop: top + sizes.header }]}>
             <LocationFallbackCard
               location={getSegmentLocation(segment, activeEndpoint)}
               failure={failure}

@@ -23,7 +23,6 @@ import { LocationCard } from './LocationCard';
 import { MapControls } from './MapControls';
 import { SuggestionMapCard } from './SuggestionMapCard';
 
-const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 const ESTIMATED_CAROUSEL_HEIGHT = 194;
 
 type CardItem = SegmentLocation | { id: typeof SUGGESTION_ID; suggestion: MapSuggestion };
@@ -64,7 +63,7 @@ export function TripMap({ trip, target }: { trip: Trip; target: TripMapTarget })
     );
   }
 
-  const headerBottom = insets.top + HEADER_HEIGHT;
+  const headerBottom = insets.top + sizes.header;
   // The carousel's own bottom padding already clears part of the home indicator.
   const footerOffset = Math.max(0, insets.bottom - spacing.lg);
 

@@ -73,7 +73,7 @@ export function TabHeader({ title, overline, trailing }: TabHeaderProps): ReactN
 
 const useStyles = createStyles(({ spacing, sizes }) => ({
   header: {
-    minHeight: sizes.touchTarget + 2 * spacing.sm,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

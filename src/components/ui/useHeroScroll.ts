@@ -12,7 +12,7 @@ interface HeroScroll {
 /** Tracks whether a hero of `heroHeight` points has scrolled behind the HeroHeader. */
 export function useHeroScroll(heroHeight: number): HeroScroll {
   const [isSolid, setIsSolid] = useState(false);
-  const headerHeight = useSafeAreaInsets().top + sizes.touchTarget + 2 * spacing.sm;
+  const headerHeight = useSafeAreaInsets().top + sizes.header;
   // The bar turns solid early, before the text at the foot of the hero reaches the controls.
   const threshold = Math.max(heroHeight - 2 * headerHeight - spacing.xl, spacing.xl);
   return {
