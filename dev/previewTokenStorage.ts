@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { TokenStorage } from '../src/platform/tokenStorage/TokenStorage';
 
-export const PREVIEW_TOKEN_KEY = 'preview:sessionToken';
+const PREVIEW_TOKEN_KEY = 'preview:sessionToken';
 
 /** A browser has no keychain, so the preview and tests keep the token in AsyncStorage. */
 export const previewTokenStorage: TokenStorage = {

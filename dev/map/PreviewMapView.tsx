@@ -32,15 +32,15 @@ export function PreviewMapView(props: MapViewProps): ReactNode {
 
   const projection = createProjection(worldCamera, size, padding);
   const palette = getMapPalette(colors, isSatellite);
-  const placedMarkers = markers.map((marker) => ({
+  const projectedMarkers = markers.map((marker) => ({
     marker,
     ...projectPoint(projection, marker.position),
   }));
-  const visibleMarkers = placedMarkers.filter(
+  const visibleMarkers = projectedMarkers.filter(
     ({ x, y }) => Math.min(x, y, size.width - x, size.height - y) > -MARKER_OVERSCAN,
   );
   const landPoints = [
-    ...placedMarkers,
+    ...projectedMarkers,
     ...lines.flatMap((line) => (line.kind === 'route' ? projectLine(projection, line.points) : [])),
   ];
 

@@ -42,9 +42,9 @@ function createBlocks(center: ScreenPoint, radius: number) {
 
 /** Returns parallel winding lines, as [across, along] pairs relative to the screen's centre. */
 function createAvenues(across: number, along: number, radius: number): [number, number][][] {
-  const reach = radius + AVENUE.amplitude;
+  const extent = radius + AVENUE.amplitude;
   const samples = listIntegers(-radius / 20, radius / 20).map((index) => index * 20);
-  return listIntegers((across - reach) / AVENUE.spacing, (across + reach) / AVENUE.spacing).map(
+  return listIntegers((across - extent) / AVENUE.spacing, (across + extent) / AVENUE.spacing).map(
     (index) =>
       samples.map((offset) => [
         index * AVENUE.spacing -
@@ -78,7 +78,9 @@ export function StreetLayer({ projection, palette, landPoints }: StreetLayerProp
     ...createAvenues(center.x, center.y, radius),
     ...createAvenues(center.y, center.x, radius).map((line) => line.map(([y, x]) => [x, y])),
   ];
-  const [riverAnchor] = [...landPoints].sort((a, b) => b.x + b.y - a.x - a.y);
+  const [riverAnchor] = [...landPoints].sort(
+    (first, second) => second.x + second.y - first.x - first.y,
+  );
 
   const getBlockColor = (shade: number) => {
     if (shade < 0.06) return palette.park;

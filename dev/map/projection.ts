@@ -36,7 +36,7 @@ export function createProjection(camera: WorldCamera, size: Size, padding: Paddi
 }
 
 /** The world repeats horizontally; returns the copy of `x` that is nearest to `referenceX`. */
-export function findNearestCopy(x: number, referenceX: number): number {
+function findNearestCopy(x: number, referenceX: number): number {
   return x - Math.round(x - referenceX);
 }
 

@@ -4,7 +4,7 @@ import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import type { Schemas } from '../../domain/models';
 import { useTheme } from '../../theme';
 
-export const WEATHER_ICON_SIZE = 32;
+const WEATHER_ICON_SIZE = 32;
 
 const RAY_ANGLES = [0, 45, 90, 135, 180, 225, 270, 315];
 const DROP_POSITIONS = [11, 17, 23];

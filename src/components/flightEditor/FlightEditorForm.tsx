@@ -41,7 +41,7 @@ export function FlightEditorForm({ header, trip, segment }: FlightEditorFormProp
   }
 
   // The form focuses an invalid text field by itself, but a picker cannot take the focus.
-  function revealRouteErrors(fieldErrors: FieldErrors<FlightFormValues>) {
+  function scrollToRouteErrors(fieldErrors: FieldErrors<FlightFormValues>) {
     if (fieldErrors.route) scrollRef.current?.scrollTo({ y: 0 });
   }
 
@@ -57,7 +57,7 @@ export function FlightEditorForm({ header, trip, segment }: FlightEditorFormProp
           <Button
             label={t('flightEditor.save')}
             isLoading={isSubmitting}
-            onPress={() => void form.handleSubmit(saveFlight, revealRouteErrors)()}
+            onPress={() => void form.handleSubmit(saveFlight, scrollToRouteErrors)()}
           />
         </>
       }

@@ -33,7 +33,7 @@ export function ModeSelector({ options, value, onChange }: ModeSelectorProps): R
     return t('route.compactDuration', { hours, minutes: String(minutes).padStart(2, '0') });
   }
 
-  const segments = MODES.map(({ mode, icon }): SegmentedOption<TravelMode> => {
+  const modeOptions = MODES.map(({ mode, icon }): SegmentedOption<TravelMode> => {
     const option = options[mode];
     const name = t(`route.mode.${mode}`);
     if (option.status !== 'ready') {
@@ -57,7 +57,7 @@ export function ModeSelector({ options, value, onChange }: ModeSelectorProps): R
   return (
     <SegmentedControl
       label={t('route.modeLabel')}
-      options={segments}
+      options={modeOptions}
       value={value}
       onChange={onChange}
     />

@@ -38,7 +38,7 @@ export function PinPicker({
   const [isMoving, setIsMoving] = useState(false);
   // The camera also settles after it opens, which must not set the pin.
   const hasGesture = useRef(false);
-  const pinLift = useAnimatedStyle(() => ({
+  const pinOffsetStyle = useAnimatedStyle(() => ({
     transform: [
       { translateY: withTiming(isMoving ? -spacing.md : 0, { duration: durations.short }) },
     ],
@@ -81,7 +81,7 @@ export function PinPicker({
               </Text>
             </View>
             <View style={styles.target} />
-            <Animated.View style={pinLift}>
+            <Animated.View style={pinOffsetStyle}>
               <MapPin icon={icon} />
             </Animated.View>
           </View>

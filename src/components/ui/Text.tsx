@@ -12,7 +12,7 @@ import {
   type TextVariant,
 } from '../../theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorToken;
   weight?: FontWeight;

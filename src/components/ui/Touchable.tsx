@@ -9,7 +9,7 @@ import {
 
 export const DISABLED_OPACITY = 0.45;
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
   isDisabled?: boolean;
   /** Ignores presses without dimming the control. */
   isBusy?: boolean;

@@ -40,7 +40,7 @@ export { Skeleton, SkeletonGroup } from './Skeleton';
 export { Spinner } from './Spinner';
 export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
-export { Text, type TextProps } from './Text';
+export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
 export { TimeField } from './TimeField';
 export { useToast } from './ToastProvider';
