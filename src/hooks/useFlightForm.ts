@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDiscardGuard, useSuccessFeedback } from '../components/ui';
 import {
-  createFlightFormValues,
   createFlightFormSchema,
+  createFlightFormValues,
   getReusableCheckinUrl,
   toFlightFormValues,
   type FlightFormOutput,

@@ -1,6 +1,6 @@
 import { isOperatingFlight } from '../flights/flightPhase';
 import type { FlightSegment, Segment, Trip } from '../models';
-import { countDaysBetween, getYear, type LocalDate } from '../time';
+import { getYear, toUtcMidnight, type LocalDate } from '../time';
 import { findConnection } from '../timeline/connections';
 import { listTimelineEvents } from '../timeline/eventOrder';
 import { getTripBucket } from '../trips/tripDates';
@@ -50,7 +50,7 @@ export function listPastTrips(
 ): PastTrip[] {
   return trips
     .filter((trip) => getTripBucket(trip, today) === 'past')
-    .sort((first, second) => countDaysBetween(first.startDate, second.startDate))
+    .sort((first, second) => toUtcMidnight(second.startDate) - toUtcMidnight(first.startDate))
     .map((trip) => {
       const flights = (segmentsByTripId[trip.id] ?? []).filter(isOperatingFlight);
       return { trip, flights, countryCodes: listVisitedCountries(trip, flights) };

@@ -3,7 +3,7 @@ import utc from 'dayjs/plugin/utc';
 
 import type { LocalDate } from './types';
 
-// In UTC mode dayjs never reads the device's UTC offset, which Hermes caches.
+// In UTC mode, results do not depend on the device's UTC offset, which Hermes caches.
 dayjs.extend(utc);
 
 const DATE_FORMAT = 'YYYY-MM-DD';

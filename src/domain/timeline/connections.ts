@@ -42,8 +42,8 @@ function findLayover(inbound: FlightSegment, onward: FlightSegment): Connection 
 
 function findTransfer(inbound: FlightSegment, { kind, at }: TimelineEvent): Connection | null {
   if (kind !== 'taxi' && kind !== 'pickUp') return null;
-  if (countMinutesAfterScheduledArrival(inbound, at) * MINUTE_MS > ARRIVAL_TRANSFER_WINDOW_MS)
-    return null;
+  const scheduledWaitMs = countMinutesAfterScheduledArrival(inbound, at) * MINUTE_MS;
+  if (scheduledWaitMs > ARRIVAL_TRANSFER_WINDOW_MS) return null;
 
   const minutes = countMinutesBetween(getArrivalAt(inbound), at);
   const risk = minutes < 0 ? 'tight' : 'none';

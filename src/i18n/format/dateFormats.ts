@@ -20,8 +20,6 @@ const DATE_STYLES = {
   shortWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   /** Mon 10 May */
   medium: { weekday: 'short', day: 'numeric', month: 'short' },
-  /** Mon 10 May 2027 */
-  mediumWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   /** Monday 10 May */
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   /** Monday 10 May 2027 */

@@ -1,7 +1,7 @@
 import { buildFlight } from '../../../testing/factories';
 import {
-  createFlightFormValues,
   createFlightFormSchema,
+  createFlightFormValues,
   getReusableCheckinUrl,
   toFlightFormValues,
   type FlightFormValues,
