@@ -64,7 +64,7 @@ test('a taxi is paid with another card after a decline', async ({ page, account,
 
   await submitCard(page, APPROVED_CARD);
 
-  await expect(page.getByText("You're booked")).toBeVisible();
+  await expect(page.getByText('You’re booked')).toBeVisible();
   expect(await account.listBookings()).toMatchObject([{ state: 'paid' }, { state: 'failed' }]);
   expect(await account.listSegments()).toContainEqual(
     expect.objectContaining({ type: 'taxi', endLat: hotel.lat }),
@@ -78,7 +78,7 @@ test('a paid flight appears in the trip', async ({ page, account, openApp }) => 
 
   await payForFirstOffer(page, APPROVED_CARD);
 
-  await expect(page.getByText("You're booked")).toBeVisible();
+  await expect(page.getByText('You’re booked')).toBeVisible();
   const [{ providerRef, details }] = await account.listBookings();
   await expect(page.getByText(providerRef)).toBeVisible();
   await page.getByRole('button', { name: 'View in trip' }).click();
@@ -121,7 +121,7 @@ test('an expired offer returns to fresh results with "Price changed"', async ({
 
   await expect(page.getByText('Price changed')).toBeVisible();
   await payForFirstOffer(page, APPROVED_CARD);
-  await expect(page.getByText("You're booked")).toBeVisible();
+  await expect(page.getByText('You’re booked')).toBeVisible();
 });
 
 test('a gateway timeout is confirmed by the worker', async ({ page, account, openApp }) => {
@@ -132,7 +132,7 @@ test('a gateway timeout is confirmed by the worker', async ({ page, account, ope
   await payForFirstOffer(page, TIMEOUT_CARD);
 
   await expect(page.getByText('Confirming your payment')).toBeVisible();
-  await expect(page.getByText("You're booked")).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText('You’re booked')).toBeVisible({ timeout: 60_000 });
 });
 
 test('a lost response makes one booking', async ({ page, account, openApp }) => {
@@ -144,7 +144,7 @@ test('a lost response makes one booking', async ({ page, account, openApp }) => 
 
   await page.getByRole('button', { name: 'Try again' }).click();
 
-  await expect(page.getByText("You're booked")).toBeVisible();
+  await expect(page.getByText('You’re booked')).toBeVisible();
   expect(await account.listBookings()).toHaveLength(1);
 });
 
@@ -168,7 +168,7 @@ test('a restart after a lost response does not charge again unasked', async ({
   await searchPrefilledFlights(page);
   await payForFirstOffer(page, APPROVED_CARD);
 
-  await expect(page.getByText("You've already booked this")).toBeVisible();
+  await expect(page.getByText('You’ve already booked this')).toBeVisible();
   expect(await account.listBookings()).toHaveLength(1);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -91,8 +91,8 @@ test('with location denied, the route starts at an address that the user enters'
 });
 
 for (const [mapState, reason] of [
-  ['unavailable', "The map isn't available"],
-  ['timeout', "The map didn't load"],
+  ['unavailable', 'The map isn’t available'],
+  ['timeout', 'The map didn’t load'],
 ]) {
   test.describe(`with the map state "${mapState}"`, () => {
     test.use({ previewSettings: { mapState } });

@@ -42,7 +42,7 @@ test('booking a flight', async ({ page, account, openApp, capture }) => {
   await capture('checkout-card-errors');
 
   await submitCard(page, APPROVED_CARD);
-  await expect(page.getByText("You're booked")).toBeVisible();
+  await expect(page.getByText('You’re booked')).toBeVisible();
   await capture('booking-confirmation-flight');
 });
 
@@ -90,7 +90,7 @@ test('booking a taxi', async ({ page, account, openApp, capture }) => {
   await capture('checkout-pending');
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await expect(page.getByText("You're booked")).toBeVisible();
+  await expect(page.getByText('You’re booked')).toBeVisible();
   await capture('booking-confirmation-taxi');
 });
 
@@ -166,7 +166,7 @@ test('the booking list before the first sync', async ({ page, openApp, capture }
 
   await page.route('**/sync*', failSync);
   await Promise.all(heldSyncs.map(failSync));
-  await expect(page.getByText("We couldn't load your bookings.")).toBeVisible();
+  await expect(page.getByText('We couldn’t load your bookings.')).toBeVisible();
   await capture('bookings-error');
 
   await page.route('**/sync*', (route) => route.abort());
@@ -182,7 +182,7 @@ test('a duplicate booking', async ({ page, account, openApp, capture }) => {
   await openApp('/book');
   await searchPrefilledFlights(page);
   await payForFirstOffer(page, APPROVED_CARD);
-  await expect(page.getByText("You've already booked this")).toBeVisible();
+  await expect(page.getByText('You’ve already booked this')).toBeVisible();
   await capture('checkout-duplicate');
 });
 
@@ -196,7 +196,7 @@ test('searches without results', async ({ page, context, account, openApp, captu
   await capture('book-loading');
 
   await respondWithError(503, 'offers_unavailable')(searches[0]);
-  await expect(page.getByText("We couldn't load offers")).toBeVisible();
+  await expect(page.getByText('We couldn’t load offers')).toBeVisible();
   await capture('book-error');
 
   await page.route('**/offers/flights*', overrideResponse({ items: [] }));
@@ -226,7 +226,7 @@ test('checkout without a payment gateway', async ({ page, account, openApp, capt
   await openApp('/book');
   await searchPrefilledFlights(page);
   await getOfferCards(page).first().click();
-  await expect(page.getByText("Booking isn't available yet")).toBeVisible();
+  await expect(page.getByText('Booking isn’t available yet')).toBeVisible();
   await capture('checkout-unavailable');
 });
 

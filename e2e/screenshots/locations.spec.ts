@@ -53,7 +53,7 @@ test('the address search', async ({ page, context, openNewTrip, capture }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await page.route('**/addresses*', (route) => route.abort());
   await searchBox.fill('Rua Nova');
-  await expect(page.getByText("Search isn't working right now")).toBeVisible();
+  await expect(page.getByText('Search isn’t working right now')).toBeVisible();
   await capture('address-search-error');
 
   await page.route('**/addresses*', () => {});

@@ -124,7 +124,7 @@ test.describe('in Lisbon', () => {
 
     await getButton(page, 'Back').click();
     await getButton(page, 'Open full-screen map').click();
-    await expect(page.getByText("No map while you're offline")).toBeVisible();
+    await expect(page.getByText('No map while you’re offline')).toBeVisible();
     await capture('trip-map-offline');
 
     await getButton(page, /^Directions to Frankfurt/).click();

@@ -40,12 +40,12 @@ test('trips without data', async ({ page, openApp, capture }) => {
 
   await page.route('**/sync*', (route) => route.abort());
   await page.reload();
-  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(page.getByText('You’re offline')).toBeVisible();
   await capture('trips-offline-without-cache');
 
   await page.route('**/sync*', respondWithError(500, 'internal_error'));
   await page.reload();
-  await expect(page.getByText("We couldn't load your trips")).toBeVisible();
+  await expect(page.getByText('We couldn’t load your trips')).toBeVisible();
   await capture('trips-error');
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });

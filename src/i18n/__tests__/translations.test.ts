@@ -77,6 +77,10 @@ describe.each(LANGUAGES)('%s', (language) => {
     expect(mismatches).toEqual([]);
   });
 
+  test('has only typographic apostrophes', () => {
+    expect([...strings].filter(([, text]) => text.includes("'"))).toEqual([]);
+  });
+
   test('has no empty text', () => {
     expect([...strings].filter(([, text]) => text.trim() === '')).toEqual([]);
   });

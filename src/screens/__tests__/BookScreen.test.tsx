@@ -102,8 +102,8 @@ test('an empty form names each missing field', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Search flights' }));
 
-  expect(await screen.findByText("Choose where you're flying from")).toBeOnTheScreen();
-  expect(screen.getByText("Choose where you're flying to")).toBeOnTheScreen();
+  expect(await screen.findByText('Choose where you’re flying from')).toBeOnTheScreen();
+  expect(screen.getByText('Choose where you’re flying to')).toBeOnTheScreen();
   expect(screen.getByText('Choose a date')).toBeOnTheScreen();
 });
 

@@ -74,7 +74,7 @@ test('two presses of Pay make one request', async () => {
   pressPay();
   pressPay();
 
-  await screen.findByText("You're booked");
+  await screen.findByText('You’re booked');
   expect(listBookingBodies()).toHaveLength(1);
 });
 
@@ -88,7 +88,7 @@ test('a request without a response is repeated under the same key', async () => 
 
   fireEvent.press(retryButton);
 
-  await screen.findByText("You're booked");
+  await screen.findByText('You’re booked');
   const [firstBody, secondBody] = listBookingBodies();
   expect(secondBody).toEqual(firstBody);
 });
@@ -114,7 +114,7 @@ test('a retry after a decline has a new key', async () => {
 
   pressPay();
 
-  await screen.findByText("You're booked");
+  await screen.findByText('You’re booked');
   const [firstBody, secondBody] = listBookingBodies();
   expect(secondBody.idempotencyKey).not.toBe(firstBody.idempotencyKey);
 });
@@ -140,7 +140,7 @@ test('a payment after a decline leaves only its own new trip', async () => {
 
   pressPay();
 
-  await screen.findByText("You're booked");
+  await screen.findByText('You’re booked');
   expect(listServerTripIds()).toEqual([listBookingBodies()[1].tripId]);
 });
 
@@ -163,12 +163,12 @@ test('a duplicate that only the server knows of needs a second press', async () 
   await renderCheckout();
   await fillForms();
   pressPay();
-  await screen.findByText("You've already booked this");
+  await screen.findByText('You’ve already booked this');
   server.on('POST /bookings', () => buildBooking());
 
   pressPay();
 
-  await screen.findByText("You're booked");
+  await screen.findByText('You’re booked');
   expect(listBookingBodies().map((body) => body.allowsDuplicate)).toEqual([false, true]);
 });
 
@@ -178,7 +178,7 @@ test('a new trip reaches the server before the payment', async () => {
 
   pressPay();
 
-  await screen.findByText("You're booked");
+  await screen.findByText('You’re booked');
   const routes = server.requests
     .map(({ route }) => route)
     .filter((route) => route.startsWith('POST'));
@@ -194,7 +194,7 @@ test('a pending payment is polled until it is paid', async () => {
 
   pressPay();
 
-  expect(await screen.findByText("You're booked")).toBeOnTheScreen();
+  expect(await screen.findByText('You’re booked')).toBeOnTheScreen();
 });
 
 test('a mistyped card number is not sent', async () => {
@@ -214,7 +214,7 @@ test('a tokenization failure makes no booking', async () => {
 
   pressPay();
 
-  expect(await screen.findByText(/couldn't reach the payment service/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn’t reach the payment service/)).toBeOnTheScreen();
   expect(listBookingBodies()).toEqual([]);
 });
 
@@ -233,12 +233,12 @@ test('without a gateway, it says that booking is not available', async () => {
 
   await renderCheckout();
 
-  expect(await screen.findByText("Booking isn't available yet")).toBeOnTheScreen();
+  expect(await screen.findByText('Booking isn’t available yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue to payment' })).toBeDisabled();
 });
 
 test('warns before the same flight is booked again', async () => {
   await renderCheckout({ bookings: [buildBooking()] });
 
-  expect(screen.getByText("You've already booked this")).toBeOnTheScreen();
+  expect(screen.getByText('You’ve already booked this')).toBeOnTheScreen();
 });

@@ -198,7 +198,7 @@ test('a user who is at the destination gets no route', async () => {
     position: { status: 'available', coordinates: { lat: hotel.lat, lng: hotel.lng } },
   });
 
-  expect(screen.getByText("It's right there")).toBeVisible();
+  expect(screen.getByText('It’s right there')).toBeVisible();
 });
 
 test('"Open in Maps" navigates from the device in the chosen mode', async () => {

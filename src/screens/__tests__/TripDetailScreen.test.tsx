@@ -79,7 +79,7 @@ it('shows and marks an item two days after the trip ends', async () => {
   ]);
 
   expect(screen.getByRole('button', { name: /Late ride/ })).toBeOnTheScreen();
-  expect(screen.getByText("Outside the trip's dates")).toBeOnTheScreen();
+  expect(screen.getByText('Outside the trip’s dates')).toBeOnTheScreen();
 });
 
 it('requests no weather or suggestions for a past trip', async () => {

@@ -39,7 +39,7 @@ it('names each missing field of a new trip', async () => {
   pressButton('Save trip');
 
   expect(await screen.findByText('Give your trip a title')).toBeOnTheScreen();
-  expect(screen.getByText("Choose where you're going")).toBeOnTheScreen();
+  expect(screen.getByText('Choose where you’re going')).toBeOnTheScreen();
   expect(screen.getByText('Choose a start date')).toBeOnTheScreen();
 });
 

@@ -120,7 +120,7 @@ describe('without trips', () => {
 
     await renderApp({ server, isOnline: false });
 
-    expect(screen.getByText("You're offline")).toBeOnTheScreen();
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
     expect(screen.queryByText('No trips yet')).toBeNull();
   });
 
@@ -130,7 +130,7 @@ describe('without trips', () => {
 
     await renderApp({ server });
 
-    expect(screen.getByText("We couldn't load your trips")).toBeOnTheScreen();
+    expect(screen.getByText('We couldn’t load your trips')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 });

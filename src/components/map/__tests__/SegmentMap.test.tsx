@@ -73,13 +73,13 @@ describe('a map that does not load in time', () => {
   });
 
   test('gives way to the address', () => {
-    expect(screen.getByText("The map didn't load")).toBeVisible();
+    expect(screen.getByText('The map didn’t load')).toBeVisible();
     expect(screen.getByText(hotel.address)).toBeVisible();
   });
 
   test('comes back if it loads late', () => {
     act(() => queryMap().props.onLoad());
 
-    expect(screen.queryByText("The map didn't load")).toBeNull();
+    expect(screen.queryByText('The map didn’t load')).toBeNull();
   });
 });

@@ -106,7 +106,7 @@ describe('AirportField', () => {
     const { server } = await openField(AirportField);
     server.refuse('GET /airports', 503, 'service_unavailable');
     typeQuery('porto');
-    await screen.findByText("Search isn't working right now");
+    await screen.findByText('Search isn’t working right now');
     server.on('GET /airports', () => ({ items: [PORTO_AIRPORT] }));
 
     await pressButton('Try again');

@@ -31,7 +31,7 @@ test.each([
 test.each([
   [{ title: '  ' }, 'Give your trip a title'],
   [{ title: 'a'.repeat(81) }, 'Use 80 characters or fewer'],
-  [{ destination: null }, "Choose where you're going"],
+  [{ destination: null }, 'Choose where you’re going'],
   [{ startDate: null }, 'Choose a start date'],
   [{ endDate: null }, 'Choose an end date'],
   [{ endDate: '2027-05-09' }, 'End date must be after start'],
