@@ -29,7 +29,7 @@ import { MapSurface } from './MapSurface';
 /** The height below the status bar. The fallback card may need more. */
 export const SEGMENT_MAP_HEIGHT = 290;
 
-/** Segment Detail's sheet covers the bottom of the map, and its header floats over the top. */
+/** Segment Detail's sheet covers the bottom of the map. */
 const SHEET_OVERLAP = radii.sheet;
 const CONTROLS_HEIGHT = sizes.touchTarget + spacing.md;
 
