@@ -1,16 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../navigation/navigationRef';
 import { buildFlight, buildTrip } from '../../testing/factories';
 import { FakeServer } from '../../testing/FakeServer';
 import { freezeClock } from '../../testing/freezeClock';
+import { pressButton } from '../../testing/interactions';
 import { buildCheckinNotification, buildNotification } from '../../testing/notificationFactories';
 import { renderApp, renderScreen } from '../../testing/renderWithApp';
 
 const flight = buildFlight();
 const records = { trips: [buildTrip()], segments: [flight] };
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 beforeEach(() => freezeClock('2027-05-10T08:00:00Z'));
 

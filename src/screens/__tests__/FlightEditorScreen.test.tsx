@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Segment } from '../../domain/models';
 import { buildFlight, buildTrip, TRIP_ID } from '../../testing/factories';
 import { FakeServer } from '../../testing/FakeServer';
+import { pressButton } from '../../testing/interactions';
 import { AIRPORTS } from '../../testing/locations';
 import { renderScreen, type RenderOptions } from '../../testing/renderWithApp';
 
@@ -37,11 +38,6 @@ function openEditor(segment?: Segment, options: RenderOptions = {}) {
 async function fillField(label: string, text: string) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
   await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function enterKnownFlight() {

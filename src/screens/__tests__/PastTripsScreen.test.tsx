@@ -4,6 +4,7 @@ import { applyLanguage } from '../../i18n/i18n';
 import { buildFlight, buildTrip } from '../../testing/factories';
 import { FakeServer } from '../../testing/FakeServer';
 import { freezeClock } from '../../testing/freezeClock';
+import { pressButton } from '../../testing/interactions';
 import { renderScreen } from '../../testing/renderWithApp';
 
 const pragueTrip = buildTrip({
@@ -14,9 +15,6 @@ const pragueTrip = buildTrip({
   startDate: '2026-12-05',
   endDate: '2026-12-05',
 });
-
-const pressButton = (name) =>
-  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 function renderHistory() {
   return renderScreen('PastTrips', undefined, {

@@ -5,6 +5,7 @@ import { ApiError } from '../../services/api/ApiError';
 import { buildFlight, buildSegment, buildTrip, TRIP_ID } from '../../testing/factories';
 import { FakeServer } from '../../testing/FakeServer';
 import { freezeClock } from '../../testing/freezeClock';
+import { pressButton } from '../../testing/interactions';
 import { renderScreen } from '../../testing/renderWithApp';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true), openSettings: jest.fn() }));
@@ -54,7 +55,6 @@ function renderRoute({
 }
 
 const findDuration = (name) => screen.findByRole('heading', { name });
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(() => freezeClock('2027-05-10T08:00:00Z'));
 
@@ -112,7 +112,7 @@ describe('"Book taxi"', () => {
     const { server } = await renderRoute({ position });
     server.on('GET /offers/taxis', () => ({ items: [] }));
     await findDuration('18 min');
-    await act(async () => pressButton('Book taxi'));
+    await pressButton('Book taxi');
     await waitFor(() => expect(server.findRequests('GET /offers/taxis')).not.toEqual([]));
     return server.findRequests('GET /offers/taxis').at(-1).query;
   }
@@ -136,9 +136,9 @@ describe('"Book taxi"', () => {
 
 test('the user can start from a distant position anyway', async () => {
   await renderRoute({ position: IN_FRANKFURT });
-  pressButton(/Change the start/);
+  await pressButton(/Change the start/);
 
-  await act(async () => pressButton('Your location'));
+  await pressButton('Your location');
 
   expect(await screen.findByRole('button', { name: /^From Your location/ })).toBeVisible();
 });
@@ -155,7 +155,7 @@ test.each(['denied', 'unavailable'])(
 test('the prompt offers the previous location', async () => {
   await renderRoute({ position: { status: 'denied' } });
 
-  pressButton(/^Lisbon Airport/);
+  await pressButton(/^Lisbon Airport/);
 
   expect(await findDuration('18 min')).toBeVisible();
 });
@@ -205,7 +205,7 @@ test('"Open in Maps" navigates from the device in the chosen mode', async () => 
   await renderRoute();
   fireEvent.press(await screen.findByRole('radio', { name: /^Walking, / }));
 
-  pressButton('Open in Maps');
+  await pressButton('Open in Maps');
 
   expect(openURL).toHaveBeenCalledWith('https://maps.apple.com/?daddr=38.7133%2C-9.1303&dirflg=w');
 });

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
 import { buildFlight, buildSegment, buildTrip } from '../../testing/factories';
 import { freezeClock } from '../../testing/freezeClock';
+import { pressButton } from '../../testing/interactions';
 import { buildNotification } from '../../testing/notificationFactories';
 import { renderScreen } from '../../testing/renderWithApp';
 
@@ -16,9 +17,6 @@ function openSegment(segment, options = {}) {
   const records = { trips: [buildTrip()], segments: [segment] };
   return renderScreen('SegmentDetail', { segmentId: segment.id }, { ...records, ...options });
 }
-
-const pressButton = (name) =>
-  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 beforeEach(() => {
   jest.clearAllMocks();

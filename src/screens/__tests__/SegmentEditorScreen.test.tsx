@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFlight, buildSegment, buildTrip, TRIP_ID } from '../../testing/factories';
+import { dragMap, pressButton } from '../../testing/interactions';
 import { renderScreen } from '../../testing/renderWithApp';
 
 const FRANKFURT_HOTEL = {
@@ -12,11 +13,6 @@ const FRANKFURT_HOTEL = {
   countryCode: 'DE',
   isApproximate: false,
 };
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function chooseFrankfurtHotel(server) {
   server.on('GET /addresses', () => ({ items: [FRANKFURT_HOTEL] }));
@@ -34,11 +30,6 @@ function expectSavedSegment(server, expectedFields) {
   return waitFor(() =>
     expect(server.database.listRecords('segments')).toMatchObject([expectedFields]),
   );
-}
-
-function movePin(coordinates) {
-  fireEvent(screen.getByTestId('map'), 'gestureStart');
-  fireEvent(screen.getByTestId('map'), 'cameraSettle', coordinates);
 }
 
 beforeEach(() => jest.setSystemTime(Date.parse('2027-05-01T12:00:00Z')));
@@ -129,7 +120,7 @@ describe('the pin editor', () => {
     const taxi = buildSegment({ type: 'taxi', endAddress: 'Beco 3' });
     const { server } = await renderPinEditor(taxi, 'end');
 
-    movePin({ lat: 38.7, lng: -9.2 });
+    dragMap({ lat: 38.7, lng: -9.2 });
     await pressButton('Save location');
 
     await expectSavedSegment(server, { lat: taxi.lat, endLat: 38.7, isEndPinManual: true });
@@ -138,7 +129,7 @@ describe('the pin editor', () => {
   it('moves the one pin of a hotel from either endpoint', async () => {
     const { server } = await renderPinEditor(buildSegment(), 'end');
 
-    movePin({ lat: 38.7, lng: -9.2 });
+    dragMap({ lat: 38.7, lng: -9.2 });
     await pressButton('Save location');
 
     await expectSavedSegment(server, { lat: 38.7, endLat: null, isPinManual: true });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFlight, buildSegment, buildTrip, TRIP_ID } from '../../testing/factories';
+import { pressButton } from '../../testing/interactions';
 import { renderScreen } from '../../testing/renderWithApp';
 
 const PORTO = {
@@ -12,13 +13,9 @@ const PORTO = {
   timeZone: 'Europe/Lisbon',
 };
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function chooseCity(server) {
   server.on('GET /cities', () => ({ items: [PORTO] }));
-  pressButton(/^Destination city/);
+  await pressButton(/^Destination city/);
   fireEvent.changeText(screen.getByRole('searchbox'), 'por');
   fireEvent.press(await screen.findByRole('button', { name: /^Porto/ }));
 }
@@ -36,7 +33,7 @@ beforeEach(() => jest.setSystemTime(Date.parse('2027-05-01T12:00:00Z')));
 it('names each missing field of a new trip', async () => {
   await renderScreen('TripEditor');
 
-  pressButton('Save trip');
+  await pressButton('Save trip');
 
   expect(await screen.findByText('Give your trip a title')).toBeOnTheScreen();
   expect(screen.getByText('Choose where you’re going')).toBeOnTheScreen();
@@ -61,12 +58,12 @@ it('keeps a typed title when the city changes', async () => {
 
 it('clears the date error when the start date is corrected', async () => {
   await renderSavedTripEditor();
-  pressButton(/^End date/);
+  await pressButton(/^End date/);
   fireEvent.press(screen.getByTestId('calendar-day-2027-05-08'));
-  pressButton('Save trip');
+  await pressButton('Save trip');
   await screen.findByText('End date must be after start');
 
-  pressButton(/^Start date/);
+  await pressButton(/^Start date/);
   fireEvent.press(screen.getByTestId('calendar-day-2027-05-05'));
 
   await waitFor(() =>
@@ -78,7 +75,7 @@ it('saves the chosen cover', async () => {
   const { server } = await renderSavedTripEditor();
 
   fireEvent.press(screen.getByRole('radio', { name: 'Mountains' }));
-  pressButton('Save trip');
+  await pressButton('Save trip');
 
   await waitFor(() =>
     expect(server.database.listRecords('trips')).toMatchObject([{ cover: 'alpine' }]),
@@ -89,7 +86,7 @@ it('asks before it discards a change', async () => {
   await renderSavedTripEditor();
 
   fireEvent.changeText(screen.getByLabelText('Title'), 'Autumn in Lisbon');
-  pressButton('Close');
+  await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -97,7 +94,7 @@ it('asks before it discards a change', async () => {
 it('says what a deletion removes and that bookings remain', async () => {
   await renderSavedTripEditor();
 
-  pressButton('Delete trip');
+  await pressButton('Delete trip');
 
   expect(await screen.findByText('Delete “Spring in Lisbon”?')).toBeOnTheScreen();
   expect(screen.getByText(/its 2 items.*Bookings are not cancelled/)).toBeOnTheScreen();
@@ -106,7 +103,7 @@ it('says what a deletion removes and that bookings remain', async () => {
 it('keeps the trip when the deletion is cancelled', async () => {
   const { server } = await renderSavedTripEditor();
 
-  pressButton('Delete trip');
+  await pressButton('Delete trip');
   fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
 
   await waitFor(() => expect(screen.queryByText('Delete “Spring in Lisbon”?')).toBeNull());

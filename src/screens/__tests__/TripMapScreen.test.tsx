@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { GoogleMapView } from '../../platform/map/GoogleMapView';
 import { buildFlight, buildSegment, buildTrip, TRIP_ID } from '../../testing/factories';
 import { freezeClock } from '../../testing/freezeClock';
+import { pressButton } from '../../testing/interactions';
 import { recordMarkerRender } from '../../testing/reactNativeMapsMock';
 import { renderScreen } from '../../testing/renderWithApp';
 
@@ -22,7 +23,6 @@ function renderTripMap(segments, params = {}, platform = {}) {
 }
 
 const getMapProps = () => screen.getByTestId('map').props;
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(() => freezeClock('2027-05-01T12:00:00Z'));
 
@@ -42,9 +42,9 @@ test('an arrival, a car and a return flight at one airport share a marker that s
   };
 
   const selections = [readSelection()];
-  pressButton('Lisbon Airport, 3 items');
+  await pressButton('Lisbon Airport, 3 items');
   selections.push(readSelection());
-  pressButton('Lisbon Airport, 3 items');
+  await pressButton('Lisbon Airport, 3 items');
   selections.push(readSelection());
 
   expect(selections).toEqual([
@@ -76,7 +76,7 @@ test('pressing a pin leaves the camera where it is', async () => {
   await renderTripMap([arrival, hotel]);
   const { camera } = getMapProps();
 
-  pressButton(hotel.title);
+  await pressButton(hotel.title);
 
   expect(getMapProps().camera).toBe(camera);
 });
@@ -86,7 +86,7 @@ test("zoomed out, a city's locations share a marker that zooms in on them", asyn
   fireEvent(screen.getByTestId('map'), 'cameraSettle', AT_AIRPORT, 4);
   const { camera } = getMapProps();
 
-  pressButton('Lisbon Airport, 2 items');
+  await pressButton('Lisbon Airport, 2 items');
 
   expect(getMapProps().camera).not.toBe(camera);
   expect(getMapProps().camera.zoom).toBeGreaterThan(10);
@@ -110,7 +110,7 @@ test('"Show my location" adds the distance to the card', async () => {
   };
   await renderTripMap([hotel], {}, { location });
 
-  pressButton('Show my location');
+  await pressButton('Show my location');
 
   expect(await screen.findByText(/May · 900\sm from you$/)).toBeVisible();
 });
@@ -118,7 +118,7 @@ test('"Show my location" adds the distance to the card', async () => {
 test('"Show my location" explains a denied permission', async () => {
   await renderTripMap([hotel]);
 
-  pressButton('Show my location');
+  await pressButton('Show my location');
 
   expect(await screen.findByText('Location access is off')).toBeVisible();
 });
@@ -126,7 +126,7 @@ test('"Show my location" explains a denied permission', async () => {
 test('the satellite button switches the map', async () => {
   await renderTripMap([hotel]);
 
-  await act(async () => pressButton('Show satellite view'));
+  await pressButton('Show satellite view');
 
   expect(getMapProps().isSatellite).toBe(true);
 });

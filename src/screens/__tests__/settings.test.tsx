@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { openURL } from 'expo-linking';
 import { Modal } from 'react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { darkTheme } from '../../theme';
 import { buildTrip } from '../../testing/factories';
 import { renderScreen } from '../../testing/renderWithApp';
@@ -18,7 +19,7 @@ describe('signing out', () => {
   test('revokes the session and returns to Welcome', async () => {
     const { server } = await renderMore();
 
-    await pressControl('button', 'Sign out');
+    await pressButton('Sign out');
     await pressControl('button', 'Sign out', getOpenSheet());
 
     expect(await screen.findByRole('button', { name: 'Sign in with e-mail' })).toBeOnTheScreen();
@@ -29,9 +30,9 @@ describe('signing out', () => {
     const { runtime } = await renderMore({ isOnline: false });
     await act(() => runtime.itinerary.actions.saveTrip(buildTrip()));
 
-    await pressControl('button', 'Sign out');
+    await pressButton('Sign out');
     expect(screen.getByText('1 change hasn’t synced')).toBeOnTheScreen();
-    await pressControl('button', 'Cancel');
+    await pressButton('Cancel');
 
     expect(runtime.itinerary.store.getState().pendingEdits).toHaveLength(1);
   });
@@ -45,7 +46,7 @@ describe('Account', () => {
     const { server } = await renderScreen('Account');
 
     await typeName('  Frequent flyer ');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Name saved')).toBeOnTheScreen();
     expect(server.user.displayName).toBe('Frequent flyer');
@@ -55,7 +56,7 @@ describe('Account', () => {
     await renderScreen('Account');
 
     await typeName('  ');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Enter your name/);
   });
@@ -64,7 +65,7 @@ describe('Account', () => {
     await renderScreen('Account', undefined, { isOnline: false });
 
     await typeName('Frequent flyer');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/can’t reach the server/);
     expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Frequent flyer');
@@ -74,8 +75,8 @@ describe('Account', () => {
     await renderScreen('Account');
     await typeName('Frequent flyer');
 
-    await pressControl('button', 'Back');
-    await pressControl('button', 'Keep editing');
+    await pressButton('Back');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Frequent flyer');
   });
@@ -84,8 +85,8 @@ describe('Account', () => {
     await renderScreen('Account');
     await typeName('Frequent flyer');
 
-    await pressControl('button', 'Back');
-    await pressControl('button', 'Discard');
+    await pressButton('Back');
+    await pressButton('Discard');
 
     await waitFor(() => expect(screen.queryByLabelText('Your name')).toBeNull());
   });
@@ -93,8 +94,8 @@ describe('Account', () => {
   test('deleting the account returns to Welcome', async () => {
     const { server } = await renderScreen('Account');
 
-    await pressControl('button', 'Delete account');
-    await pressControl('button', 'Delete permanently');
+    await pressButton('Delete account');
+    await pressButton('Delete permanently');
 
     expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Sign in with e-mail' })).toBeOnTheScreen();
@@ -105,8 +106,8 @@ describe('Account', () => {
     const { server } = await renderScreen('Account');
     server.refuse('DELETE /me', 409, 'booking_unsettled');
 
-    await pressControl('button', 'Delete account');
-    await pressControl('button', 'Delete permanently');
+    await pressButton('Delete account');
+    await pressButton('Delete permanently');
 
     expect(await getOpenSheet().findByRole('alert')).toHaveTextContent(/payment is still/);
   });
@@ -145,7 +146,7 @@ test('the dark appearance applies at once', async () => {
 test('a data credit opens its source', async () => {
   await renderScreen('About');
 
-  await pressControl('button', /GeoNames/);
+  await pressButton(/GeoNames/);
 
   expect(openURL).toHaveBeenCalledWith('https://www.geonames.org/about.html');
 });

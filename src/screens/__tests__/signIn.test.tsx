@@ -2,10 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../services/api/ApiError';
 import { freezeClock } from '../../testing/freezeClock';
+import { pressButton } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderWithApp';
 
-const pressButton = (name) =>
-  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 const enterCode = (text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText('6-digit code'), text));
 

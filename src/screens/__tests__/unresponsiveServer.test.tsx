@@ -2,13 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestRuntime } from '../../testing/createTestRuntime';
 import { buildFlight, buildSegment, buildTrip } from '../../testing/factories';
+import { pressButton } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderWithApp';
 
 const hotel = buildSegment({ bookingRef: 'H-4471' });
-
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 // Each test starts cold, from the cache, and no request ever settles.
 beforeEach(async () => {
@@ -27,24 +24,24 @@ it('launches to the cached trips', () => {
 });
 
 it('opens a trip', async () => {
-  pressButton(/Spring in Lisbon/);
+  await pressButton(/Spring in Lisbon/);
 
   expect(await screen.findByText('Check-in · 4 nights')).toBeOnTheScreen();
 });
 
 it('opens an item', async () => {
-  pressButton(/Spring in Lisbon/);
-  pressButton(/Check-in · 4 nights/);
+  await pressButton(/Spring in Lisbon/);
+  await pressButton(/Check-in · 4 nights/);
 
   expect(await screen.findByText('H-4471')).toBeOnTheScreen();
 });
 
 it('saves a trip', async () => {
-  pressButton(/Spring in Lisbon/);
-  pressButton('Edit trip');
+  await pressButton(/Spring in Lisbon/);
+  await pressButton('Edit trip');
   fireEvent.changeText(screen.getByLabelText('Title'), 'May in Lisbon');
 
-  pressButton('Save trip');
+  await pressButton('Save trip');
 
   expect(await screen.findByRole('heading', { name: 'May in Lisbon' })).toBeOnTheScreen();
 });

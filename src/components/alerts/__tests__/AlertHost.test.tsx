@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createFakePush } from '../../../../dev/fakePush';
@@ -7,6 +7,7 @@ import { navigationRef } from '../../../navigation/navigationRef';
 import { buildFlight, buildTrip } from '../../../testing/factories';
 import { TEST_USER } from '../../../testing/FakeServer';
 import { freezeClock } from '../../../testing/freezeClock';
+import { pressButton } from '../../../testing/interactions';
 import { buildNotification } from '../../../testing/notificationFactories';
 import { renderApp, renderWithApp } from '../../../testing/renderWithApp';
 import { Button } from '../../ui';
@@ -18,8 +19,6 @@ const flight = buildFlight();
 const records = { trips: [buildTrip()], segments: [flight] };
 const FLIGHT_ROUTE = { name: 'SegmentDetail', params: { segmentId: flight.id } };
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const publishGateChange = (server, segment = flight) =>
   act(async () => server.publishChanges({ notifications: [buildNotification(segment)] }));
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFlight, buildSegment, buildTrip, TRIP_ID } from '../../../testing/factories';
+import { dragMap, pressButton } from '../../../testing/interactions';
 import { CITY_CENTER } from '../../../testing/locations';
 import { renderWithApp } from '../../../testing/renderWithApp';
 import { AddressField } from '../AddressField';
@@ -29,11 +30,6 @@ async function openField(Field, props = {}, options = {}) {
 
 function typeQuery(text: string) {
   fireEvent.changeText(screen.getByRole('searchbox'), text);
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('AirportField', () => {
@@ -176,8 +172,7 @@ describe('AddressField', () => {
     const { onChange } = await chooseCityCenter();
     const coordinates = { lat: 38.71, lng: -9.13 };
 
-    fireEvent(screen.getByTestId('map'), 'gestureStart');
-    fireEvent(screen.getByTestId('map'), 'cameraSettle', coordinates);
+    dragMap(coordinates);
     await pressButton('Use this spot');
 
     expect(onChange).toHaveBeenCalledWith(

@@ -27,7 +27,7 @@ const renderTripConflict = () =>
     CONFLICT,
   );
 
-const pressButton = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+const pressLastButton = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
 
 test('explains a conflict', async () => {
   await renderTripConflict();
@@ -51,7 +51,7 @@ test('names the limit that refused a trip, and the items that went with it', asy
 test('reopens a refused trip in the editor', async () => {
   await renderTripConflict();
 
-  pressButton('Reopen my version');
+  pressLastButton('Reopen my version');
 
   expect(await screen.findByDisplayValue('My title')).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ test.each([
   const saveSegment = (actions) => actions.saveSegment({ ...segment, bookingRef: 'X7K2QP' });
   await renderRefusal({ trips: [trip] }, saveSegment, new ApiError(422, 'validation_failed', ''));
 
-  pressButton('Reopen my version');
+  pressLastButton('Reopen my version');
 
   expect(await screen.findByDisplayValue('X7K2QP')).toBeOnTheScreen();
 });
@@ -86,11 +86,11 @@ describe('an item whose trip was deleted on another device', () => {
   ])('is saved to another trip as the %s that was typed', async (type, segment) => {
     const { server } = await renderOrphanedSegment(segment);
 
-    pressButton('Reopen my version');
+    pressLastButton('Reopen my version');
     const sheet = within(screen.getByLabelText('Add to which trip?'));
     fireEvent.press(sheet.getByText('Porto weekend'));
     await screen.findByDisplayValue('X7K2QP');
-    await act(async () => pressButton(`Save ${type}`));
+    await act(async () => pressLastButton(`Save ${type}`));
 
     expect(server.database.listRecords('segments')).toMatchObject([
       { tripId: otherTrip.id, bookingRef: 'X7K2QP' },
@@ -114,9 +114,9 @@ describe('an item whose trip was deleted on another device', () => {
 test('discards a refused edit after a confirmation', async () => {
   const device = await renderTripConflict();
 
-  pressButton('Discard');
+  pressLastButton('Discard');
   await screen.findByText('Discard your version?');
-  await act(async () => pressButton('Discard'));
+  await act(async () => pressLastButton('Discard'));
 
   expect(device.state.rejectedEdits).toEqual([]);
 });

@@ -2,18 +2,18 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
 import { applyLanguage } from '../../../i18n/i18n';
+import { pressButton } from '../../../testing/interactions';
 import { DateField } from '../DateField';
 import { DateRangeField } from '../DateRangeField';
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const pressDay = (date) => fireEvent.press(screen.getByTestId(`calendar-day-${date}`));
 
-function openField(Field, props = {}) {
+async function openField(Field, props = {}) {
   const onChange = jest.fn();
   render(
     <Field label="When" value={null} initialDate="2027-05-10" onChange={onChange} {...props} />,
   );
-  pressButton(/^When/);
+  await pressButton(/^When/);
   return onChange;
 }
 
@@ -21,57 +21,57 @@ const listWeekdays = (pattern) =>
   screen.getAllByText(pattern, { includeHiddenElements: true }).map(({ children }) => children[0]);
 
 describe('DateField', () => {
-  test('reports a day of the next month', () => {
-    const onChange = openField(DateField);
+  test('reports a day of the next month', async () => {
+    const onChange = await openField(DateField);
 
-    pressButton('Next month');
+    await pressButton('Next month');
     pressDay('2027-06-03');
 
     expect(onChange).toHaveBeenCalledWith('2027-06-03');
   });
 
-  test('opens on the month of its value, and names the selected day', () => {
-    openField(DateField, { value: '2028-02-29' });
+  test('opens on the month of its value, and names the selected day', async () => {
+    await openField(DateField, { value: '2028-02-29' });
 
     expect(screen.getByRole('button', { name: /29 February 2028, selected/ })).toBeOnTheScreen();
   });
 
-  test('disables the days before minDate', () => {
-    openField(DateField, { minDate: '2027-05-10' });
+  test('disables the days before minDate', async () => {
+    await openField(DateField, { minDate: '2027-05-10' });
 
     expect(screen.getByTestId('calendar-day-2027-05-09')).toBeDisabled();
     expect(screen.getByTestId('calendar-day-2027-05-10')).toBeEnabled();
   });
 
-  test('names the month and weekdays in the language of the app', () => {
+  test('names the month and weekdays in the language of the app', async () => {
     applyLanguage('de');
 
-    openField(DateField);
+    await openField(DateField);
 
     expect(screen.getByText('Mai 2027')).toBeOnTheScreen();
     expect(listWeekdays(/^(Mo|So)$/)).toEqual(['Mo', 'So']);
   });
 
-  test('starts the week on Sunday if the device does', () => {
+  test('starts the week on Sunday if the device does', async () => {
     jest.mocked(getCalendars).mockReturnValue([{ uses24hourClock: false, firstWeekday: 1 }]);
 
-    openField(DateField);
+    await openField(DateField);
 
     expect(listWeekdays(/^(Mon|Sun)$/)).toEqual(['Sun', 'Mon']);
   });
 });
 
 describe('DateRangeField', () => {
-  test('reports the range after the second day', () => {
-    const onChange = openField(DateRangeField);
+  test('reports the range after the second day', async () => {
+    const onChange = await openField(DateRangeField);
 
     ['2027-05-10', '2027-05-14'].forEach(pressDay);
 
     expect(onChange.mock.calls).toEqual([[{ startDate: '2027-05-10', endDate: '2027-05-14' }]]);
   });
 
-  test('an earlier second day becomes the start', () => {
-    const onChange = openField(DateRangeField);
+  test('an earlier second day becomes the start', async () => {
+    const onChange = await openField(DateRangeField);
 
     ['2027-05-10', '2027-05-08', '2027-05-09'].forEach(pressDay);
 
