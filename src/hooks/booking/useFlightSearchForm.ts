@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { TFunction } from 'i18next';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
+import {
+  createFlightSearchSchema,
+  type FlightSearchValues,
+} from '../../domain/booking/flightSearchForm';
 import type { FlightSearch } from '../../domain/booking/offers';
 import { findHomeAirportCode } from '../../domain/booking/searchDefaults';
-import type { Airport } from '../../domain/models';
 import type { LocalDate } from '../../domain/time';
 import { getDefaultSegmentDate } from '../../domain/trips/tripDates';
-import { createRequiredSchema } from '../../domain/validation';
 import { useSegments } from '../useItinerary';
 import { useToday } from '../useNow';
 import { useAirport, useAirportMatches } from './useAirportMatches';
@@ -22,46 +22,7 @@ export interface FlightSearchRequest {
   departureDate: LocalDate;
 }
 
-export interface FlightSearchValues {
-  origin: Airport | null;
-  destination: Airport | null;
-  departureDate: LocalDate | null;
-  isReturn: boolean;
-  returnDate: LocalDate | null;
-  passengerCount: number;
-}
-
 export type FlightSearchForm = UseFormReturn<FlightSearchValues, unknown, FlightSearch>;
-
-function createFlightSearchSchema(t: TFunction) {
-  return z
-    .object({
-      origin: createRequiredSchema<Airport>(t('booking.errors.originRequired')),
-      destination: createRequiredSchema<Airport>(t('booking.errors.destinationRequired')),
-      departureDate: createRequiredSchema<LocalDate>(t('booking.errors.dateRequired')),
-      isReturn: z.boolean(),
-      returnDate: z.string().nullable(),
-      passengerCount: z.number(),
-    })
-    .refine(({ origin, destination }) => !origin || origin.iata !== destination?.iata, {
-      path: ['destination'],
-      error: t('booking.errors.sameAirport'),
-    })
-    .refine(({ isReturn, returnDate }) => !isReturn || returnDate !== null, {
-      path: ['returnDate'],
-      error: t('booking.errors.dateRequired'),
-    })
-    .refine(
-      ({ isReturn, departureDate, returnDate }) =>
-        !isReturn || !departureDate || !returnDate || returnDate >= departureDate,
-      { path: ['returnDate'], error: t('booking.errors.returnBeforeDeparture') },
-    )
-    .transform(({ isReturn, returnDate, ...values }): FlightSearch => ({
-      kind: 'flight',
-      ...values,
-      returnDate: isReturn ? returnDate : null,
-    }));
-}
 
 function useDefaultValues(request: FlightSearchRequest | undefined): FlightSearchValues {
   const today = useToday();
