@@ -17,9 +17,17 @@ export interface RenderOptions extends TestRuntimeOptions {
   device?: TestDevice;
 }
 
+/** Before the factories' trip. A test that needs another time calls `jest.setSystemTime`. */
+const DEFAULT_TIME = Date.parse('2027-04-01T12:00:00Z');
+
 // Navigators and lists set state from timers. A fake timer fires only when a test or a `findBy`
 // query advances it, which happens inside act().
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+beforeEach(() =>
+  jest.useFakeTimers({
+    now: DEFAULT_TIME,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  }),
+);
 
 const TEST_PLATFORM: Partial<PlatformServices> = {
   MapView: FakeMapView,

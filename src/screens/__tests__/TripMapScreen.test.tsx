@@ -3,7 +3,6 @@ import { Dimensions } from 'react-native';
 
 import { GoogleMapView } from '../../platform/map/GoogleMapView';
 import { buildFlight, buildSegment, buildTrip, TRIP_ID } from '../../testing/factories';
-import { freezeClock } from '../../testing/freezeClock';
 import { pressButton } from '../../testing/interactions';
 import { recordMarkerRender } from '../../testing/reactNativeMapsMock';
 import { renderScreen } from '../../testing/renderWithApp';
@@ -24,7 +23,7 @@ function renderTripMap(segments, params = {}, platform = {}) {
 
 const getMapProps = () => screen.getByTestId('map').props;
 
-beforeEach(() => freezeClock('2027-05-01T12:00:00Z'));
+beforeEach(() => jest.setSystemTime(Date.parse('2027-05-01T12:00:00Z')));
 
 test('an arrival, a car and a return flight at one airport share a marker that selects each', async () => {
   const car = buildSegment({ type: 'car', startAt: '2027-05-10T16:30:00+01:00', ...AT_AIRPORT });
@@ -65,8 +64,6 @@ test('scrolling to a card selects its pin and moves the camera there', async () 
       layoutMeasurement: { width, height: 200 },
     },
   });
-  // The scroll settles by the clock, which this file freezes.
-  freezeClock('2027-05-01T12:00:01Z');
 
   await waitFor(() => expect(screen.getByRole('button', { name: hotel.title })).toBeSelected());
   expect(getMapProps().camera.center).toEqual({ lat: hotel.lat, lng: hotel.lng });

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../services/api/ApiError';
-import { freezeClock } from '../../testing/freezeClock';
 import { pressButton } from '../../testing/interactions';
 import { renderApp } from '../../testing/renderWithApp';
 
@@ -127,18 +126,12 @@ describe('the code step', () => {
   });
 
   test('a new code can be requested after the countdown', async () => {
-    freezeClock('2027-05-10T12:00:00Z');
     await openCodeScreen();
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
-    freezeClock('2027-05-10T12:00:30Z');
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
 
-    const resendButton = screen.findByRole(
-      'button',
-      { name: 'Send a new code' },
-      { timeout: 20_000 },
-    );
-    expect(await resendButton).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
   });
 });
 
