@@ -91,7 +91,7 @@ it('requests no weather or suggestions for a past trip', async () => {
   expect(screen.getByText('Nothing saved for this trip')).toBeOnTheScreen();
   expect([
     ...server.findRequests('GET /weather'),
-    ...server.findRequests('GET /suggestions'),
+    ...server.findRequests(`GET /trips/${TRIP_ID}/suggestions`),
   ]).toEqual([]);
 });
 

@@ -26,15 +26,25 @@ describe('signing out', () => {
     expect(server.findRequests('POST /auth/sign-out')).toHaveLength(1);
   });
 
-  test('warns of unsynced edits, which Cancel keeps', async () => {
-    const { runtime } = await renderMore({ isOnline: false });
-    await act(() => runtime.itinerary.actions.saveTrip(buildTrip()));
-
+  async function startSignOutWithPendingEdit() {
+    const device = await renderMore({ isOnline: false });
+    await act(() => device.actions.saveTrip(buildTrip()));
     await pressButton('Sign out');
+    return device;
+  }
+
+  test('warns of unsynced edits', async () => {
+    await startSignOutWithPendingEdit();
+
     expect(screen.getByText('1 change hasn’t synced')).toBeOnTheScreen();
+  });
+
+  test('Cancel keeps the unsynced edits', async () => {
+    const device = await startSignOutWithPendingEdit();
+
     await pressButton('Cancel');
 
-    expect(runtime.itinerary.store.getState().pendingEdits).toHaveLength(1);
+    expect(device.state.pendingEdits).toHaveLength(1);
   });
 });
 
