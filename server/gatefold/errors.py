@@ -34,3 +34,8 @@ class FieldError(ApiError):
 
     def __init__(self, field: str, code: str, message: str) -> None:
         super().__init__(422, "validation_failed", f"{field}: {message}", {field: code})
+
+
+class IdMismatchError(FieldError):
+    def __init__(self, path_id: object) -> None:
+        super().__init__("id", "id_mismatch", f"must equal the id in the path, {path_id}")

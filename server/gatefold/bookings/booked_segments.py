@@ -19,11 +19,10 @@ from gatefold.bookings.offer_details import (
 from gatefold.clock import get_current_time
 from gatefold.database import db
 from gatefold.errors import ApiError
+from gatefold.trips.limits import MAX_ADDRESS_LENGTH
 from gatefold.trips.models import SegmentType
 from gatefold.trips.schemas import SegmentInput
 from gatefold.trips.segment_service import add_segment
-
-MAX_ADDRESS_LENGTH = 500
 
 SegmentFields = dict[str, Any]
 

@@ -17,11 +17,12 @@ from pydantic import (
 from gatefold.flights.schemas import CarrierCode, FlightNumber
 from gatefold.locations.airports import find_airport
 from gatefold.schemas import IataCode, InputSchema, Latitude, Longitude, TimeZoneName, check_year
+from gatefold.trips.limits import MAX_ADDRESS_LENGTH
 
 MAX_TRAVELLER_COUNT = 9
 
 Name = Annotated[str, StringConstraints(min_length=1, max_length=200)]
-AddressText = Annotated[str, StringConstraints(min_length=1, max_length=500)]
+AddressText = Annotated[str, StringConstraints(min_length=1, max_length=MAX_ADDRESS_LENGTH)]
 TravellerCount = Annotated[int, Field(ge=1, le=MAX_TRAVELLER_COUNT)]
 LocalInstant = Annotated[AwareDatetime, AfterValidator(check_year)]
 

@@ -45,9 +45,9 @@ def parse_segments(rows: Iterable[Row[Any]]) -> list[SegmentSchema]:
     return segments
 
 
-def select_trips(*conditions: ColumnElement[bool]) -> list[TripSchema]:
+def load_trips(*conditions: ColumnElement[bool]) -> list[TripSchema]:
     return parse_trips(db.session.execute(SELECT_TRIPS.where(*conditions)))
 
 
-def select_segments(*conditions: ColumnElement[bool]) -> list[SegmentSchema]:
+def load_segments(*conditions: ColumnElement[bool]) -> list[SegmentSchema]:
     return parse_segments(db.session.execute(SELECT_SEGMENTS.where(*conditions)))

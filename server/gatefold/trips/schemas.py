@@ -18,7 +18,7 @@ from gatefold.schemas import (
     Schema,
     TimeZoneName,
 )
-from gatefold.trips.limits import MAX_NOTES_LENGTH, MAX_TRIP_DAYS
+from gatefold.trips.limits import MAX_ADDRESS_LENGTH, MAX_NOTES_LENGTH, MAX_TRIP_DAYS
 from gatefold.trips.models import SegmentType, TripCover
 
 
@@ -101,11 +101,11 @@ class SegmentInput(InputSchema):
     start_time_zone: TimeZoneName
     end_at: Instant | None = None
     end_time_zone: TimeZoneName | None = Field(None, description="Defaults to startTimeZone.")
-    address: Annotated[str | None, BlankAsNull] = Field(None, max_length=500)
+    address: Annotated[str | None, BlankAsNull] = Field(None, max_length=MAX_ADDRESS_LENGTH)
     lat: Latitude | None = None
     lng: Longitude | None = None
     is_pin_manual: bool = False
-    end_address: Annotated[str | None, BlankAsNull] = Field(None, max_length=500)
+    end_address: Annotated[str | None, BlankAsNull] = Field(None, max_length=MAX_ADDRESS_LENGTH)
     end_lat: Latitude | None = None
     end_lng: Longitude | None = None
     is_end_pin_manual: bool = False

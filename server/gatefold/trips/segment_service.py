@@ -7,7 +7,7 @@ from sqlalchemy.orm import joinedload
 
 from gatefold.bookings.detachment import detach_segment
 from gatefold.database import db
-from gatefold.errors import ApiError, FieldError, NotFoundError
+from gatefold.errors import ApiError, FieldError, IdMismatchError, NotFoundError
 from gatefold.flights.tracking import apply_flight_input
 from gatefold.locations.geocoding import schedule_geocoding
 from gatefold.sync.conflicts import clamp_edit_time, reject_stale_edit
@@ -21,7 +21,7 @@ from gatefold.sync.tombstones import (
 )
 from gatefold.trips.limits import MAX_SEGMENTS_PER_TRIP
 from gatefold.trips.models import Segment, Trip
-from gatefold.trips.queries import select_segments
+from gatefold.trips.queries import load_segments
 from gatefold.trips.schemas import (
     DeleteQuery,
     SegmentInput,
@@ -48,11 +48,11 @@ def list_segments(user_id: UUID, query: SegmentQuery) -> SegmentList:
     conditions = [Segment.user_id == user_id]
     if query.trip_id:
         conditions.append(Segment.trip_id == query.trip_id)
-    return SegmentList(items=select_segments(*conditions))
+    return SegmentList(items=load_segments(*conditions))
 
 
 def get_segment(user_id: UUID, segment_id: UUID) -> SegmentSchema:
-    segments = select_segments(Segment.user_id == user_id, Segment.id == segment_id)
+    segments = load_segments(Segment.user_id == user_id, Segment.id == segment_id)
     if not segments:
         raise NotFoundError(RecordType.SEGMENT, segment_id)
     return segments[0]
@@ -85,7 +85,7 @@ def update_segment(user_id: UUID, segment_id: UUID, segment_input: SegmentInput)
     if segment is None:
         raise_missing_record(user_id, RecordType.SEGMENT, segment_id)
     if segment_input.id != segment_id:
-        raise FieldError("id", "id_mismatch", f"must equal the id in the path, {segment_id}")
+        raise IdMismatchError(segment_id)
     edit_time = clamp_edit_time(segment_input.updated_at)
     reject_stale_edit(RecordType.SEGMENT, segment_id, edit_time, segment.updated_at)
     _edit_segment(segment, segment_input, revision)
@@ -108,12 +108,12 @@ def delete_segment(user_id: UUID, segment_id: UUID, query: DeleteQuery) -> None:
     db.session.commit()
 
 
-def check_trip_capacity(user_id: UUID, trip_id: UUID, added_count: int = 1) -> None:
-    """Raise ApiError unless the user has this trip and it can take `added_count` segments."""
+def check_trip_capacity(user_id: UUID, trip_id: UUID) -> None:
+    """Raise ApiError unless the user has this trip and it can take one more segment."""
     segment_count = db.session.scalar(COUNT_TRIP_SEGMENTS, {"user_id": user_id, "trip_id": trip_id})
     if segment_count is None:
         raise_missing_record(user_id, RecordType.TRIP, trip_id)
-    if segment_count + added_count > MAX_SEGMENTS_PER_TRIP:
+    if segment_count >= MAX_SEGMENTS_PER_TRIP:
         raise ApiError(
             422,
             "segment_limit_reached",

@@ -7,7 +7,7 @@ from sqlalchemy import delete, func, select
 from gatefold.bookings.detachment import detach_trip
 from gatefold.clock import get_current_time
 from gatefold.database import db
-from gatefold.errors import ApiError, FieldError, NotFoundError
+from gatefold.errors import ApiError, IdMismatchError, NotFoundError
 from gatefold.locations.cities import find_city
 from gatefold.sync.conflicts import clamp_edit_time, reject_stale_edit
 from gatefold.sync.models import RecordType
@@ -20,16 +20,16 @@ from gatefold.sync.tombstones import (
 )
 from gatefold.trips.limits import MAX_TRIPS_PER_USER
 from gatefold.trips.models import Segment, Trip
-from gatefold.trips.queries import select_trips
+from gatefold.trips.queries import load_trips
 from gatefold.trips.schemas import DeleteQuery, TripInput, TripList, TripSchema
 
 
 def list_trips(user_id: UUID) -> TripList:
-    return TripList(items=select_trips(Trip.user_id == user_id))
+    return TripList(items=load_trips(Trip.user_id == user_id))
 
 
 def get_trip(user_id: UUID, trip_id: UUID) -> TripSchema:
-    trips = select_trips(Trip.user_id == user_id, Trip.id == trip_id)
+    trips = load_trips(Trip.user_id == user_id, Trip.id == trip_id)
     if not trips:
         raise NotFoundError(RecordType.TRIP, trip_id)
     return trips[0]
@@ -62,9 +62,11 @@ def add_trip(user_id: UUID, trip_input: TripInput, revision: int) -> Trip:
 
 def update_trip(user_id: UUID, trip_id: UUID, trip_input: TripInput) -> TripSchema:
     revision = increment_revision(user_id)
-    trip = _find_trip(user_id, trip_id) or raise_missing_record(user_id, RecordType.TRIP, trip_id)
+    trip = _find_trip(user_id, trip_id)
+    if trip is None:
+        raise_missing_record(user_id, RecordType.TRIP, trip_id)
     if trip_input.id != trip_id:
-        raise FieldError("id", "id_mismatch", f"must equal the id in the path, {trip_id}")
+        raise IdMismatchError(trip_id)
     edit_time = clamp_edit_time(trip_input.updated_at)
     reject_stale_edit(RecordType.TRIP, trip_id, edit_time, trip.updated_at)
     _apply_input(trip, trip_input, revision)
