@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from celery import shared_task
 
-from gatefold.locations.geocoding import enqueue_due_segments
+from gatefold.locations.deferred_geocoding import enqueue_due_segments
 from gatefold.worker import create_beat_entry
 
 

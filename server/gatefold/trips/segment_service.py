@@ -9,7 +9,7 @@ from gatefold.bookings.detachment import detach_segment
 from gatefold.database import db
 from gatefold.errors import ApiError, FieldError, IdMismatchError, NotFoundError
 from gatefold.flights.tracking import apply_flight_input
-from gatefold.locations.geocoding import schedule_geocoding
+from gatefold.locations.deferred_geocoding import schedule_geocoding
 from gatefold.sync.conflicts import clamp_edit_time, reject_stale_edit
 from gatefold.sync.models import RecordType
 from gatefold.sync.revisions import increment_revision

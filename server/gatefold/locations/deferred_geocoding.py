@@ -1,4 +1,4 @@
-"""Deferred geocoding: finds the pins of segments that were saved with only an address."""
+"""Finds the pins of segments that were saved with only an address."""
 
 import logging
 from datetime import UTC, datetime, timedelta
