@@ -22,18 +22,18 @@ from gatefold.trips.limits import MAX_ADDRESS_LENGTH, MAX_NOTES_LENGTH, MAX_TRIP
 from gatefold.trips.models import SegmentType, TripCover
 
 
-def convert_blank_to_null(text: str | None) -> str | None:
+def _convert_blank_to_null(text: str | None) -> str | None:
     return text or None
 
 
-BlankAsNull = AfterValidator(convert_blank_to_null)
+BlankAsNull = AfterValidator(_convert_blank_to_null)
 
 
-def convert_to_zone(instant: datetime | None, time_zone: str) -> datetime | None:
+def _convert_to_zone(instant: datetime | None, time_zone: str) -> datetime | None:
     return instant and instant.astimezone(ZoneInfo(time_zone))
 
 
-def check_coordinate_pair(lat: float | None, lng: float | None) -> None:
+def _check_coordinate_pair(lat: float | None, lng: float | None) -> None:
     if (lat is None) != (lng is None):
         raise PydanticCustomError(
             "incomplete_coordinates", "Latitude and longitude must be both set or both null"
@@ -67,7 +67,7 @@ class TripInput(InputSchema):
 
     @model_validator(mode="after")
     def check_coordinates(self) -> Self:
-        check_coordinate_pair(self.destination_lat, self.destination_lng)
+        _check_coordinate_pair(self.destination_lat, self.destination_lng)
         return self
 
 
@@ -123,8 +123,8 @@ class SegmentInput(InputSchema):
 
     @model_validator(mode="after")
     def check_coordinates(self) -> Self:
-        check_coordinate_pair(self.lat, self.lng)
-        check_coordinate_pair(self.end_lat, self.end_lng)
+        _check_coordinate_pair(self.lat, self.lng)
+        _check_coordinate_pair(self.end_lat, self.end_lng)
         return self
 
     @model_validator(mode="after")
@@ -164,12 +164,12 @@ class SegmentSchema(Schema):
     @field_validator("start_at")
     @classmethod
     def localize_start(cls, start_at: datetime, info: ValidationInfo) -> datetime | None:
-        return convert_to_zone(start_at, info.data["start_time_zone"])
+        return _convert_to_zone(start_at, info.data["start_time_zone"])
 
     @field_validator("end_at")
     @classmethod
     def localize_end(cls, end_at: datetime | None, info: ValidationInfo) -> datetime | None:
-        return convert_to_zone(end_at, info.data["end_time_zone"])
+        return _convert_to_zone(end_at, info.data["end_time_zone"])
 
     @field_validator("flight")
     @classmethod
@@ -177,11 +177,11 @@ class SegmentSchema(Schema):
         cls, flight: FlightInfoSchema | None, info: ValidationInfo
     ) -> FlightInfoSchema | None:
         if flight and flight.estimated_departure_at:
-            flight.estimated_departure_at = convert_to_zone(
+            flight.estimated_departure_at = _convert_to_zone(
                 flight.estimated_departure_at, info.data["start_time_zone"]
             )
         if flight and flight.estimated_arrival_at:
-            flight.estimated_arrival_at = convert_to_zone(
+            flight.estimated_arrival_at = _convert_to_zone(
                 flight.estimated_arrival_at, info.data["end_time_zone"]
             )
         return flight

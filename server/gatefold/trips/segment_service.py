@@ -72,7 +72,7 @@ def create_segment(user_id: UUID, segment_input: SegmentInput) -> SegmentSchema:
 def add_segment(user_id: UUID, segment_input: SegmentInput, revision: int) -> Segment:
     """Add a new segment to the transaction that `increment_revision` returned `revision` in."""
     reject_deleted_record(user_id, RecordType.SEGMENT, segment_input.id)
-    check_trip_capacity(user_id, segment_input.trip_id)
+    _check_trip_capacity(user_id, segment_input.trip_id)
     segment = Segment(id=segment_input.id, user_id=user_id, type=segment_input.type, flight=None)
     _apply_input(segment, segment_input, revision)
     db.session.add(segment)
@@ -108,7 +108,7 @@ def delete_segment(user_id: UUID, segment_id: UUID, query: DeleteQuery) -> None:
     db.session.commit()
 
 
-def check_trip_capacity(user_id: UUID, trip_id: UUID) -> None:
+def _check_trip_capacity(user_id: UUID, trip_id: UUID) -> None:
     """Raise ApiError unless the user has this trip and it can take one more segment."""
     segment_count = db.session.scalar(COUNT_TRIP_SEGMENTS, {"user_id": user_id, "trip_id": trip_id})
     if segment_count is None:
@@ -133,7 +133,7 @@ def _edit_segment(segment: Segment, segment_input: SegmentInput, revision: int) 
     if segment_input.type is not segment.type:
         raise FieldError("type", "type_immutable", f"cannot change from {segment.type}")
     if segment_input.trip_id != segment.trip_id:
-        check_trip_capacity(segment.user_id, segment_input.trip_id)
+        _check_trip_capacity(segment.user_id, segment_input.trip_id)
     _apply_input(segment, segment_input, revision)
 
 
