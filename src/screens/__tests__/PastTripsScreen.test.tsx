@@ -49,7 +49,7 @@ test('lists the years from the latest', async () => {
 test('the map names the visited countries in the language of the app', async () => {
   await renderHistory();
 
-  act(() => applyLanguage('de'));
+  await act(async () => applyLanguage('de'));
 
   expect(screen.getByRole('img', { name: /Portugal, Tschechien/ })).toBeOnTheScreen();
 });
