@@ -6,8 +6,8 @@ import { renameTrip } from '../support/tripEditor';
 import { APP_API_URL, runDeployment } from './deployment';
 
 const test = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   services: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     ({}, provide) => runDeployment(provide),
     { scope: 'worker', auto: true, timeout: 300_000 },
   ],
