@@ -18,6 +18,7 @@ from dev.openapi import OPENAPI_PATH, render_openapi
 from dev.outbox import create_outbox_table
 from dev.settings import get_api_address, load_development_settings
 from gatefold.database import parse_database_url
+from gatefold.locations.service import load_search_indexes
 from gatefold.system.service import is_redis_reachable
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
@@ -75,6 +76,8 @@ def run_api(reload: bool) -> None:
 def run_worker() -> None:
     """Run the Celery worker with beat."""
     celery = create_development_app().extensions["celery"]
+    # The solo pool runs one task at a time, so a first geocoding would hold up the alerts.
+    load_search_indexes()
     # The in-memory scheduler leaves no state file behind.
     beat_options = ["--beat", "--scheduler", "celery.beat:Scheduler"]
     celery.start(["--quiet", "worker", "--pool", "solo", "--without-mingle", *beat_options])
