@@ -1,3 +1,4 @@
+import type { Segment } from '../src/domain/models';
 import { createFlightNumber } from './support/Account';
 import { createTrackedFlight, expectGate, listPushes } from './support/alerts';
 import { openMoreRow } from './support/controls';
@@ -63,27 +64,35 @@ test('a cancellation of a confirmed flight is pushed', async ({ page, account, o
   await expect.poll(() => listPushes(page)).toMatchObject([{ body: 'Flight cancelled' }]);
 });
 
-test('a gate change while the app is closed alerts once, and its tap opens the flight', async ({
-  page,
-  account,
-  openApp,
-}) => {
-  const flight = await createTrackedFlight(account);
-  await openApp(`/segments/${flight.id}`);
-  await expectGate(page, 'B12');
-  await page.goto(`${API_URL}/health`);
-  await account.sendFlightEvent(flight, { gate: 'C4' });
+test.describe('a gate change while the app is closed', () => {
+  let flight: Segment;
 
-  await openApp();
-  await expect.poll(() => listPushes(page)).toMatchObject([{ body: GATE_TEXT }]);
-  await page.evaluate(() => globalThis.fakePush.press(globalThis.fakePush.sent[0].payload.key));
-  await expectGate(page, 'C4');
+  test.beforeEach(async ({ page, account, openApp }) => {
+    flight = await createTrackedFlight(account);
+    await openApp(`/segments/${flight.id}`);
+    await expectGate(page, 'B12');
+    await page.goto(`${API_URL}/health`);
+    await account.sendFlightEvent(flight, { gate: 'C4' });
+    await openApp();
+    await expect.poll(() => listPushes(page)).toMatchObject([{ body: GATE_TEXT }]);
+  });
 
-  await page.reload();
-  await account.sendFlightEvent(flight, { gate: 'A1' });
-  await expect
-    .poll(() => listPushes(page))
-    .toMatchObject([{ body: 'Gate changed to A1 (was C4)' }]);
+  test('opens the flight when its alert is tapped', async ({ page }) => {
+    await page.evaluate(() => globalThis.fakePush.press(globalThis.fakePush.sent[0].payload.key));
+
+    await expectGate(page, 'C4');
+  });
+
+  test('is not pushed again after a restart', async ({ page, account }) => {
+    await expect(page.getByRole('alert').getByText(GATE_TEXT)).toBeVisible();
+    await page.reload();
+
+    await account.sendFlightEvent(flight, { gate: 'A1' });
+
+    await expect
+      .poll(() => listPushes(page))
+      .toMatchObject([{ body: 'Gate changed to A1 (was C4)' }]);
+  });
 });
 
 test('a kind of alert that is turned off is not pushed', async ({ page, account, openApp }) => {

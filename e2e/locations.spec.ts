@@ -24,23 +24,30 @@ test('a hotel chosen from the search is saved with its pin', async ({
     .toMatchObject({ title: 'Casa do Miradouro', lat: 38.7133, startTimeZone: 'Europe/Lisbon' });
 });
 
-test('the near namesake ranks first, and the far one warns', async ({ page, account, openApp }) => {
-  const trip = await account.createTrip({
-    destinationCity: 'Porto',
-    destinationLat: 41.15,
-    destinationLng: -8.61,
+test.describe('two hotels with the same name', () => {
+  test.beforeEach(async ({ page, account, openApp }) => {
+    const trip = await account.createTrip({
+      destinationCity: 'Porto',
+      destinationLat: 41.15,
+      destinationLng: -8.61,
+    });
+    await openApp(`/trips/${trip.id}`);
+    await openSegmentEditor(page, 'Hotel');
+    await searchInField(page, /^Address/, 'hotel porto');
   });
-  await openApp(`/trips/${trip.id}`);
-  await openSegmentEditor(page, 'Hotel');
 
-  await searchInField(page, /^Address/, 'hotel porto');
-  await expect(page.getByRole('button', { name: /^Hotel Porto Centro/ })).toContainText([
-    'Portugal',
-    'Porto Alegre',
-  ]);
-  await chooseOption(page, /Porto Alegre/);
+  test('the one near the trip ranks first', async ({ page }) => {
+    await expect(page.getByRole('button', { name: /^Hotel Porto Centro/ })).toContainText([
+      'Portugal',
+      'Porto Alegre',
+    ]);
+  });
 
-  await expect(page.getByRole('alert')).toContainText(/from Porto\. Is it the right place/);
+  test('choosing the distant one shows a warning', async ({ page }) => {
+    await chooseOption(page, /Porto Alegre/);
+
+    await expect(page.getByRole('alert')).toContainText(/from Porto\. Is it the right place/);
+  });
 });
 
 test('an address typed offline gets its pin later', async ({
