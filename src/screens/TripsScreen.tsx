@@ -25,6 +25,7 @@ import { useFormat } from '../hooks/useFormat';
 import { useTrips } from '../hooks/useItinerary';
 import { useToday } from '../hooks/useNow';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { capitalize } from '../i18n/format/upperCase';
 import { createStyles } from '../theme';
 
 const CREATE_BUTTON_CLEARANCE = 64;
@@ -62,7 +63,7 @@ export function TripsScreen(): ReactNode {
       header={
         <TabHeader
           title={t('trips.title')}
-          overline={formatDate(today, 'long')}
+          overline={capitalize(formatDate(today, 'long'))}
           trailing={<AlertBell />}
         />
       }

@@ -10,6 +10,7 @@ import {
   type Timestamp,
 } from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useNow } from '../../hooks/useNow';
 import { createStyles } from '../../theme';
 import { Badge, Card, Text } from '../ui';
@@ -64,30 +65,36 @@ function CountdownBadge({ segment: { type, startAt } }: { segment: Segment }): R
 export function ScheduleCard({ segment }: { segment: Segment }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const { type, startAt, endAt } = segment;
+  const lengthBadge = endAt && (
+    <View style={styles.length}>
+      <LengthBadge segment={segment} endAt={endAt} />
+    </View>
+  );
   return (
     <Card style={styles.card}>
-      <ScheduleEnd label={t(`map.endpoint.${type}.start`)} at={startAt} align="left" />
-      {endAt ? (
-        <>
-          <View style={styles.length}>
-            <LengthBadge segment={segment} endAt={endAt} />
-          </View>
+      <View style={styles.row}>
+        <ScheduleEnd label={t(`map.endpoint.${type}.start`)} at={startAt} align="left" />
+        {!isCompact && lengthBadge}
+        {endAt ? (
           <ScheduleEnd label={t(`map.endpoint.${type}.end`)} at={endAt} align="right" />
-        </>
-      ) : (
-        <CountdownBadge segment={segment} />
-      )}
+        ) : (
+          <CountdownBadge segment={segment} />
+        )}
+      </View>
+      {isCompact && lengthBadge}
     </Card>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: {
+  card: { gap: spacing.sm },
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  length: { flex: 1, alignItems: 'center' },
+  length: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
 }));

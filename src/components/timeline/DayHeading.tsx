@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { countDaysBetween, type LocalDate } from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
+import { capitalize } from '../../i18n/format/upperCase';
 import { createStyles } from '../../theme';
 import { Badge, SectionHeader } from '../ui';
 
@@ -34,7 +35,7 @@ function useDayTitle(firstDate: LocalDate, lastDate: LocalDate): { title: string
   }
   return relativeDay
     ? { title: t(`format.relativeDay.${relativeDay}`), detail: formatDate(firstDate) }
-    : { title: formatDate(firstDate, 'weekday'), detail: dates };
+    : { title: capitalize(formatDate(firstDate, 'weekday')), detail: dates };
 }
 
 export const DayHeading = memo(function DayHeading({

@@ -6,6 +6,7 @@ import { buildMonthGrid } from '../../../domain/calendar/monthGrid';
 import { addMonths, getMonthStart, type LocalDate } from '../../../domain/time';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useNow';
+import { capitalize } from '../../../i18n/format/upperCase';
 import { useLocale } from '../../../i18n/useLocale';
 import { createStyles } from '../../../theme';
 import { IconButton } from '../IconButton';
@@ -42,7 +43,7 @@ export function Calendar({
     getMonthStart(selectedDates[0] || initialDate || minDate || today),
   );
   const weeks = buildMonthGrid(month, firstWeekday);
-  const monthName = formatDate(month, 'month');
+  const monthName = capitalize(formatDate(month, 'month'));
   const weekdayNames = weeks[0]?.map((date) => formatDate(date, 'weekdayShort'));
   const nextMonth = addMonths(month, 1);
   return (
