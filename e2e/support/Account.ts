@@ -15,7 +15,7 @@ export function createFlightNumber(): string {
 
 /** A new user, arranged through the API. */
 export class Account {
-  readonly email = `mia.${randomUUID().slice(0, 8)}@example.com`;
+  readonly email = `traveller.${randomUUID().slice(0, 8)}@example.com`;
   token = '';
   user = null;
 
@@ -28,7 +28,7 @@ export class Account {
       code: SIGN_IN_CODE,
     });
     this.token = session.token;
-    this.user = await this.call('PATCH', '/me', { displayName: 'Mia Keller' });
+    this.user = await this.call('PATCH', '/me', { displayName: 'Traveller' });
   }
 
   /** Returns the JSON body, and fails the test on an error status. */

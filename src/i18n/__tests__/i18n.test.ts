@@ -4,14 +4,12 @@ import { applyLanguage, i18n } from '../i18n';
 import { getLocale } from '../locale';
 
 function setDeviceLocales(...languageTags) {
-  jest
-    .mocked(getLocales)
-    .mockReturnValue(
-      languageTags.map((tag) => ({
-        languageCode: tag.split('-')[0],
-        regionCode: tag.split('-')[1],
-      })),
-    );
+  jest.mocked(getLocales).mockReturnValue(
+    languageTags.map((tag) => ({
+      languageCode: tag.split('-')[0],
+      regionCode: tag.split('-')[1],
+    })),
+  );
 }
 
 test.each([
