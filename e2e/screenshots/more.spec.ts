@@ -49,7 +49,7 @@ test('the sheets of Account', async ({ page, openApp, capture }) => {
   await capture('delete-account');
 
   await pressButton(page, 'Cancel');
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Traveller');
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Frequent flyer');
   await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: 'Keep editing' })).toBeInViewport();
   await capture('discard-changes');
