@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatFlightCode } from '../domain/flights/airlines';
-import { getArrivalAt, getDepartureAt } from '../domain/flights/flightPhase';
+import { getArrivalAt, getDepartureAt, isCancelledFlight } from '../domain/flights/flightPhase';
 import type { FlightSegment } from '../domain/models';
 import { useFlightStatusLabel } from './useFlightStatusLabel';
 import { useFormat } from './useFormat';
@@ -21,7 +21,7 @@ export function useFlightAccessibleName(segment: FlightSegment): string {
     route: getSegmentTitle(t, segment),
     date: formatDate(departureAt, 'long'),
   };
-  if (flight.status === 'cancelled') return t('flights.card.cancelled', values);
+  if (isCancelledFlight(segment)) return t('flights.card.cancelled', values);
 
   const summary = t('flights.card.summary', {
     ...values,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getFlightProgress } from '../../domain/flights/flightPhase';
+import { getFlightProgress, isCancelledFlight } from '../../domain/flights/flightPhase';
 import type { FlightSegment } from '../../domain/models';
 import { useClockSelector } from '../../hooks/useNow';
 import { FlightPath } from './FlightPath';
@@ -13,6 +13,6 @@ interface FlightPathLineProps {
 /** The path of a saved flight. In the air, the aeroplane marks its progress. */
 export function FlightPathLine({ segment, caption }: FlightPathLineProps): ReactNode {
   const progress = useClockSelector((now) => getFlightProgress(segment, now));
-  const isCancelled = segment.flight.status === 'cancelled';
+  const isCancelled = isCancelledFlight(segment);
   return <FlightPath progress={progress} isCancelled={isCancelled} caption={caption} />;
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import {
   getArrivalAt,
   getDepartureAt,
+  isCancelledFlight,
   MIN_REPORTED_DELAY_MINUTES,
 } from '../../domain/flights/flightPhase';
 import { getScheduledEndAt, type FlightSegment } from '../../domain/models';
@@ -36,7 +37,7 @@ export function FlightTime({
   const scheduledAt = isArrival ? getScheduledEndAt(segment) : segment.startAt;
   const expectedAt = isArrival ? getArrivalAt(segment) : getDepartureAt(segment);
   const delayMinutes = countMinutesBetween(scheduledAt, expectedAt);
-  const isCancelled = segment.flight.status === 'cancelled';
+  const isCancelled = isCancelledFlight(segment);
   const scheduledTime = formatFlightTime(scheduledAt, segment.startAt);
 
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getArrivalAt, getDepartureAt } from '../../domain/flights/flightPhase';
+import { getArrivalAt, getDepartureAt, isCancelledFlight } from '../../domain/flights/flightPhase';
 import type { FlightSegment } from '../../domain/models';
 import { countMinutesBetween } from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
@@ -56,7 +56,7 @@ export function FlightBoard({ segment }: { segment: FlightSegment }): ReactNode 
           </Text>
         </View>
       </View>
-      {flight.status !== 'cancelled' && (
+      {!isCancelledFlight(segment) && (
         <View style={styles.tiles}>
           <FlightFactTile
             label={t('segmentDetail.board.terminal')}

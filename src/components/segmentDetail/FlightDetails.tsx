@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isCancelledFlight } from '../../domain/flights/flightPhase';
 import { listSegmentLocations } from '../../domain/map/segmentLocations';
 import type { FlightSegment } from '../../domain/models';
 import { getLocalDate } from '../../domain/time';
@@ -30,7 +31,7 @@ export function FlightDetails({ segment }: { segment: FlightSegment }): ReactNod
     <>
       <FlightStatusBanner segment={segment} />
       <FlightBoard segment={segment} />
-      {flight.status === 'cancelled' && (
+      {isCancelledFlight(segment) && (
         <Button icon="search" label={t('segmentDetail.findFlight')} onPress={openFlightSearch} />
       )}
       <SegmentActions segment={segment} />

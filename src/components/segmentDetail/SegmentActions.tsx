@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { isCancelledFlight } from '../../domain/flights/flightPhase';
 import type { Segment } from '../../domain/models';
 import { useCheckIn } from '../../hooks/useCheckIn';
 import { useIsOnline } from '../../hooks/useSyncStatus';
@@ -35,7 +36,7 @@ export function SegmentActions({ segment }: { segment: Segment }): ReactNode {
         <ActionTile
           icon="navigate-outline"
           label={t('map.directions')}
-          isPrimary={!checkIn.isDue && segment.flight?.status !== 'cancelled'}
+          isPrimary={!checkIn.isDue && !isCancelledFlight(segment)}
           isDisabled={!isOnline}
           disabledReason={offlineReason}
           onPress={() => navigation.navigate('Route', target)}
